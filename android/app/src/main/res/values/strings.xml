@@ -1,0 +1,3 @@
+<resources>
+    <string name="app_name">Color Grading</string>
+</resources>

@@ -1,0 +1,54 @@
+// The browser side of the render command. It only connects the app's own jobs to file inputs and a download.
+import { parseEditStack } from '../../src/domain/editStack/editStack';
+import { getUserLookId } from '../../src/domain/look';
+import { DEFAULT_PHOTO_EXPORT_SETTINGS, PHOTO_FORMATS, type PhotoFormat } from '../../src/domain/photoExport';
+import { getErrorMessage, UserError } from '../../src/domain/userError';
+import { createI18n } from '../../src/i18n/createI18n';
+import { describeError } from '../../src/i18n/describeError';
+import { openAppServices, type AppServices } from '../../src/jobs/AppServices';
+import { createPhotoExportTask } from '../../src/jobs/exportPhoto';
+import { importLut } from '../../src/jobs/importLut';
+import { importMedia } from '../../src/jobs/importMedia';
+import type { PickedFile } from '../../src/services/PickedFile';
+import { deleteTemporaryFiles } from '../../src/storage/files';
+import { deleteProjects } from '../../src/storage/projectRepository';
+import { createBrowserServices } from '../standIns/createBrowserServices';
+import { addFileInput, downloadFile } from '../standIns/fileTransfer';
+import type { RenderJob } from './renderJob';
+
+const getInputFile = addFileInput('input');
+const getLutFile = addFileInput('lut');
+
+function getOutputFormat({ imageCodec }: AppServices, outputPath: string): PhotoFormat {
+  const extension = outputPath.slice(outputPath.lastIndexOf('.') + 1).toLowerCase();
+  const formats = imageCodec.getEncodableFormats();
+  const format = formats.find(
+    (candidate) => extension === candidate || extension === PHOTO_FORMATS[candidate].extension,
+  );
+  if (!format)
+    throw new Error(`The extension of outputPath must select ${formats.join(' or ')}, received "${extension}"`);
+  return format;
+}
+
+async function renderJob(services: AppServices, job: RenderJob): Promise<void> {
+  await deleteTemporaryFiles(services.fileSystem);
+  const look = job.lutPath === undefined ? {} : { lookId: getUserLookId((await importLut(services, getLutFile())).id) };
+  const editStack = parseEditStack({ ...job.editStack, ...look });
+  const project = await importMedia(services, getInputFile());
+  try {
+    const settings = { ...DEFAULT_PHOTO_EXPORT_SETTINGS, format: getOutputFormat(services, job.outputPath) };
+    const file = await createPhotoExportTask(services, { project, editStack, settings, tier: job.tier }).renderFile({});
+    await downloadFile(file.path);
+  } finally {
+    await deleteProjects(services, [project.id]);
+  }
+}
+
+void openAppServices(createBrowserServices()).then((services) => {
+  const { t } = createI18n(['en']);
+  globalThis.runRenderJob = (job) =>
+    renderJob(services, job).then(
+      () => null,
+      (error: unknown) => (error instanceof UserError ? describeError(t, error) : getErrorMessage(error)),
+    );
+});

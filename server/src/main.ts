@@ -1,0 +1,4 @@
+import { parseConfig } from './config';
+import { startServer, stopOnSignal } from './startServer';
+
+void startServer(parseConfig(process.env)).then(stopOnSignal);

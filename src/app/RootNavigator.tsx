@@ -1,0 +1,45 @@
+import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { createNativeStackNavigator, type NativeStackNavigationOptions } from '@react-navigation/native-stack';
+import type { RootRoutes } from '../context/routes';
+import { EditorScreen } from '../features/editor/EditorScreen';
+import { ExportSheet } from '../features/export/ExportSheet';
+import { LutManagerScreen } from '../features/luts/LutManagerScreen';
+import { colors } from '../ui/theme';
+import { TabNavigator } from './TabNavigator';
+
+const NAVIGATION_THEME: Theme = {
+  ...DarkTheme,
+  colors: {
+    ...DarkTheme.colors,
+    primary: colors.accent,
+    background: colors.background,
+    card: colors.background,
+    text: colors.text,
+    border: colors.hairline,
+  },
+};
+
+/** A contained modal stays inside the navigator's view, so dialogs can appear above it. */
+const SHEET_OPTIONS: NativeStackNavigationOptions = {
+  presentation: 'containedTransparentModal',
+  animation: 'fade',
+  contentStyle: { backgroundColor: 'transparent' },
+};
+
+/** For screens whose horizontal drags would compete with the back swipe. */
+const WORKSPACE_OPTIONS: NativeStackNavigationOptions = { gestureEnabled: false };
+
+const Stack = createNativeStackNavigator<RootRoutes>();
+
+export function RootNavigator() {
+  return (
+    <NavigationContainer theme={NAVIGATION_THEME}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="Editor" component={EditorScreen} options={WORKSPACE_OPTIONS} />
+        <Stack.Screen name="Export" component={ExportSheet} options={SHEET_OPTIONS} />
+        <Stack.Screen name="LutManager" component={LutManagerScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,53 @@
+import type { CameraRoll, PhotoIdentifier } from '@react-native-camera-roll/camera-roll';
+import { Platform } from 'react-native';
+import { UserError } from '../domain/userError';
+import type { FileSystem } from '../services/FileSystem';
+import type { Gallery, GalleryAccess, GalleryItem } from '../services/Gallery';
+import { toFileUri, toReadablePath } from './fileSystem';
+
+const PAGE_SIZE = 90;
+
+export function createGallery(
+  cameraRoll: typeof CameraRoll,
+  requestReadAccess: () => Promise<GalleryAccess>,
+  fileSystem: FileSystem,
+): Gallery {
+  /** On iOS this downloads an original that is only in iCloud. */
+  async function getOriginalUri(uri: string): Promise<string> {
+    if (Platform.OS === 'android') return uri;
+    const { filepath } = (await cameraRoll.iosGetImageDataById(uri)).node.image;
+    if (!filepath) throw new Error(`The photo library returned no file for ${uri}`);
+    return filepath;
+  }
+
+  function toGalleryItem({ node: { id, image } }: PhotoIdentifier): GalleryItem {
+    return {
+      uri: image.uri,
+      name: image.filename ?? id,
+      copyTo: async (destinationPath) =>
+        fileSystem.copyFile(toReadablePath(await getOriginalUri(image.uri)), destinationPath),
+    };
+  }
+
+  return {
+    requestReadAccess,
+    async getPage(cursor) {
+      const page = await cameraRoll.getPhotos({
+        first: PAGE_SIZE,
+        after: cursor,
+        assetType: 'Photos',
+        include: ['filename'],
+      });
+      return {
+        items: page.edges.map(toGalleryItem),
+        nextCursor: page.page_info.has_next_page ? page.page_info.end_cursor : undefined,
+      };
+    },
+    async saveFile(path) {
+      // camera-roll reads the saved asset back on iOS, so add-only access is not enough. Android needs no permission.
+      if (Platform.OS === 'ios' && (await requestReadAccess()) === 'denied')
+        throw new UserError('galleryPermissionDenied');
+      await cameraRoll.saveAsset(toFileUri(path));
+    },
+  };
+}

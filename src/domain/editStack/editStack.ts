@@ -1,0 +1,52 @@
+import * as v from 'valibot';
+import { getLutPath, isUserLookId } from '../look';
+import { adjustmentsSchema } from './adjustments';
+import { cropSchema } from './crop';
+import { curvesSchema } from './curves';
+import { createRangeField, nullableStringField } from './fields';
+import { fxSchema } from './fx';
+import { HSL_BANDS, hslSchema } from './hsl';
+import { layerSchema } from './layer';
+import { maskSchema } from './mask';
+import { splitToneSchema } from './splitTone';
+
+export const EDIT_STACK_FORMAT_VERSION = 1;
+
+const editStackSchema = v.strictObject({
+  formatVersion: v.optional(v.literal(EDIT_STACK_FORMAT_VERSION), EDIT_STACK_FORMAT_VERSION),
+  logTo709: v.optional(v.boolean(), false),
+  adjustments: v.optional(adjustmentsSchema, {}),
+  curves: v.optional(curvesSchema, {}),
+  hsl: v.optional(hslSchema, () => HSL_BANDS.map(() => ({}))),
+  lookId: nullableStringField,
+  lookStrength: createRangeField(0, 100, 100),
+  splitTone: v.optional(splitToneSchema, {}),
+  masks: v.optional(v.array(maskSchema), []),
+  fx: v.optional(v.array(fxSchema), []),
+  layers: v.optional(v.array(layerSchema), []),
+  crop: v.optional(cropSchema, {}),
+});
+
+/** Every edit of one source, as immutable plain data. */
+export type EditStack = v.InferOutput<typeof editStackSchema>;
+
+/** New values for some top-level fields of an edit stack. */
+export type EditChanges = Partial<EditStack>;
+
+/** Validates `input` as an edit stack. Omitted fields take their neutral defaults. */
+export function parseEditStack(input: unknown): EditStack {
+  const result = v.safeParse(editStackSchema, input);
+  if (!result.success) throw new Error(`Invalid edit stack: ${v.summarize(result.issues)}`);
+  return result.output;
+}
+
+export const NEUTRAL_EDIT_STACK = parseEditStack({});
+
+/** Returns the paths, relative to the documents directory, of the files that `fields` needs in order to render. */
+export function getReferencedPaths({ lookId, masks = [], layers = [] }: EditChanges): string[] {
+  return [
+    lookId && isUserLookId(lookId) ? getLutPath(lookId) : null,
+    ...masks.map((mask) => mask.bitmapUri),
+    ...layers.map((layer) => layer.occlusionMaskUri),
+  ].filter((path) => path !== null);
+}

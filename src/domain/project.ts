@@ -1,0 +1,54 @@
+import type { Size } from './geometry';
+
+export type ProjectType = 'photo' | 'video' | 'timeline' | 'template';
+
+export type ColorSpace = 'srgb' | 'log' | 'rec709';
+
+export type SignalRange = 'full' | 'limited';
+
+/** What the camera recorded about a capture. */
+export interface CaptureMetadata {
+  /** Local time in the EXIF format, `YYYY:MM:DD HH:MM:SS`. */
+  captureDate?: string;
+  /** Offset of `captureDate` from UTC, `±HH:MM`. */
+  captureUtcOffset?: string;
+  cameraMake?: string;
+  cameraModel?: string;
+  lensModel?: string;
+  artist?: string;
+  copyright?: string;
+  /** Decimal degrees, positive to the north and east. */
+  location?: { latitude: number; longitude: number };
+}
+
+/** An original file in the app's storage. `width` and `height` are its upright size in pixels. */
+export interface MediaSource extends Size {
+  /** Relative to the documents directory. */
+  sourceUri: string;
+  /** The RAW file of the same exposure, relative to the documents directory. */
+  rawUri: string | null;
+  /** Null for a still image. */
+  durationMs: number | null;
+  colorSpace: ColorSpace;
+  /** The camera's log or HDR encoding, if it has one. */
+  sourceEncoding: string | null;
+  signalRange: SignalRange;
+}
+
+export interface Project extends MediaSource {
+  id: string;
+  folderId: string | null;
+  type: ProjectType;
+  name: string;
+  metadata: CaptureMetadata;
+  editStackId: string;
+  createdAt: number;
+  /** Increases with every change to the rendered result, so it also versions the thumbnail. */
+  updatedAt: number;
+}
+
+export interface Folder {
+  id: string;
+  name: string;
+  createdAt: number;
+}

@@ -1,0 +1,26 @@
+export type UserErrorCode =
+  | 'fileEmpty'
+  | 'fileTruncated'
+  | 'fileUnsupported'
+  | 'fileUnreadable'
+  | 'imageTooLarge'
+  | 'lutUnreadable'
+  | 'nameInvalid'
+  | 'galleryPermissionDenied'
+  | 'databaseTooNew'
+  | 'editStackTooNew';
+
+/** A failure with a translated explanation: `code` is a key of the `errors` strings, and `params` fills it in. */
+export class UserError extends Error {
+  constructor(
+    readonly code: UserErrorCode,
+    readonly params: Record<string, string | number> = {},
+  ) {
+    super(`${code} ${JSON.stringify(params)}`);
+  }
+}
+
+/** Returns the technical message of any thrown value. */
+export function getErrorMessage(error: unknown): string {
+  return error instanceof Error ? error.message : String(error);
+}

@@ -1,0 +1,76 @@
+import { useMachine } from '@xstate/react';
+import Download from 'lucide-react-native/icons/download';
+import Share from 'lucide-react-native/icons/share';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useServices } from '../../context/services';
+import { describeError } from '../../i18n/describeError';
+import { formatByteCount } from '../../i18n/formatByteCount';
+import type { ExportTask } from '../../jobs/exportFile';
+import { Button } from '../../ui/Button';
+import { Progress } from '../../ui/Progress';
+import { Text } from '../../ui/Text';
+import { layout } from '../../ui/theme';
+import { createExportMachine, getRequiredByteCount, type ExportDestination } from './exportMachine';
+
+/** The Save and Share buttons for `task`, replaced by its progress or its low-space warning while it runs. */
+export function ExportControls({ task }: { task: ExportTask }) {
+  const { t, i18n } = useTranslation();
+  const services = useServices();
+  const [state, send] = useMachine(useMemo(() => createExportMachine(services), [services]));
+  const { request, progress, freeByteCount, error } = state.context;
+  const startExport = (destination: ExportDestination) => send({ type: 'start', task, destination });
+  const cancelExport = () => send({ type: 'cancel' });
+
+  if (state.hasTag('running'))
+    return <Progress label={t('exporting.rendering')} progress={progress} onCancel={cancelExport} />;
+
+  if (state.matches('lowSpace')) {
+    return (
+      <>
+        <Text role="alert" color="danger">
+          {t('exporting.lowSpace', {
+            required: formatByteCount(getRequiredByteCount(task), i18n.language),
+            free: formatByteCount(freeByteCount, i18n.language),
+          })}
+        </Text>
+        <View style={layout.row}>
+          <Button label={t('common.cancel')} onPress={cancelExport} />
+          <Button
+            variant="primary"
+            label={t('exporting.ignoreLowSpace')}
+            style={layout.fill}
+            onPress={() => send({ type: 'ignoreLowSpace' })}
+          />
+        </View>
+      </>
+    );
+  }
+
+  return (
+    <>
+      {state.matches('failed') && (
+        <Text role="alert" color="danger">
+          {describeError(t, error)}
+        </Text>
+      )}
+      {state.matches('cancelled') && <Text role="status">{t('exporting.cancelled')}</Text>}
+      {state.matches('done') && request?.destination === 'gallery' && (
+        <Text role="status" color="accent">
+          {t('exporting.saved')}
+        </Text>
+      )}
+      <View style={layout.row}>
+        <Button icon={Share} label={t('exporting.share')} onPress={() => startExport('share')} />
+        <Button
+          variant="primary"
+          icon={Download}
+          label={t('exporting.save')}
+          style={layout.fill}
+          onPress={() => startExport('gallery')}
+        />
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,11 @@
+// Each export is the first segment of its keys: `t('library.title')`.
+export { adjust } from './adjust';
+export { common } from './common';
+export { editor } from './editor';
+export { errors } from './errors';
+export { exporting } from './exporting';
+export { importing } from './importing';
+export { library } from './library';
+export { looks } from './looks';
+export { luts } from './luts';
+export { tabs } from './tabs';

@@ -1,0 +1,24 @@
+import type { EditStack } from '../domain/editStack/editStack';
+import { getLutPath, isUserLookId } from '../domain/look';
+import type { RenderResources } from '../render/frame';
+import { createLutTextures } from '../render/operations/look/lutTextures';
+import { getDocumentPath } from '../storage/files';
+import type { AppServices } from './AppServices';
+
+function readLutFile({ fileSystem }: AppServices, lookId: string): Promise<ArrayBuffer> {
+  const path = getLutPath(lookId);
+  return isUserLookId(lookId)
+    ? fileSystem.readBytes(getDocumentPath(fileSystem, path))
+    : fileSystem.readBundledBytes(path);
+}
+
+function loadLook(services: AppServices, lookId: string): Promise<RenderResources['look']> {
+  return services.lutCache.getOrLoad(lookId, async () => createLutTextures(await readLutFile(services, lookId)));
+}
+
+/** Does the I/O that `drawFrame` needs for `editStack`. The results are shared, so callers must not dispose them. */
+export async function loadRenderResources(services: AppServices, editStack: EditStack): Promise<RenderResources> {
+  return {
+    look: editStack.lookId === null ? null : await loadLook(services, editStack.lookId),
+  };
+}

@@ -1,0 +1,88 @@
+import { throwIfAborted, type TaskOptions } from '../domain/async';
+import { getClipFrameRect, type Composition, type CompositionClip } from '../domain/composition';
+import { intersectRects, splitIntoTiles, toPixelRect, type Rect, type Size } from '../domain/geometry';
+import type { PositionedFrame } from '../render/drawFrame';
+import { renderTile, TILE_EDGE } from '../render/offscreen';
+import { getSourceRegion } from '../render/sourceRegion';
+import type { EncodeOptions, ImageWriter } from '../services/ImageCodec';
+import type { AppServices } from './AppServices';
+import { loadRenderResources } from './loadRenderResources';
+import { openSourceReader } from './sourceReader';
+
+/** The share of the reported progress that rendering takes. Encoding takes the rest. */
+const RENDER_PROGRESS_SHARE = 0.85;
+
+export interface StillRequest extends TaskOptions {
+  composition: Composition;
+  size: Size;
+  outputPath: string;
+  encodeOptions: EncodeOptions;
+}
+
+interface ClipReader {
+  /** Returns the part of the clip inside `tile`, or null if there is none. The caller disposes its source image. */
+  readFrame(tile: Rect): Promise<PositionedFrame | null>;
+  close(): void;
+}
+
+async function openClipReader(
+  services: AppServices,
+  { composition, size }: StillRequest,
+  clip: CompositionClip,
+): Promise<ClipReader> {
+  const { editStack } = clip;
+  const { x, y, ...frameSize } = getClipFrameRect(composition, clip, size);
+  const resources = await loadRenderResources(services, editStack);
+  const reader = await openSourceReader(services, clip.source);
+  return {
+    async readFrame(tile) {
+      const visibleRect = intersectRects(tile, toPixelRect(clip.bounds, size));
+      if (!visibleRect) return null;
+      const rectInFrame = { ...visibleRect, x: visibleRect.x - x, y: visibleRect.y - y };
+      const source = await reader.readRegion(getSourceRegion(clip.source, editStack, frameSize, rectInFrame));
+      return { frame: { size: frameSize, source, editStack, resources }, origin: { x, y }, visibleRect };
+    },
+    close: () => reader.close(),
+  };
+}
+
+async function writeTile(services: AppServices, readers: ClipReader[], tile: Rect, writer: ImageWriter): Promise<void> {
+  const frames: PositionedFrame[] = [];
+  try {
+    for (const reader of readers) {
+      const frame = await reader.readFrame(tile);
+      if (frame) frames.push(frame);
+    }
+    writer.writeRegion(await services.backgroundRuntime.runWorklet(renderTile, tile, [...frames]), tile);
+  } finally {
+    for (const { frame } of frames) frame.source.image.dispose();
+  }
+}
+
+async function writeTiles(services: AppServices, request: StillRequest, writer: ImageWriter): Promise<void> {
+  const readers: ClipReader[] = [];
+  try {
+    for (const clip of request.composition.clips) readers.push(await openClipReader(services, request, clip));
+    const tiles = splitIntoTiles(request.size, TILE_EDGE);
+    for (const [index, tile] of tiles.entries()) {
+      await writeTile(services, readers, tile, writer);
+      throwIfAborted(request.signal);
+      request.onProgress?.((RENDER_PROGRESS_SHARE * (index + 1)) / tiles.length);
+    }
+  } finally {
+    for (const reader of readers) reader.close();
+  }
+}
+
+/** Renders a still composition, tile by tile, to an image file. Call it from a task of the render queue. */
+export async function renderStill(services: AppServices, request: StillRequest): Promise<void> {
+  const writer = services.imageCodec.createWriter(request.size);
+  try {
+    await writeTiles(services, request, writer);
+    await writer.encodeFile(request.outputPath, request.encodeOptions);
+  } finally {
+    writer.close();
+  }
+  throwIfAborted(request.signal);
+  request.onProgress?.(1);
+}

@@ -1,0 +1,47 @@
+import { limitLongEdge, toFractionRect } from '../domain/geometry';
+import type { MediaSource } from '../domain/project';
+import type { SourceImage } from '../render/frame';
+import { createRasterImage } from '../render/image';
+import type { SourceRegion } from '../render/sourceRegion';
+import { getDocumentPath } from '../storage/files';
+import type { AppServices } from './AppServices';
+
+/** Decodes regions of one source into images for `drawFrame`. */
+export interface SourceReader {
+  readRegion(sourceRegion: SourceRegion): Promise<SourceImage>;
+  close(): void;
+}
+
+export async function openSourceReader(
+  { fileSystem, imageCodec }: AppServices,
+  source: MediaSource,
+): Promise<SourceReader> {
+  const reader = await imageCodec.openReader(getDocumentPath(fileSystem, source.sourceUri));
+  return {
+    readRegion: async ({ scaledSize, region }) => ({
+      image: createRasterImage(await reader.decodeRegion(scaledSize, region), region, 'rgba8'),
+      bounds: toFractionRect(region, scaledSize),
+      sourceSize: { width: source.width, height: source.height },
+    }),
+    close: () => reader.close(),
+  };
+}
+
+export async function loadSourceRegion(
+  services: AppServices,
+  source: MediaSource,
+  sourceRegion: SourceRegion,
+): Promise<SourceImage> {
+  const reader = await openSourceReader(services, source);
+  try {
+    return await reader.readRegion(sourceRegion);
+  } finally {
+    reader.close();
+  }
+}
+
+/** Decodes all of `source` with a long edge of at most `maxEdge` pixels. */
+export function loadSourceImage(services: AppServices, source: MediaSource, maxEdge: number): Promise<SourceImage> {
+  const scaledSize = limitLongEdge(source, maxEdge);
+  return loadSourceRegion(services, source, { scaledSize, region: { x: 0, y: 0, ...scaledSize } });
+}

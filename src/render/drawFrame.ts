@@ -1,0 +1,35 @@
+import { ClipOp, Skia, type SkCanvas } from '@shopify/react-native-skia';
+import type { Point, Rect } from '../domain/geometry';
+import type { Frame } from './frame';
+import { createGradeShader } from './gradeShader';
+import { disposeAfterFrame, runInFrameScope } from './renderContext';
+
+/**
+ * Draws the edited frame from the canvas origin to `frame.size`. Everything that the app shows or exports goes
+ * through this function. It does no I/O and runs on any runtime.
+ */
+export function drawFrame(canvas: SkCanvas, frame: Frame): void {
+  'worklet';
+  runInFrameScope(() => {
+    const paint = disposeAfterFrame(Skia.Paint());
+    paint.setAntiAlias(false);
+    paint.setShader(createGradeShader(frame));
+    canvas.drawRect({ x: 0, y: 0, width: frame.size.width, height: frame.size.height }, paint);
+  });
+}
+
+/** A frame with its top left corner at `origin`, of which only `visibleRect` is drawn. Both are in canvas pixels. */
+export interface PositionedFrame {
+  frame: Frame;
+  origin: Point;
+  visibleRect: Rect;
+}
+
+export function drawPositionedFrame(canvas: SkCanvas, { frame, origin, visibleRect }: PositionedFrame): void {
+  'worklet';
+  canvas.save();
+  canvas.clipRect(visibleRect, ClipOp.Intersect, false);
+  canvas.translate(origin.x, origin.y);
+  drawFrame(canvas, frame);
+  canvas.restore();
+}

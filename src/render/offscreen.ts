@@ -1,0 +1,68 @@
+import {
+  AlphaType,
+  ClipOp,
+  ColorType,
+  ImageFormat,
+  Skia,
+  type SkCanvas,
+  type SkSurface,
+} from '@shopify/react-native-skia';
+import type { Rect } from '../domain/geometry';
+import { drawFrame, drawPositionedFrame, type PositionedFrame } from './drawFrame';
+import type { Frame } from './frame';
+import { createRasterImage } from './image';
+import { disposeAfterFrame, getRenderContext, runInFrameScope } from './renderContext';
+
+/** The source region of a straightened tile is up to √2 times larger, and must fit a 4096 px texture. */
+export const TILE_EDGE = 2048;
+
+const THUMBNAIL_QUALITY = 90;
+
+function getOffscreenSurface(): SkSurface {
+  'worklet';
+  const context = getRenderContext();
+  context.offscreenSurface ??= Skia.Surface.MakeOffscreen(TILE_EDGE, TILE_EDGE);
+  if (!context.offscreenSurface) throw new Error(`Cannot create a ${TILE_EDGE}×${TILE_EDGE} offscreen surface`);
+  return context.offscreenSurface;
+}
+
+/** Returns the 8-bit RGBA pixels that `draw` puts in `tile`, which is at most `TILE_EDGE` pixels per side. */
+export function renderPixels(tile: Rect, draw: (canvas: SkCanvas) => void): ArrayBuffer {
+  'worklet';
+  const canvas = getOffscreenSurface().getCanvas();
+  const saveCount = canvas.save();
+  try {
+    canvas.translate(-tile.x, -tile.y);
+    canvas.clipRect(tile, ClipOp.Intersect, false);
+    canvas.clear(Skia.Color('black'));
+    draw(canvas);
+  } finally {
+    canvas.restoreToCount(saveCount);
+  }
+  const { width, height } = tile;
+  const pixels = canvas.readPixels(0, 0, {
+    width,
+    height,
+    colorType: ColorType.RGBA_8888,
+    alphaType: AlphaType.Premul,
+  });
+  if (!pixels) throw new Error(`Cannot read ${width}×${height} pixels from the offscreen surface`);
+  return pixels.buffer as ArrayBuffer;
+}
+
+export function renderTile(tile: Rect, frames: PositionedFrame[]): ArrayBuffer {
+  'worklet';
+  return renderPixels(tile, (canvas) => {
+    for (const frame of frames) drawPositionedFrame(canvas, frame);
+  });
+}
+
+/** Returns a small frame as a JPEG data URI for `<Image>`. */
+export function renderDataUri(frame: Frame): string {
+  'worklet';
+  const pixels = renderPixels({ x: 0, y: 0, ...frame.size }, (canvas) => drawFrame(canvas, frame));
+  return runInFrameScope(() => {
+    const image = disposeAfterFrame(createRasterImage(pixels, frame.size, 'rgba8'));
+    return `data:image/jpeg;base64,${image.encodeToBase64(ImageFormat.JPEG, THUMBNAIL_QUALITY)}`;
+  });
+}

@@ -1,0 +1,45 @@
+import {
+  composeTransforms,
+  createScaling,
+  createTranslation,
+  type AffineTransform,
+} from '../../../domain/affineTransform';
+import { getCropTransform } from '../../../domain/editStack/crop';
+import type { Frame } from '../../frame';
+import type { GradeStage } from '../../gradeStage';
+import { createImageShader, type Sampling } from '../../image';
+
+const ALIGNMENT_TOLERANCE = 1e-6;
+/** Below this scale bilinear filtering skips texels and aliases. */
+const MIN_BILINEAR_SCALE = 0.7;
+
+/** Returns the transform from pixels of the source image to pixels of the frame. */
+function getImageTransform({ source, editStack, size }: Frame): AffineTransform {
+  'worklet';
+  const { image, bounds, sourceSize } = source;
+  return composeTransforms([
+    createScaling(bounds.width / image.width(), bounds.height / image.height()),
+    createTranslation(bounds.x, bounds.y),
+    getCropTransform(sourceSize, editStack.crop),
+    createScaling(size.width, size.height),
+  ]);
+}
+
+function selectSampling(transform: AffineTransform): Sampling {
+  'worklet';
+  const scale = Math.hypot(transform[0], transform[3]);
+  const isIntegral = transform.every((value) => Math.abs(value - Math.round(value)) < ALIGNMENT_TOLERANCE);
+  if (isIntegral && Math.round(scale) === 1) return 'nearest';
+  return scale < MIN_BILINEAR_SCALE ? 'mipmap' : 'linear';
+}
+
+/** Samples the source through the crop. */
+export function createSourceStage(frame: Frame): GradeStage {
+  'worklet';
+  const transform = getImageTransform(frame);
+  return {
+    encoding: 'display',
+    children: { sourceImage: createImageShader(frame.source.image, selectSampling(transform), transform) },
+    statement: 'color = sourceImage.eval(position).rgb;',
+  };
+}

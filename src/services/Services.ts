@@ -1,0 +1,43 @@
+import type { DatabaseDriver } from './DatabaseDriver';
+import type { FileSystem } from './FileSystem';
+import type { Gallery } from './Gallery';
+import type { ImageCodec } from './ImageCodec';
+import type { PickedFile } from './PickedFile';
+
+export interface DocumentPicker {
+  /** Opens the system's file picker. Returns no files if the user cancels. */
+  pickFiles(): Promise<PickedFile[]>;
+}
+
+export interface ShareSheet {
+  /** Opens the system's share sheet. Dismissing it is not an error. */
+  shareFile(path: string, mimeType: string): Promise<void>;
+}
+
+export interface Haptics {
+  /** Marks a neutral value, a limit or a dial stop. */
+  playTick: () => void;
+}
+
+/** A long-lived JavaScript runtime on its own thread, with its own GPU context. */
+export interface BackgroundRuntime {
+  runWorklet<Args extends unknown[], Result>(worklet: (...args: Args) => Result, ...args: Args): Promise<Result>;
+}
+
+export interface Localization {
+  /** Returns ISO 639-1 codes, from the most to the least preferred. */
+  getPreferredLanguages(): string[];
+}
+
+/** Everything that the app needs from the phone. An entry point passes it to `createApp`. */
+export interface Services {
+  backgroundRuntime: BackgroundRuntime;
+  databaseDriver: DatabaseDriver;
+  documentPicker: DocumentPicker;
+  fileSystem: FileSystem;
+  gallery: Gallery;
+  haptics: Haptics;
+  imageCodec: ImageCodec;
+  localization: Localization;
+  shareSheet: ShareSheet;
+}

@@ -1,0 +1,51 @@
+import { Q, type Model } from '@nozbe/watermelondb';
+import { getDocumentPath } from './files';
+import { FileReferenceModel } from './models/FileReferenceModel';
+import type { Storage } from './Storage';
+
+function getReferences({ database }: Storage) {
+  return database.get<FileReferenceModel>(FileReferenceModel.table);
+}
+
+async function deleteUnreferencedFiles(storage: Storage, candidatePaths: string[]): Promise<void> {
+  if (candidatePaths.length === 0) return;
+  const unreferencedPaths = new Set(candidatePaths);
+  const references = await getReferences(storage)
+    .query(Q.where('path', Q.oneOf([...unreferencedPaths])))
+    .fetch();
+  for (const { path } of references) unreferencedPaths.delete(path);
+  for (const path of unreferencedPaths) await storage.fileSystem.deletePath(getDocumentPath(storage.fileSystem, path));
+}
+
+/**
+ * Commits the records of `prepareRecords` in one transaction with each owner's complete list of needed files, then
+ * deletes the files that lost their last reference. Must be called inside `database.write`.
+ */
+export async function commitWithFileReferences(
+  storage: Storage,
+  pathsByOwnerId: Map<string, string[]>,
+  prepareRecords: () => Model[],
+): Promise<void> {
+  const references = await getReferences(storage)
+    .query(Q.where('owner_id', Q.oneOf([...pathsByOwnerId.keys()])))
+    .fetch();
+  const unrecordedPaths = new Map([...pathsByOwnerId].map(([ownerId, paths]) => [ownerId, new Set(paths)]));
+  const staleReferences: FileReferenceModel[] = [];
+  for (const reference of references) {
+    const isNeeded = unrecordedPaths.get(reference.ownerId)?.delete(reference.path);
+    if (!isNeeded) staleReferences.push(reference);
+  }
+  const newReferences = [...unrecordedPaths].flatMap(([ownerId, paths]) =>
+    [...paths].map((path) => ({ ownerId, path })),
+  );
+
+  await storage.database.batch([
+    ...prepareRecords(),
+    ...newReferences.map((fields) => getReferences(storage).prepareCreate((record) => Object.assign(record, fields))),
+    ...staleReferences.map((reference) => reference.prepareDestroyPermanently()),
+  ]);
+  await deleteUnreferencedFiles(
+    storage,
+    staleReferences.map(({ path }) => path),
+  );
+}

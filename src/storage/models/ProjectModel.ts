@@ -1,0 +1,44 @@
+import { Model } from '@nozbe/watermelondb';
+import { field, json } from '@nozbe/watermelondb/decorators';
+import type { CaptureMetadata, ColorSpace, Project, ProjectType, SignalRange } from '../../domain/project';
+
+export class ProjectModel extends Model {
+  static table = 'projects';
+
+  @field('folder_id') folderId!: string | null;
+  @field('type') type!: ProjectType;
+  @field('name') name!: string;
+  @field('source_uri') sourceUri!: string;
+  @field('raw_uri') rawUri!: string | null;
+  @field('width') width!: number;
+  @field('height') height!: number;
+  @field('duration_ms') durationMs!: number | null;
+  @field('color_space') colorSpace!: ColorSpace;
+  @field('source_encoding') sourceEncoding!: string | null;
+  @field('signal_range') signalRange!: SignalRange;
+  @json('metadata_json', (metadata: CaptureMetadata) => metadata) metadata!: CaptureMetadata;
+  @field('edit_stack_id') editStackId!: string;
+  @field('created_at') createdAt!: number;
+  @field('edited_at') editedAt!: number;
+
+  toProject(): Project {
+    return {
+      id: this.id,
+      folderId: this.folderId,
+      type: this.type,
+      name: this.name,
+      sourceUri: this.sourceUri,
+      rawUri: this.rawUri,
+      width: this.width,
+      height: this.height,
+      durationMs: this.durationMs,
+      colorSpace: this.colorSpace,
+      sourceEncoding: this.sourceEncoding,
+      signalRange: this.signalRange,
+      metadata: this.metadata,
+      editStackId: this.editStackId,
+      createdAt: this.createdAt,
+      updatedAt: this.editedAt,
+    };
+  }
+}

@@ -1,0 +1,76 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import SQLiteAdapter from '@nozbe/watermelondb/adapters/sqlite';
+import logger from '@nozbe/watermelondb/utils/common/logger';
+import { openAppServices } from '../../src/jobs/AppServices';
+import { importLut } from '../../src/jobs/importLut';
+import { importMedia } from '../../src/jobs/importMedia';
+import type { Services } from '../../src/services/Services';
+import { createCubeText, invertColor } from '../support/cubeText';
+import { createSolidPng } from '../support/images';
+import { createNodeFileSystem } from './nodeFileSystem';
+import { sharpImageCodec } from './sharpImageCodec';
+
+logger.silence();
+
+const suiteDirectory = mkdtempSync(path.join(tmpdir(), 'color-grading-test-'));
+afterAll(() => rmSync(suiteDirectory, { recursive: true, maxRetries: 5 }));
+
+export function createStorageRoot() {
+  return mkdtempSync(path.join(suiteDirectory, 'storage-'));
+}
+
+/** Returns services on real SQLite and real files. Passing the same `rootDirectory` again simulates a restart. */
+export function createTestServices(overrides = {}, rootDirectory = createStorageRoot()): Services {
+  const fileSystem = createNodeFileSystem(rootDirectory);
+  const databasePath = `${rootDirectory}/library.db`;
+  return {
+    backgroundRuntime: { runWorklet: async (worklet, ...args) => worklet(...args) },
+    databaseDriver: {
+      filePaths: [databasePath],
+      async openAdapter(schema, migrations) {
+        const adapter = new SQLiteAdapter({ dbName: databasePath, schema, migrations });
+        await adapter.initializingPromise;
+        return adapter;
+      },
+    },
+    documentPicker: { pickFiles: async () => [] },
+    fileSystem,
+    gallery: {
+      requestReadAccess: async () => 'granted',
+      getPage: async () => ({ items: [] }),
+      saveFile: jest.fn(async () => {}),
+    },
+    haptics: { playTick: jest.fn() },
+    imageCodec: sharpImageCodec,
+    localization: { getPreferredLanguages: () => ['en'] },
+    shareSheet: { shareFile: jest.fn(async () => {}) },
+    ...overrides,
+  };
+}
+
+export function openTestServices(overrides?, rootDirectory?) {
+  return openAppServices(createTestServices(overrides, rootDirectory));
+}
+
+export function createPickedFile(name, content) {
+  return { name, copyTo: (destinationPath) => writeFile(destinationPath, content) };
+}
+
+export async function importTestPhoto(services, name = 'photo.png') {
+  return importMedia(services, createPickedFile(name, await createSolidPng([200, 100, 50])));
+}
+
+export function importInvertingLut(services) {
+  return importLut(services, createPickedFile('Invert.cube', createCubeText(2, invertColor)));
+}
+
+/** Resolves with the first result of a live query. */
+export async function readLiveQuery(query) {
+  let unsubscribe;
+  const value = await new Promise((resolve, reject) => (unsubscribe = query(resolve, reject)));
+  unsubscribe();
+  return value;
+}
