@@ -55,7 +55,7 @@ export function checkXcodeProject(): void {
   const project = XcodeProject.open('ios/ColorGrading.xcodeproj/project.pbxproj');
   const builtNames = [...project.values()]
     .filter((object) => PBXBuildFile.is(object))
-    .map((file) => file.props.fileRef?.getDisplayName());
+    .map((file) => String(file.props.fileRef?.getDisplayName()));
   const missingFiles = listSourceFiles('ios/*.swift').filter((file) => !builtNames.includes(path.basename(file)));
   if (missingFiles.length > 0) throw new Error(`No Xcode target compiles ${missingFiles.join(', ')}`);
 }

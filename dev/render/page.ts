@@ -9,7 +9,6 @@ import { openAppServices, type AppServices } from '../../src/jobs/AppServices';
 import { createPhotoExportTask } from '../../src/jobs/exportPhoto';
 import { importLut } from '../../src/jobs/importLut';
 import { importMedia } from '../../src/jobs/importMedia';
-import type { PickedFile } from '../../src/services/PickedFile';
 import { deleteTemporaryFiles } from '../../src/storage/files';
 import { deleteProjects } from '../../src/storage/projectRepository';
 import { createBrowserServices } from '../standIns/createBrowserServices';

@@ -29,6 +29,7 @@ for (const fileName of listCorpusFiles('formats')) {
     const reference = runProgram('convert', [
       inputPath,
       '-auto-orient',
+      '+repage',
       ...conversion,
       '-background',
       'white',

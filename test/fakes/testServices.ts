@@ -8,6 +8,7 @@ import { openAppServices } from '../../src/jobs/AppServices';
 import { importLut } from '../../src/jobs/importLut';
 import { importMedia } from '../../src/jobs/importMedia';
 import type { Services } from '../../src/services/Services';
+import { openDatabase } from '../../src/storage/openDatabase';
 import { createCubeText, invertColor } from '../support/cubeText';
 import { createSolidPng } from '../support/images';
 import { createNodeFileSystem } from './nodeFileSystem';
@@ -53,6 +54,11 @@ export function createTestServices(overrides = {}, rootDirectory = createStorage
 
 export function openTestServices(overrides?, rootDirectory?) {
   return openAppServices(createTestServices(overrides, rootDirectory));
+}
+
+/** Opens the database again. A `Database` caches its records, so it does not see what a rendered app has changed. */
+export async function reopenStorage(services) {
+  return { ...services, database: await openDatabase(services) };
 }
 
 export function createPickedFile(name, content) {

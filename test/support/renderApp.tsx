@@ -1,4 +1,4 @@
-import { configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { createApp } from '../../src/app/createApp';
 
 configure({ asyncUtilTimeout: 30_000 });
@@ -11,5 +11,6 @@ export async function renderApp(services) {
 }
 
 export async function pressControl(name, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
 }

@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { importTestPhoto, openTestServices } from '../../../test/fakes/testServices';
+import { importTestPhoto, openTestServices, reopenStorage } from '../../../test/fakes/testServices';
 import { pressControl, renderApp } from '../../../test/support/renderApp';
 import { getStoredProject } from '../../storage/projectRepository';
 
@@ -8,7 +8,7 @@ async function openEditor() {
   const project = await importTestPhoto(services);
   await renderApp(services);
   await pressControl(/^photo,/);
-  return async () => (await getStoredProject(services, project.id)).history.present;
+  return async () => (await getStoredProject(await reopenStorage(services), project.id)).history.present;
 }
 
 test('a screen reader can change a slider', async () => {

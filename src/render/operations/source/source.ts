@@ -12,6 +12,8 @@ import { createImageShader, type Sampling } from '../../image';
 const ALIGNMENT_TOLERANCE = 1e-6;
 /** Below this scale bilinear filtering skips texels and aliases. */
 const MIN_BILINEAR_SCALE = 0.7;
+/** Samplers have half precision, whose error a steep LUT or log curve would amplify. */
+const RESTORE_CODE_VALUES = 'color = floor(color * 255.0 + 0.5) / 255.0;';
 
 /** Returns the transform from pixels of the source image to pixels of the frame. */
 function getImageTransform({ source, editStack, size }: Frame): AffineTransform {
@@ -37,9 +39,10 @@ function selectSampling(transform: AffineTransform): Sampling {
 export function createSourceStage(frame: Frame): GradeStage {
   'worklet';
   const transform = getImageTransform(frame);
+  const sampling = selectSampling(transform);
   return {
     encoding: 'display',
-    children: { sourceImage: createImageShader(frame.source.image, selectSampling(transform), transform) },
-    statement: 'color = sourceImage.eval(position).rgb;',
+    children: { sourceImage: createImageShader(frame.source.image, sampling, transform) },
+    statement: `color = sourceImage.eval(position).rgb; ${sampling === 'nearest' ? RESTORE_CODE_VALUES : ''}`,
   };
 }
