@@ -1,20 +1,28 @@
 import { parseConfig } from '../src/config';
 import { startServer, stopOnSignal } from '../src/startServer';
+import { DEV_ENVIRONMENT } from './devEnvironment';
+import { fakePurchaseVerifier } from './fakePurchaseVerifier';
 import { createDatabaseIfMissing, getLocalDatabaseUrl } from './localDatabase';
+import { startMailReceiver } from './mailReceiver';
 
 async function runDevServer(): Promise<void> {
-  const config = parseConfig({ LOG_LEVEL: 'warn', ...process.env, DATABASE_URL: getLocalDatabaseUrl() });
+  const databaseUrl = getLocalDatabaseUrl();
   try {
-    await createDatabaseIfMissing(config.DATABASE_URL);
+    await createDatabaseIfMissing(databaseUrl);
   } catch (error) {
     console.warn(
       `PostgreSQL is unavailable (${String(error)}). Start it or set DATABASE_URL. The app runs without the server.`,
     );
     return;
   }
-  const server = await startServer(config);
+  const mailReceiver = await startMailReceiver(({ recipient, code, message }) =>
+    console.log(code ? `Sign-in code for ${recipient}: ${code}` : message),
+  );
+  const environment = { ...DEV_ENVIRONMENT, DATABASE_URL: databaseUrl, SMTP_URL: mailReceiver.url, ...process.env };
+  const server = await startServer(parseConfig(environment), { purchaseVerifiers: { apple: fakePurchaseVerifier } });
   console.log(`Server: http://localhost:${server.port}`);
   await stopOnSignal(server);
+  await mailReceiver.stop();
 }
 
 void runDevServer();

@@ -1,9 +1,21 @@
+import type { Transporter } from 'nodemailer';
 import type { Logger } from 'pino';
+import type { SessionTokens } from './auth/sessionTokens';
+import type { PurchaseVerifiers } from './billing/PurchaseVerifier';
 import type { Config } from './config';
 import type { Database } from './database/database';
+import type { RateLimiter } from './http/rateLimiter';
 
-export interface ServerServices {
+/** What an entry point chooses: the real implementations in production, and stand-ins in development and tests. */
+export interface ExternalServices {
+  purchaseVerifiers: PurchaseVerifiers;
+}
+
+export interface ServerServices extends ExternalServices {
   config: Config;
   database: Database;
   logger: Logger;
+  mailTransport: Transporter;
+  rateLimiter: RateLimiter;
+  sessionTokens: SessionTokens;
 }

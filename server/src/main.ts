@@ -1,4 +1,7 @@
+import { createPurchaseVerifiers } from './billing/createPurchaseVerifiers';
 import { parseConfig } from './config';
 import { startServer, stopOnSignal } from './startServer';
 
-void startServer(parseConfig(process.env)).then(stopOnSignal);
+const config = parseConfig(process.env);
+
+void startServer(config, { purchaseVerifiers: createPurchaseVerifiers(config) }).then(stopOnSignal);
