@@ -1,3 +1,4 @@
+import type { CameraEncodingId } from './color/cameraEncodings';
 import type { Size } from './geometry';
 
 export type ProjectType = 'photo' | 'video' | 'timeline' | 'template';
@@ -31,7 +32,7 @@ export interface MediaSource extends Size {
   durationMs: number | null;
   colorSpace: ColorSpace;
   /** The camera's log or HDR encoding, if it has one. */
-  sourceEncoding: string | null;
+  sourceEncoding: CameraEncodingId | null;
   signalRange: SignalRange;
 }
 

@@ -1,7 +1,12 @@
 import type { SkImage } from '@shopify/react-native-skia';
+import type { CameraEncodingId } from '../domain/color/cameraEncodings';
 import type { EditStack } from '../domain/editStack/editStack';
 import type { Rect, Size } from '../domain/geometry';
 import type { Lut, LutTableLayout } from '../domain/lut/lut';
+import type { SignalRange } from '../domain/project';
+
+/** `linear` is scene-linear Rec.709 with middle gray at 0.18. */
+export type SourceEncoding = 'srgb' | 'linear' | CameraEncodingId;
 
 /** Decoded pixels of a source: all of it or a region, at any resolution. */
 export interface SourceImage {
@@ -10,15 +15,28 @@ export interface SourceImage {
   bounds: Rect;
   /** The upright size of the whole source at full resolution. */
   sourceSize: Size;
+  /** By default `srgb`. */
+  encoding?: SourceEncoding;
+  /** The range in which the video decoder read the code values. By default `full`. */
+  signalRange?: SignalRange;
+  /** The clockwise rotation that makes `image` upright, a multiple of 90. By default 0. */
+  rotationDegrees?: number;
+  /** True unless the samples are 8-bit RGB codes. Video converted from YCbCr is finer than that. */
+  hasHighBitDepth?: boolean;
 }
 
 export interface LutTexture extends LutTableLayout {
   atlas: SkImage;
 }
 
+export interface LookTextures extends Lut<LutTexture> {
+  /** The log encoding that the LUT expects. Without one it takes the display image. */
+  inputEncoding?: CameraEncodingId;
+}
+
 /** The files that an edit stack refers to, loaded and ready for the GPU. */
 export interface RenderResources {
-  look: Lut<LutTexture> | null;
+  look: LookTextures | null;
 }
 
 export const NO_RENDER_RESOURCES: RenderResources = { look: null };

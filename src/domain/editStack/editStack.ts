@@ -8,6 +8,7 @@ import { fxSchema } from './fx';
 import { HSL_BANDS, hslSchema } from './hsl';
 import { layerSchema } from './layer';
 import { maskSchema } from './mask';
+import { sourceOverrideSchema } from './sourceOverride';
 import { splitToneSchema } from './splitTone';
 
 export const EDIT_STACK_FORMAT_VERSION = 1;
@@ -15,6 +16,7 @@ export const EDIT_STACK_FORMAT_VERSION = 1;
 const editStackSchema = v.strictObject({
   formatVersion: v.optional(v.literal(EDIT_STACK_FORMAT_VERSION), EDIT_STACK_FORMAT_VERSION),
   logTo709: v.optional(v.boolean(), false),
+  sourceOverride: v.optional(sourceOverrideSchema, {}),
   adjustments: v.optional(adjustmentsSchema, {}),
   curves: v.optional(curvesSchema, {}),
   hsl: v.optional(hslSchema, () => HSL_BANDS.map(() => ({}))),

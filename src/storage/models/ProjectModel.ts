@@ -14,7 +14,7 @@ export class ProjectModel extends Model {
   @field('height') height!: number;
   @field('duration_ms') durationMs!: number | null;
   @field('color_space') colorSpace!: ColorSpace;
-  @field('source_encoding') sourceEncoding!: string | null;
+  @field('source_encoding') sourceEncoding!: Project['sourceEncoding'];
   @field('signal_range') signalRange!: SignalRange;
   @json('metadata_json', (metadata: CaptureMetadata) => metadata) metadata!: CaptureMetadata;
   @field('edit_stack_id') editStackId!: string;

@@ -1,14 +1,30 @@
-import { mapVector } from '../../../domain/color/matrix';
+import { CAMERA_ENCODINGS, type CameraEncodingId } from '../../../domain/color/cameraEncodings';
+import { invertMatrix, mapVector, transposeMatrix } from '../../../domain/color/matrix';
 import { isOperationActive, type Frame, type LutTexture } from '../../frame';
 import type { GradeStage } from '../../gradeStage';
 import { createImageShader } from '../../image';
 import type { ShaderCode } from '../../shader';
+import { CAMERA_CURVE_SKSL } from '../../sksl/cameraCurves';
 import { CHANNELS_SKSL } from '../../sksl/color';
+import { SCENE_RENDERING_SKSL } from '../toneMapping/sceneRendering';
 import { getCubeSksl, getShaperSksl } from './lutSksl';
 
 /** An SkSL expression of type `float3` with the code that it depends on. */
 interface ColorExpression extends Required<ShaderCode> {
   expression: string;
+}
+
+/** Returns the image as the LUT expects it. Undoing the scene rendering keeps the effect of the earlier operations. */
+function getLutInput(inputEncoding: CameraEncodingId | undefined): ColorExpression {
+  'worklet';
+  if (!inputEncoding) return { uniforms: {}, children: {}, definitions: [CHANNELS_SKSL], expression: 'color' };
+  const { curve, toRec709 } = CAMERA_ENCODINGS[inputEncoding];
+  return {
+    uniforms: { lookFromRec709: transposeMatrix(invertMatrix(toRec709)).flat() },
+    children: {},
+    definitions: [CHANNELS_SKSL, SCENE_RENDERING_SKSL, CAMERA_CURVE_SKSL[curve]],
+    expression: `${curve}Encode(lookFromRec709 * recoverScene(decodeSrgb(color)))`,
+  };
 }
 
 /** Returns `input` mapped through `table`, or `input` itself if the LUT has no such table. */
@@ -38,16 +54,11 @@ export function createLookStage(frame: Frame): GradeStage | null {
   const { look } = frame.resources;
   const { lookId, lookStrength } = frame.editStack;
   if (lookId === null || !look || !isOperationActive(frame, 'look', [lookStrength])) return null;
-  const input = {
-    uniforms: { lookStrength: lookStrength / 100 },
-    children: {},
-    definitions: [CHANNELS_SKSL],
-    expression: 'color',
-  };
-  const shaped = appendLookup(input, look.shaper, 'lookShaper', getShaperSksl);
+  const shaped = appendLookup(getLutInput(look.inputEncoding), look.shaper, 'lookShaper', getShaperSksl);
   const { expression, ...code } = appendLookup(shaped, look.cube, 'lookCube', getCubeSksl);
   return {
     ...code,
+    uniforms: { ...code.uniforms, lookStrength: lookStrength / 100 },
     encoding: 'display',
     statement: `color = mix(saturate(color), saturate(${expression}), lookStrength);`,
   };

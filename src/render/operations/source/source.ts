@@ -1,5 +1,6 @@
 import {
   composeTransforms,
+  createRotation,
   createScaling,
   createTranslation,
   type AffineTransform,
@@ -8,6 +9,7 @@ import { getCropTransform } from '../../../domain/editStack/crop';
 import type { Frame } from '../../frame';
 import type { GradeStage } from '../../gradeStage';
 import { createImageShader, type Sampling } from '../../image';
+import { getDecodeStage } from './decodeSource';
 
 const ALIGNMENT_TOLERANCE = 1e-6;
 /** Below this scale bilinear filtering skips texels and aliases. */
@@ -20,7 +22,11 @@ function getImageTransform({ source, editStack, size }: Frame): AffineTransform 
   'worklet';
   const { image, bounds, sourceSize } = source;
   return composeTransforms([
-    createScaling(bounds.width / image.width(), bounds.height / image.height()),
+    createScaling(1 / image.width(), 1 / image.height()),
+    createTranslation(-0.5, -0.5),
+    createRotation(source.rotationDegrees ?? 0),
+    createTranslation(0.5, 0.5),
+    createScaling(bounds.width, bounds.height),
     createTranslation(bounds.x, bounds.y),
     getCropTransform(sourceSize, editStack.crop),
     createScaling(size.width, size.height),
@@ -35,14 +41,16 @@ function selectSampling(transform: AffineTransform): Sampling {
   return scale < MIN_BILINEAR_SCALE ? 'mipmap' : 'linear';
 }
 
-/** Samples the source through the crop. */
+/** Samples the source through the crop, and decodes it. */
 export function createSourceStage(frame: Frame): GradeStage {
   'worklet';
   const transform = getImageTransform(frame);
   const sampling = selectSampling(transform);
+  const hasExactCodes = sampling === 'nearest' && !frame.source.hasHighBitDepth && frame.source.encoding !== 'linear';
+  const decode = getDecodeStage(frame);
   return {
-    encoding: 'display',
+    ...decode,
     children: { sourceImage: createImageShader(frame.source.image, sampling, transform) },
-    statement: `color = sourceImage.eval(position).rgb; ${sampling === 'nearest' ? RESTORE_CODE_VALUES : ''}`,
+    statement: `color = sourceImage.eval(position).rgb; ${hasExactCodes ? RESTORE_CODE_VALUES : ''} ${decode.statement}`,
   };
 }

@@ -1,6 +1,8 @@
 import { isOperationActive, type Frame } from '../../frame';
 import type { GradeStage } from '../../gradeStage';
 import { CHANNELS_SKSL } from '../../sksl/color';
+import { getSourceEncoding } from '../source/sourceEncoding';
+import { SCENE_RENDERING_SKSL } from './sceneRendering';
 
 const SHOULDER_SKSL = `
 const float SHOULDER_START = 0.7;
@@ -13,9 +15,19 @@ float3 compressHighlights(float3 color, float sourceWhite) {
   return remapChannelRange(color, range, min(range, SHOULDER_START) + excess / (1.0 + excess * compression));
 }`;
 
-/** Rolls off the highlights that positive exposure pushes above white, which would otherwise clip and change hue. */
+/**
+ * Renders a log, HDR or RAW source for the display. In an sRGB source it only rolls off the highlights that positive
+ * exposure pushes above white, which would otherwise clip and change hue.
+ */
 export function createToneMappingStage(frame: Frame): GradeStage | null {
   'worklet';
+  if (getSourceEncoding(frame) !== 'srgb') {
+    return {
+      encoding: 'linear',
+      definitions: [CHANNELS_SKSL, SCENE_RENDERING_SKSL],
+      statement: 'color = renderScene(color);',
+    };
+  }
   const headroomEv = Math.max(0, frame.editStack.adjustments.exposure);
   if (!isOperationActive(frame, 'exposure', [headroomEv])) return null;
   return {
