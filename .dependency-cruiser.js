@@ -15,6 +15,8 @@ const PHONE_ONLY_PACKAGES = [
   '@react-native-camera-roll/camera-roll',
   '@react-native-documents/picker',
   'react-native-haptic-feedback',
+  'react-native-iap',
+  'react-native-keychain',
   'react-native-localize',
   'react-native-nitro-modules',
   'react-native-share',

@@ -15,7 +15,8 @@ export default defineConfig({
   use: { baseURL: previewUrl, launchOptions: getChromiumOptions(), actionTimeout: 60_000 },
   webServer: {
     command: 'tsx dev/commands/startPreview.ts',
-    env: { PREVIEW_PORT: previewPort },
+    // Nothing listens on port 0, so the app has no server unless a test starts one.
+    env: { PREVIEW_PORT: previewPort, PORT: '0' },
     url: previewUrl,
     timeout: 180_000,
     reuseExistingServer: 'TEST_PREVIEW_PORT' in process.env,

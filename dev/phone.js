@@ -3,7 +3,9 @@ import { AppRegistry } from 'react-native';
 import { name as appName } from '../app.json';
 import { createApp } from '../src/app/createApp';
 import { createDeviceServices } from '../src/device/createDeviceServices';
+import { createFakeBilling } from './standIns/fakeBilling';
 
-const App = createApp(createDeviceServices());
+const services = createDeviceServices();
+const App = createApp({ ...services, createBilling: (server) => createFakeBilling(server, services.secretStore) });
 
 AppRegistry.registerComponent(appName, () => App);

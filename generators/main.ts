@@ -1,4 +1,5 @@
+import { generateBundledAssets } from './generateBundledAssets';
 import { generateIcons } from './icons/generateIcons';
-import { generateLooks } from './looks/generateLooks';
+import { generateLicenses } from './licenses/generateLicenses';
 
-void Promise.all([generateIcons(), generateLooks('assets')]);
+void Promise.all([generateIcons(), generateBundledAssets('assets'), generateLicenses('assets')]);

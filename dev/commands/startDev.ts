@@ -8,6 +8,7 @@ runMain(async () => {
   // Each process reports its own failure, and the others keep running.
   const { result } = concurrently([
     { name: 'server', command: 'tsx server/dev/main.ts' },
+    { name: 'assets', command: 'tsx dev/commands/generateServerAssets.ts' },
     { name: 'preview', command: 'tsx dev/commands/startPreview.ts' },
     { name: 'metro', command: `react-native start --no-interactive --port ${metroPort}` },
   ]);

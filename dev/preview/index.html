@@ -26,6 +26,7 @@
   </head>
   <body>
     <div id="root"></div>
+    <script src="/environment.js"></script>
     <script src="/vendor/canvaskit-wasm/bin/full/canvaskit.js"></script>
     <script type="module">
       // `entry` selects another entry point, for the render command and benchmarks. `release` turns off development checks.

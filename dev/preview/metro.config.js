@@ -11,9 +11,13 @@ const STATIC_DIRECTORIES = [
   ['/vendor/', path.join(projectRoot, 'node_modules')],
 ];
 
+const ENVIRONMENT_SCRIPT = `globalThis.DEV_SERVER_URL = 'http://localhost:${process.env.PORT ?? 3000}';`;
+
 function serveStaticFiles(request, response, serveBundles) {
   const [pathname] = request.url.split('?');
   if (pathname === '/') return send(request, 'index.html', { root: __dirname }).pipe(response);
+  if (pathname === '/environment.js')
+    return response.setHeader('Content-Type', 'text/javascript').end(ENVIRONMENT_SCRIPT);
   const [prefix, root] = STATIC_DIRECTORIES.find(([candidate]) => pathname.startsWith(candidate)) ?? [];
   return prefix ? send(request, pathname.slice(prefix.length), { root }).pipe(response) : serveBundles();
 }

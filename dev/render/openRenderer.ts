@@ -2,10 +2,12 @@ import type { Browser, Download } from '@playwright/test';
 import * as v from 'valibot';
 import { openEntryPage } from '../preview/openEntryPage';
 import { renderJobSchema } from './renderJob';
+import { serveGeneratedAssets } from './serveGeneratedAssets';
 
 /** Returns a function that runs one render job at a time. It rejects with the app's message, and then writes no file. */
 export async function openRenderer(browser: Browser, previewUrl: string): Promise<(job: unknown) => Promise<void>> {
   const page = await openEntryPage(browser, previewUrl, 'dev/render/page', 'runRenderJob');
+  await serveGeneratedAssets(page);
   let handleDownload: ((download: Download) => void) | undefined;
   page.on('download', (download) => handleDownload?.(download));
 

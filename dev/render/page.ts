@@ -1,4 +1,5 @@
 // The browser side of the render command. It only connects the app's own jobs to file inputs and a download.
+import { ASSET_CATALOG } from '../../src/domain/asset';
 import { parseEditStack } from '../../src/domain/editStack/editStack';
 import { getUserLookId } from '../../src/domain/look';
 import { DEFAULT_PHOTO_EXPORT_SETTINGS, PHOTO_FORMATS, type PhotoFormat } from '../../src/domain/photoExport';
@@ -43,7 +44,10 @@ async function renderJob(services: AppServices, job: RenderJob): Promise<void> {
   }
 }
 
-void openAppServices(createBrowserServices()).then((services) => {
+// The command runs without a server: `serveGeneratedAssets` provides the files that the app would download.
+const catalog = ASSET_CATALOG.map((asset) => ({ ...asset, isBundled: true }));
+
+void openAppServices(createBrowserServices(), catalog).then((services) => {
   const { t } = createI18n(['en']);
   globalThis.runRenderJob = (job) =>
     renderJob(services, job).then(

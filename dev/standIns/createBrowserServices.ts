@@ -1,16 +1,24 @@
 import LokiJSAdapter from '@nozbe/watermelondb/adapters/lokijs';
+import { urls } from '../../app.json';
 import { yieldToEventLoop } from '../../src/domain/async';
 import type { Services } from '../../src/services/Services';
+import { createFetchDownloader } from './downloader';
+import { createFakeBilling } from './fakeBilling';
 import { browserFileSystem } from './fileSystem';
 import { createBrowserGallery, downloadFile, pickFiles } from './fileTransfer';
 import { openReader } from './imageReader';
 import { createWriter } from './imageWriter';
+import { browserSecretStore } from './secretStore';
+
+/** The address of the development server, which the preview's `/environment.js` defines. */
+declare const DEV_SERVER_URL: string;
 
 const AUTOSAVE_INTERVAL_MS = 50;
 
 export function createBrowserServices(): Services {
   return {
     backgroundRuntime: { runWorklet: (worklet, ...args) => yieldToEventLoop().then(() => worklet(...args)) },
+    createBilling: (server) => createFakeBilling(server, browserSecretStore),
     databaseDriver: {
       filePaths: [],
       openAdapter: (schema, migrations) =>
@@ -26,11 +34,14 @@ export function createBrowserServices(): Services {
         ),
     },
     documentPicker: { pickFiles },
+    downloader: createFetchDownloader(browserFileSystem),
     fileSystem: browserFileSystem,
     gallery: createBrowserGallery(),
     haptics: { playTick: () => undefined },
     imageCodec: { openReader, createWriter, getEncodableFormats: () => ['jpeg', 'png'] },
     localization: { getPreferredLanguages: () => navigator.languages.map((tag) => new Intl.Locale(tag).language) },
+    secretStore: browserSecretStore,
     shareSheet: { shareFile: downloadFile },
+    urls: { ...urls, server: new URLSearchParams(location.search).get('server') ?? DEV_SERVER_URL },
   };
 }

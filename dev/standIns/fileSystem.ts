@@ -64,6 +64,12 @@ export const browserFileSystem: FileSystem = {
     await getDirectory(path, { create: true });
   },
   listDirectory: async (path) => Array.fromAsync((await getDirectory(path)).keys()),
+  listEntries: async (path) =>
+    Array.fromAsync((await getDirectory(path)).values(), async (handle) => ({
+      name: handle.name,
+      isDirectory: handle.kind === 'directory',
+      byteCount: handle instanceof FileSystemFileHandle ? (await handle.getFile()).size : 0,
+    })),
   async deletePath(path) {
     if (await hasPath(path)) await (await getParentDirectory(path)).removeEntry(getBaseName(path), { recursive: true });
   },

@@ -14,6 +14,8 @@ export interface Cast {
 export interface LookDefinition {
   collection: string;
   name: string;
+  /** A premium look is downloaded on first use. The others ship in the app. */
+  premium?: boolean;
   /** From -1 to 1. */
   contrast: number;
   /** The signal levels, from 0 to 1, that black and white map to. */
@@ -112,4 +114,28 @@ export const LOOK_DEFINITIONS: LookDefinition[] = [
     ],
   },
   { collection: 'monochrome', name: 'Silver', contrast: 0.7, levels: [0.03, 0.98], gamma: 0.96, saturation: 0 },
+  {
+    collection: 'film',
+    name: 'Tungsten',
+    premium: true,
+    contrast: 0.45,
+    levels: [0.04, 0.97],
+    saturation: 0.95,
+    shadowCast: { hue: 225, chroma: 0.04 },
+    highlightCast: { hue: 215, chroma: 0.025 },
+    hueChanges: [{ hue: 30, chromaGain: 1.25 }],
+  },
+  {
+    collection: 'cinematic',
+    name: 'Ember',
+    premium: true,
+    contrast: 0.55,
+    levels: [0.03, 0.94],
+    gamma: 1.08,
+    saturation: 0.8,
+    shadowCast: { hue: 35, chroma: 0.03 },
+    highlightCast: { hue: 65, chroma: 0.06 },
+    hueChanges: [{ hue: 250, chromaGain: 0.4 }],
+  },
+  { collection: 'monochrome', name: 'Carbon', premium: true, contrast: 1, levels: [0, 1], gamma: 1.15, saturation: 0 },
 ];

@@ -9,11 +9,7 @@ export function getLocalDatabaseUrl(): string {
 }
 
 /** Runs one statement on a connection of its own. */
-export async function runQuery(
-  databaseUrl: string,
-  statement: string,
-  values: string[] = [],
-): Promise<QueryResult> {
+export async function runQuery(databaseUrl: string, statement: string, values: string[] = []): Promise<QueryResult> {
   const client = new Client({ connectionString: databaseUrl });
   await client.connect();
   try {

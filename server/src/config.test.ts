@@ -1,9 +1,22 @@
+import { DEV_ENVIRONMENT } from '../dev/devEnvironment';
 import { parseConfig } from './config';
 
-test('a missing DATABASE_URL is named', () => {
-  expect(() => parseConfig({})).toThrow('DATABASE_URL');
+const ENVIRONMENT = { ...DEV_ENVIRONMENT, DATABASE_URL: 'postgres://localhost/test', SMTP_URL: 'smtp://localhost' };
+
+test.each(['DATABASE_URL', 'SESSION_SECRET', 'SMTP_URL', 'MAIL_FROM'])('a missing %s is named', (name) => {
+  expect(() => parseConfig({ ...ENVIRONMENT, [name]: undefined })).toThrow(name);
 });
 
 test('an invalid PORT is named', () => {
-  expect(() => parseConfig({ DATABASE_URL: 'postgres://localhost/test', PORT: '70000' })).toThrow('PORT');
+  expect(() => parseConfig({ ...ENVIRONMENT, PORT: '70000' })).toThrow('PORT');
+});
+
+test('a short SESSION_SECRET is refused without being printed', () => {
+  const parseShortSecret = () => parseConfig({ ...ENVIRONMENT, SESSION_SECRET: 'hunter2' });
+  expect(parseShortSecret).toThrow('SESSION_SECRET');
+  expect(parseShortSecret).not.toThrow('hunter2');
+});
+
+test('a partly configured store is refused', () => {
+  expect(() => parseConfig({ ...ENVIRONMENT, APP_STORE_KEY_ID: 'key' })).toThrow('APP_STORE_PRIVATE_KEY');
 });

@@ -25,7 +25,10 @@ export async function startServer(config: Config, externalServices: ExternalServ
   const database = createDatabase(pool);
   await migrateDatabase(database);
   const server = createServer({
-    ...externalServices, config, database, logger,
+    ...externalServices,
+    config,
+    database,
+    logger,
     mailTransport: createTransport({ url: config.SMTP_URL, ...SMTP_TIMEOUTS_MS }),
     rateLimiter: new RateLimiter(pool),
     sessionTokens: await createSessionTokens(config.SESSION_SECRET),

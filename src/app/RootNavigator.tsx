@@ -1,9 +1,13 @@
 import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator, type NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import type { RootRoutes } from '../context/routes';
+import { AccountScreen } from '../features/account/AccountScreen';
 import { EditorScreen } from '../features/editor/EditorScreen';
 import { ExportSheet } from '../features/export/ExportSheet';
 import { LutManagerScreen } from '../features/luts/LutManagerScreen';
+import { PaywallScreen } from '../features/paywall/PaywallScreen';
+import { LicensesScreen } from '../features/settings/LicensesScreen';
+import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { colors } from '../ui/theme';
 import { TabNavigator } from './TabNavigator';
 
@@ -26,6 +30,9 @@ const SHEET_OPTIONS: NativeStackNavigationOptions = {
   contentStyle: { backgroundColor: 'transparent' },
 };
 
+/** For a full screen that can open above a sheet. */
+const MODAL_OPTIONS: NativeStackNavigationOptions = { presentation: 'containedModal', animation: 'slide_from_bottom' };
+
 /** For screens whose horizontal drags would compete with the back swipe. */
 const WORKSPACE_OPTIONS: NativeStackNavigationOptions = { gestureEnabled: false };
 
@@ -39,6 +46,10 @@ export function RootNavigator() {
         <Stack.Screen name="Editor" component={EditorScreen} options={WORKSPACE_OPTIONS} />
         <Stack.Screen name="Export" component={ExportSheet} options={SHEET_OPTIONS} />
         <Stack.Screen name="LutManager" component={LutManagerScreen} />
+        <Stack.Screen name="Paywall" component={PaywallScreen} options={MODAL_OPTIONS} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="Account" component={AccountScreen} />
+        <Stack.Screen name="Licenses" component={LicensesScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

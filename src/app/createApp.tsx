@@ -7,8 +7,10 @@ import { AsyncCache } from '../domain/AsyncCache';
 import { createI18n } from '../i18n/createI18n';
 import { openAppServices, type AppServices } from '../jobs/AppServices';
 import type { Services } from '../services/Services';
+import { getPreference } from '../storage/preferences';
 import { DialogProvider } from '../ui/dialogs/DialogProvider';
 import { colors } from '../ui/theme';
+import { EntitlementRefresher } from './EntitlementRefresher';
 import { ErrorBoundary } from './ErrorBoundary';
 import { RootNavigator } from './RootNavigator';
 import { ServicesProvider } from './ServicesProvider';
@@ -16,9 +18,17 @@ import { ServicesProvider } from './ServicesProvider';
 /** Returns the app's root component, running on `services`. */
 export function createApp(services: Services): ComponentType {
   const i18n = createI18n(services.localization.getPreferredLanguages());
+
+  async function startApp(): Promise<AppServices> {
+    const appServices = await openAppServices(services);
+    const language = await getPreference(appServices, 'language');
+    if (language) await i18n.changeLanguage(language);
+    return appServices;
+  }
+
   // Android mounts the root again when it recreates the activity, and the database must be opened only once.
   const servicesCache = new AsyncCache<AppServices>(1);
-  const getAppServices = () => servicesCache.getOrLoad('services', () => openAppServices(services));
+  const getAppServices = () => servicesCache.getOrLoad('services', startApp);
 
   return function App() {
     return (
@@ -28,6 +38,7 @@ export function createApp(services: Services): ComponentType {
           <I18nextProvider i18n={i18n}>
             <ErrorBoundary>
               <ServicesProvider getAppServices={getAppServices}>
+                <EntitlementRefresher />
                 <DialogProvider>
                   <RootNavigator />
                 </DialogProvider>

@@ -1,5 +1,20 @@
-import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
+import {
+  CommonActions,
+  useNavigation,
+  type NavigationAction,
+  type NavigatorScreenParams,
+} from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { PremiumItem } from '../domain/tier';
+
+/** Why the Paywall opened: a limit of the free tier, or the premium items of the export on the route `routeKey`. */
+export type PaywallReason =
+  { kind: 'photoSize'; limit: number } | { kind: 'premiumItems'; items: PremiumItem[]; routeKey: string };
+
+/** The parameters of a route that renders an `ExportGate`. */
+export interface ExportGateParams {
+  omitsPremiumItems?: boolean;
+}
 
 export type TabRoutes = {
   Library: undefined;
@@ -8,9 +23,13 @@ export type TabRoutes = {
 };
 
 export type RootRoutes = {
+  Account: undefined;
   Editor: { projectId: string };
-  Export: { projectId: string };
+  Export: { projectId: string } & ExportGateParams;
+  Licenses: undefined;
   LutManager: undefined;
+  Paywall: { reason: PaywallReason } | undefined;
+  Settings: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
 };
 
@@ -18,4 +37,9 @@ export type ScreenProps<Route extends keyof RootRoutes> = NativeStackScreenProps
 
 export function useRootNavigation(): NativeStackNavigationProp<RootRoutes> {
   return useNavigation<NativeStackNavigationProp<RootRoutes>>();
+}
+
+/** Returns the action that makes the `ExportGate` on the route `routeKey` continue without its premium items. */
+export function omitPremiumItems(routeKey: string): NavigationAction {
+  return { ...CommonActions.setParams({ omitsPremiumItems: true } satisfies ExportGateParams), source: routeKey };
 }

@@ -1,9 +1,7 @@
-import { createContext, useContext } from 'react';
 import type { Tier } from '../domain/tier';
-
-/** A user without a verified subscription is on the free tier. */
-const TierContext = createContext<Tier>('free');
+import { useServices } from './services';
+import { useObservableValue } from './useObservableValue';
 
 export function useTier(): Tier {
-  return useContext(TierContext);
+  return useObservableValue(useServices().subscription.proExpiresAt) === null ? 'free' : 'pro';
 }

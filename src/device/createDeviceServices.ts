@@ -1,36 +1,47 @@
 import { CameraRoll } from '@react-native-camera-roll/camera-roll';
 import * as documents from '@react-native-documents/picker';
 import * as nativeFs from '@dr.pogodin/react-native-fs';
+import { Platform } from 'react-native';
 import HapticFeedback from 'react-native-haptic-feedback';
+import * as iap from 'react-native-iap';
+import * as keychain from 'react-native-keychain';
 import { getLocales } from 'react-native-localize';
 import { NitroModules } from 'react-native-nitro-modules';
 import Share from 'react-native-share';
 import { createWorkletRuntime, runOnRuntimeAsync } from 'react-native-worklets';
+import { urls } from '../../app.json';
 import type { PlatformFiles } from '../../modules/image-codec/src/PlatformFiles.nitro';
 import type { PlatformImageCodec } from '../../modules/image-codec/src/PlatformImageCodec.nitro';
 import type { Services } from '../services/Services';
+import { createStoreBilling } from './billing';
 import { createDatabaseDriver } from './databaseDriver';
 import { createDocumentPicker } from './documentPicker';
+import { createDownloader } from './downloader';
 import { createFileSystem, toFileUri } from './fileSystem';
 import { createGallery } from './gallery';
 import { requestGalleryAccess } from './galleryAccess';
+import { createSecretStore } from './secretStore';
 
 export function createDeviceServices(): Services {
   const fileSystem = createFileSystem(nativeFs, NitroModules.createHybridObject<PlatformFiles>('PlatformFiles'));
   const workletRuntime = createWorkletRuntime({ name: 'background-render' });
   return {
     backgroundRuntime: { runWorklet: (worklet, ...args) => runOnRuntimeAsync(workletRuntime, worklet, ...args) },
+    createBilling: (server) => createStoreBilling(iap, Platform.OS === 'ios' ? 'apple' : 'google', server),
     databaseDriver: createDatabaseDriver(fileSystem.documentsDirectory),
     documentPicker: createDocumentPicker(documents, fileSystem),
+    downloader: createDownloader(nativeFs),
     fileSystem,
     gallery: createGallery(CameraRoll, requestGalleryAccess, fileSystem),
     haptics: { playTick: () => HapticFeedback.trigger('selection') },
     imageCodec: NitroModules.createHybridObject<PlatformImageCodec>('PlatformImageCodec'),
     localization: { getPreferredLanguages: () => getLocales().map((locale) => locale.languageCode) },
+    secretStore: createSecretStore(keychain),
     shareSheet: {
       async shareFile(path, mimeType) {
         await Share.open({ url: toFileUri(path), type: mimeType, failOnCancel: false });
       },
     },
+    urls,
   };
 }

@@ -25,6 +25,10 @@ export function createFileSystem(nativeFs: typeof NativeFs, files: PlatformFiles
     moveFile: nativeFs.moveFile,
     createDirectory: nativeFs.mkdir,
     listDirectory: nativeFs.readdir,
+    async listEntries(path) {
+      const entries = await nativeFs.readDir(path);
+      return entries.map((entry) => ({ name: entry.name, isDirectory: entry.isDirectory(), byteCount: entry.size }));
+    },
     async deletePath(path) {
       if (await nativeFs.exists(path)) await nativeFs.unlink(path);
     },

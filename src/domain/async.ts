@@ -19,3 +19,34 @@ export interface TaskOptions {
   signal?: AbortSignal;
   onProgress?: (progress: number) => void;
 }
+
+export class TimeoutError extends Error {
+  constructor(timeoutMs: number) {
+    super(`The operation exceeded its timeout of ${timeoutMs} ms`);
+  }
+}
+
+/** Runs `task` until `timeoutMs` passes or `signal` aborts, which reject with a `TimeoutError` or an `AbortError`. */
+export function runWithTimeout<Result>(
+  task: (signal: AbortSignal) => Promise<Result>,
+  timeoutMs: number,
+  signal?: AbortSignal,
+): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    throwIfAborted(signal);
+    const controller = new AbortController();
+    const stopTask = (error: Error) => {
+      reject(error);
+      controller.abort();
+    };
+    const handleAbort = () => stopTask(new AbortError());
+    const timer = setTimeout(() => stopTask(new TimeoutError(timeoutMs)), timeoutMs);
+    signal?.addEventListener('abort', handleAbort);
+    task(controller.signal)
+      .finally(() => {
+        clearTimeout(timer);
+        signal?.removeEventListener('abort', handleAbort);
+      })
+      .then(resolve, reject);
+  });
+}

@@ -1,8 +1,65 @@
+import { findAsset, type Asset } from './asset';
+import { getAssetIds, type EditChanges, type EditStack } from './editStack/editStack';
+import { UserError } from './userError';
+
 export type Tier = 'free' | 'pro';
 
 export const FREE_PHOTO_MAX_EDGE = 2048;
 
+const PREMIUM_FX_TYPES = ['halation', 'gate', 'leak', 'fisheye', 'prism', 'vhs'] as const;
+
+/** Something that anyone may preview and only a Pro user may export. */
+export type PremiumItem = Pick<Asset, 'kind' | 'id' | 'name'> | { kind: 'fx'; id: (typeof PREMIUM_FX_TYPES)[number] };
+
+/** `proExpiresAt` is the ISO date on which the entitlement ends, or null without one. */
+export function getTier(proExpiresAt: string | null, nowMs: number): Tier {
+  return proExpiresAt !== null && Date.parse(proExpiresAt) > nowMs ? 'pro' : 'free';
+}
+
 /** Returns the longest edge, in pixels, of a photo that `tier` may export. */
 export function getMaxPhotoEdge(tier: Tier): number {
   return tier === 'pro' ? Infinity : FREE_PHOTO_MAX_EDGE;
+}
+
+function isPremiumAsset(assetId: string | null): boolean {
+  return findAsset(assetId)?.premium ?? false;
+}
+
+export function isAssetLocked(tier: Tier, assetId: string): boolean {
+  return tier === 'free' && isPremiumAsset(assetId);
+}
+
+/** Lists, once each, the premium items that `edits` use: whole edit stacks, or parts such as a timeline's shared look. */
+export function getPremiumItems(edits: EditChanges[]): PremiumItem[] {
+  const assets = [...new Set(edits.flatMap(getAssetIds))].flatMap((id) => findAsset(id) ?? []);
+  const fxTypes = new Set(edits.flatMap(({ fx = [] }) => fx.map(({ type }) => type)));
+  return [
+    ...assets.filter((asset) => asset.premium).map(({ kind, id, name }) => ({ kind, id, name })),
+    ...PREMIUM_FX_TYPES.filter((type) => fxTypes.has(type)).map((id) => ({ kind: 'fx' as const, id })),
+  ];
+}
+
+export function removePremiumItems(editStack: EditStack): EditStack {
+  return {
+    ...editStack,
+    lookId: isPremiumAsset(editStack.lookId) ? null : editStack.lookId,
+    fx: editStack.fx.filter(({ type }) => PREMIUM_FX_TYPES.every((premiumType) => premiumType !== type)),
+    layers: editStack.layers.filter((layer) => !isPremiumAsset(layer.assetId)),
+  };
+}
+
+export function isExportAllowed(tier: Tier, items: PremiumItem[]): boolean {
+  return tier === 'pro' || items.length === 0;
+}
+
+/** Every export job calls this before it renders, so that no caller can skip the Paywall. */
+export function assertExportAllowed(tier: Tier, items: PremiumItem[]): void {
+  if (isExportAllowed(tier, items)) return;
+  const names = items.map((item) => (item.kind === 'fx' ? item.id : item.name));
+  throw new UserError('premiumRequired', { names: names.join(', ') });
+}
+
+/** A project can be exported without any of its items except its template. */
+export function canOmitItems(items: PremiumItem[]): boolean {
+  return items.every((item) => item.kind !== 'template');
 }

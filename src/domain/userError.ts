@@ -1,4 +1,11 @@
 export type UserErrorCode =
+  | 'assetFailed'
+  | 'assetOffline'
+  | 'premiumRequired'
+  | 'purchasePending'
+  | 'serverTimeout'
+  | 'serverUnavailable'
+  | 'storeUnavailable'
   | 'fileEmpty'
   | 'fileTruncated'
   | 'fileUnsupported'
@@ -23,4 +30,8 @@ export class UserError extends Error {
 /** Returns the technical message of any thrown value. */
 export function getErrorMessage(error: unknown): string {
   return error instanceof Error ? error.message : String(error);
+}
+
+export function hasErrorCode(error: unknown, ...codes: UserErrorCode[]): boolean {
+  return error instanceof UserError && codes.includes(error.code);
 }

@@ -13,12 +13,16 @@ function getTranslation(language: Language) {
   return Object.fromEntries(Object.entries(areas).map(([area, strings]) => [area, strings[language]]));
 }
 
-/** Returns an i18next instance in the first of `preferredLanguages` that the app has, or else in English. */
+/** Returns the first of `preferredLanguages` that the app has, or else English. */
+export function chooseLanguage(preferredLanguages: string[]): string {
+  return preferredLanguages.find((preferred) => LANGUAGES.some((language) => language === preferred)) ?? 'en';
+}
+
 export function createI18n(preferredLanguages: string[]): i18n {
   const instance = createInstance();
   void instance.init({
     initAsync: false,
-    lng: preferredLanguages.find((preferred) => LANGUAGES.some((language) => language === preferred)) ?? 'en',
+    lng: chooseLanguage(preferredLanguages),
     fallbackLng: 'en',
     resources: Object.fromEntries(LANGUAGES.map((language) => [language, { translation: getTranslation(language) }])),
     // React Native renders strings as text, never as markup.

@@ -1,3 +1,7 @@
+import { ApiClient } from '../api/ApiClient';
+import { createEntitlementServer } from '../api/entitlementServer';
+import { Subscription } from '../api/Subscription';
+import { ASSET_CATALOG } from '../domain/asset';
 import { AsyncCache } from '../domain/AsyncCache';
 import type { Lut } from '../domain/lut/lut';
 import type { LutTexture } from '../render/frame';
@@ -5,22 +9,41 @@ import type { Services } from '../services/Services';
 import { deleteTemporaryFiles } from '../storage/files';
 import { openDatabase } from '../storage/openDatabase';
 import type { Storage } from '../storage/Storage';
+import { AssetStore } from './assets/AssetStore';
+import { createAssetFetcher } from './assets/createAssetFetcher';
 import { RenderQueue } from './RenderQueue';
 
 const LUT_CACHE_CAPACITY = 24;
 
 /** The phone's services together with the long-lived objects that the app builds on them. Every job takes it. */
 export interface AppServices extends Services, Storage {
+  api: ApiClient;
+  assetStore: AssetStore;
   lutCache: AsyncCache<Lut<LutTexture>>;
   renderQueue: RenderQueue;
+  subscription: Subscription;
 }
 
-export async function openAppServices(services: Services): Promise<AppServices> {
-  const [database] = await Promise.all([openDatabase(services), deleteTemporaryFiles(services.fileSystem)]);
+/** Reads only local state, so the first screen never waits for the network. */
+export async function openAppServices(services: Services, catalog = ASSET_CATALOG): Promise<AppServices> {
+  const { createBilling, downloader, fileSystem, secretStore, urls } = services;
+  const api = new ApiClient(urls.server, secretStore);
+  const assetStore = new AssetStore(fileSystem, createAssetFetcher(urls.server, downloader), catalog);
+  const subscription = new Subscription(createBilling(createEntitlementServer(api)), secretStore);
+  const [database] = await Promise.all([
+    openDatabase(services),
+    deleteTemporaryFiles(fileSystem),
+    api.loadSession(),
+    assetStore.loadDownloads(),
+    subscription.loadCache(),
+  ]);
   return {
     ...services,
+    api,
+    assetStore,
     database,
     lutCache: new AsyncCache(LUT_CACHE_CAPACITY),
     renderQueue: new RenderQueue(),
+    subscription,
   };
 }

@@ -8,7 +8,7 @@ import {
   type PhotoExportSettings,
 } from '../domain/photoExport';
 import type { Project } from '../domain/project';
-import type { Tier } from '../domain/tier';
+import { assertExportAllowed, getPremiumItems, type Tier } from '../domain/tier';
 import type { AppServices } from './AppServices';
 import { createExportedFile, type ExportTask } from './exportFile';
 import { renderStill } from './renderStill';
@@ -35,14 +35,16 @@ export function createPhotoExportTask(
   };
   return {
     estimatedByteCount: estimatePhotoByteCount(size, settings),
-    renderFile: (options) =>
-      createExportedFile(
+    async renderFile(options) {
+      assertExportAllowed(tier, getPremiumItems([editStack]));
+      return createExportedFile(
         services.fileSystem,
         { fileName: toFileName(project.name, extension), mimeType },
         (outputPath) => {
           const request = { ...options, composition, size, outputPath, encodeOptions };
           return services.renderQueue.runTask('export', () => renderStill(services, request), options.signal);
         },
-      ),
+      );
+    },
   };
 }

@@ -5,11 +5,10 @@ import { createLutTextures } from '../render/operations/look/lutTextures';
 import { getDocumentPath } from '../storage/files';
 import type { AppServices } from './AppServices';
 
-function readLutFile({ fileSystem }: AppServices, lookId: string): Promise<ArrayBuffer> {
-  const path = getLutPath(lookId);
+function readLutFile({ assetStore, fileSystem }: AppServices, lookId: string): Promise<ArrayBuffer> {
   return isUserLookId(lookId)
-    ? fileSystem.readBytes(getDocumentPath(fileSystem, path))
-    : fileSystem.readBundledBytes(path);
+    ? fileSystem.readBytes(getDocumentPath(fileSystem, getLutPath(lookId)))
+    : assetStore.readBytes(lookId);
 }
 
 function loadLook(services: AppServices, lookId: string): Promise<RenderResources['look']> {

@@ -20,6 +20,8 @@ export interface FileSystem {
   createDirectory(path: string): Promise<void>;
   /** Returns the names of the directory's entries. */
   listDirectory(path: string): Promise<string[]>;
+  /** Like `listDirectory`, with details. The `byteCount` of a directory has no meaning. */
+  listEntries(path: string): Promise<{ name: string; isDirectory: boolean; byteCount: number }[]>;
   /** Deletes a file, or a directory with its contents. A missing path is not an error. */
   deletePath(path: string): Promise<void>;
   hasPath(path: string): Promise<boolean>;

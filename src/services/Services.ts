@@ -1,8 +1,11 @@
+import type { Billing, EntitlementServer } from './Billing';
 import type { DatabaseDriver } from './DatabaseDriver';
+import type { Downloader } from './Downloader';
 import type { FileSystem } from './FileSystem';
 import type { Gallery } from './Gallery';
 import type { ImageCodec } from './ImageCodec';
 import type { PickedFile } from './PickedFile';
+import type { SecretStore } from './SecretStore';
 
 export interface DocumentPicker {
   /** Opens the system's file picker. Returns no files if the user cancels. */
@@ -29,15 +32,22 @@ export interface Localization {
   getPreferredLanguages(): string[];
 }
 
+/** The publisher's addresses, from app.json. `server` has no trailing slash, and an empty page address hides its link. */
+export type PublisherUrls = Record<'server' | 'terms' | 'privacy', string>;
+
 /** Everything that the app needs from the phone. An entry point passes it to `createApp`. */
 export interface Services {
   backgroundRuntime: BackgroundRuntime;
+  createBilling: (server: EntitlementServer) => Billing;
   databaseDriver: DatabaseDriver;
   documentPicker: DocumentPicker;
+  downloader: Downloader;
   fileSystem: FileSystem;
   gallery: Gallery;
   haptics: Haptics;
   imageCodec: ImageCodec;
   localization: Localization;
+  secretStore: SecretStore;
   shareSheet: ShareSheet;
+  urls: PublisherUrls;
 }

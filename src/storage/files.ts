@@ -10,9 +10,13 @@ export function getDocumentPath(fileSystem: FileSystem, relativePath: string): s
   return `${fileSystem.documentsDirectory}/${relativePath}`;
 }
 
+export function getProjectCacheRoot(fileSystem: FileSystem): string {
+  return `${fileSystem.cacheDirectory}/projects`;
+}
+
 /** Returns the directory of a project's thumbnails and proxies, which are rebuilt on demand. */
 export function getProjectCacheDirectory(fileSystem: FileSystem, projectId: string): string {
-  return `${fileSystem.cacheDirectory}/projects/${projectId}`;
+  return `${getProjectCacheRoot(fileSystem)}/${projectId}`;
 }
 
 function getTemporaryRoot(fileSystem: FileSystem): string {

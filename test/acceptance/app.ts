@@ -4,10 +4,11 @@ import { getPixel, readImage } from '../support/images';
 
 /** Each test starts in the Library of a fresh install, and fails on an uncaught error in the app. */
 export const test = baseTest.extend({
-  page: async ({ page }, provideFixture) => {
+  appPath: '/?release',
+  page: async ({ page, appPath }, provideFixture) => {
     const pageErrors = [];
     page.on('pageerror', (error) => pageErrors.push(error));
-    await page.goto('/?release');
+    await page.goto(appPath);
     await provideFixture(page);
     expect(pageErrors).toEqual([]);
   },
@@ -93,4 +94,22 @@ export async function restartApp(page) {
   // The preview's database reaches IndexedDB on a timer.
   await page.waitForTimeout(1000);
   await page.reload();
+}
+
+export function getSettingRow(page, name) {
+  return page.getByRole('button', { name: new RegExp(`^${name}`) });
+}
+
+/** Opens a row of Settings from the Library. */
+export async function openSetting(page, name) {
+  await pressControl(page, 'Settings');
+  await getSettingRow(page, name).tap();
+}
+
+/** Subscribes through the fake store, from the Library and back to it. Needs no server. */
+export async function subscribeToPro(page) {
+  await openSetting(page, 'Subscription');
+  await pressControl(page, 'Subscribe');
+  await expect(getSettingRow(page, 'Subscription')).toContainText('Pro');
+  await pressControl(page, 'Back');
 }

@@ -1,4 +1,4 @@
-import { existsSync } from 'node:fs';
+import { existsSync, statSync } from 'node:fs';
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import type { FileSystem } from '../../src/services/FileSystem';
@@ -23,6 +23,11 @@ export function createNodeFileSystem(rootDirectory): FileSystem {
     moveFile: (sourcePath, destinationPath) => fs.link(sourcePath, destinationPath).then(() => fs.unlink(sourcePath)),
     createDirectory: (directory) => fs.mkdir(directory, { recursive: true }),
     listDirectory: (directory) => fs.readdir(directory),
+    listEntries: async (directory) =>
+      (await fs.readdir(directory)).map((name) => {
+        const stats = statSync(path.join(directory, name));
+        return { name, isDirectory: stats.isDirectory(), byteCount: stats.size };
+      }),
     deletePath: (filePath) => fs.rm(filePath, { recursive: true, force: true }),
     hasPath: async (filePath) => existsSync(filePath),
     getFileByteCount: async (filePath) => (await fs.stat(filePath)).size,

@@ -4,6 +4,8 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import SQLiteAdapter from '@nozbe/watermelondb/adapters/sqlite';
 import logger from '@nozbe/watermelondb/utils/common/logger';
+import { createFetchDownloader } from '../../dev/standIns/downloader';
+import { createFakeBilling } from '../../dev/standIns/fakeBilling';
 import { openAppServices } from '../../src/jobs/AppServices';
 import { importLut } from '../../src/jobs/importLut';
 import { importMedia } from '../../src/jobs/importMedia';
@@ -11,6 +13,7 @@ import type { Services } from '../../src/services/Services';
 import { openDatabase } from '../../src/storage/openDatabase';
 import { createCubeText, invertColor } from '../support/cubeText';
 import { createSolidPng } from '../support/images';
+import { createMemorySecretStore } from './memorySecretStore';
 import { createNodeFileSystem } from './nodeFileSystem';
 import { sharpImageCodec } from './sharpImageCodec';
 
@@ -26,9 +29,11 @@ export function createStorageRoot() {
 /** Returns services on real SQLite and real files. Passing the same `rootDirectory` again simulates a restart. */
 export function createTestServices(overrides = {}, rootDirectory = createStorageRoot()): Services {
   const fileSystem = createNodeFileSystem(rootDirectory);
+  const secretStore = createMemorySecretStore();
   const databasePath = `${rootDirectory}/library.db`;
   return {
     backgroundRuntime: { runWorklet: async (worklet, ...args) => worklet(...args) },
+    createBilling: (server) => createFakeBilling(server, secretStore),
     databaseDriver: {
       filePaths: [databasePath],
       async openAdapter(schema, migrations) {
@@ -38,6 +43,7 @@ export function createTestServices(overrides = {}, rootDirectory = createStorage
       },
     },
     documentPicker: { pickFiles: async () => [] },
+    downloader: createFetchDownloader(fileSystem),
     fileSystem,
     gallery: {
       requestReadAccess: async () => 'granted',
@@ -47,7 +53,10 @@ export function createTestServices(overrides = {}, rootDirectory = createStorage
     haptics: { playTick: jest.fn() },
     imageCodec: sharpImageCodec,
     localization: { getPreferredLanguages: () => ['en'] },
+    secretStore,
     shareSheet: { shareFile: jest.fn(async () => {}) },
+    // Nothing listens on port 0, so the app is offline.
+    urls: { server: 'http://127.0.0.1:0', terms: '', privacy: '' },
     ...overrides,
   };
 }

@@ -42,7 +42,13 @@ export async function sendCodeMail(
   const subject = strings[purpose];
   const text = [subject, code, strings.notice].join('\n\n');
   try {
-    await mailTransport.sendMail({ from: config.MAIL_FROM, to: email, subject, text, textEncoding: 'quoted-printable' });
+    await mailTransport.sendMail({
+      from: config.MAIL_FROM,
+      to: email,
+      subject,
+      text,
+      textEncoding: 'quoted-printable',
+    });
   } catch (error) {
     logger.error({ err: error }, 'The SMTP server did not accept a message');
     throw new ApiError('mailUnavailable', 'The code could not be sent');

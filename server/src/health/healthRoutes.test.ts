@@ -6,10 +6,7 @@ beforeEach(async () => {
   server = await startTestServer();
 });
 
-afterEach(async () => {
-  await server.stop();
-  await server.dropDatabase();
-});
+afterEach(() => server.stop());
 
 test('GET /health reports ok', async () => {
   expect(await (await fetch(`${server.url}/health`)).json()).toEqual({ status: 'ok' });

@@ -52,3 +52,11 @@ export function getReferencedPaths({ lookId, masks = [], layers = [] }: EditChan
     ...layers.map((layer) => layer.occlusionMaskUri),
   ].filter((path) => path !== null);
 }
+
+/** Returns the ids of the built-in looks, overlays and fonts that `fields` needs in order to render. */
+export function getAssetIds({ lookId, layers = [] }: EditChanges): string[] {
+  return [
+    lookId && !isUserLookId(lookId) ? lookId : null,
+    ...layers.flatMap((layer) => [layer.assetId, layer.fontId]),
+  ].filter((id) => id !== null);
+}

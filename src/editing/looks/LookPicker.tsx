@@ -9,6 +9,7 @@ import type { SourceImage } from '../../render/frame';
 import { Button } from '../../ui/Button';
 import { ChipRow } from '../../ui/ChipRow';
 import { spacing } from '../../ui/theme';
+import { useAssetSelection } from '../assets/useAssetSelection';
 import { LookTile } from './LookTile';
 import { useLooks } from './useLooks';
 
@@ -26,6 +27,7 @@ export function LookPicker(props: LookPickerProps) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const looks = useLooks();
+  const selectLook = useAssetSelection(props.onSelect);
   const [collection, setCollection] = useState(ALL_COLLECTIONS);
 
   const collectionLabels: Record<string, string> = t('looks.collections', { returnObjects: true });
@@ -55,7 +57,7 @@ export function LookPicker(props: LookPickerProps) {
         aria-label={t('looks.title')}
         data={[null, ...visibleLooks]}
         keyExtractor={(look) => look?.id ?? 'none'}
-        renderItem={({ item }) => <LookTile look={item} {...props} />}
+        renderItem={({ item }) => <LookTile look={item} {...props} onSelect={selectLook} />}
         ListFooterComponent={collection === USER_COLLECTION ? importButton : null}
         windowSize={3}
         showsHorizontalScrollIndicator={false}

@@ -6,6 +6,7 @@ import type { SourceImage } from '../../render/frame';
 import { Text } from '../../ui/Text';
 import { colors, radii } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { BuiltinLookImage } from './BuiltinLookImage';
 import { GradedImage } from './GradedImage';
 
 const TILE_WIDTH = 76;
@@ -24,6 +25,12 @@ export function LookTile({ look, source, editStack, onSelect }: LookTileProps) {
   const lookId = look?.id ?? null;
   const name = look?.name ?? t('looks.none');
   const isSelected = lookId === editStack.lookId;
+  const imageProps = {
+    source,
+    editStack: { ...editStack, lookId, lookStrength: 100 },
+    maxEdge: THUMBNAIL_MAX_EDGE,
+    style: styles.image,
+  };
   return (
     <Touchable
       role="radio"
@@ -33,12 +40,11 @@ export function LookTile({ look, source, editStack, onSelect }: LookTileProps) {
       onPress={() => onSelect(lookId)}
     >
       <View style={[styles.outline, isSelected && styles.selectedOutline]}>
-        <GradedImage
-          source={source}
-          editStack={{ ...editStack, lookId, lookStrength: 100 }}
-          maxEdge={THUMBNAIL_MAX_EDGE}
-          style={styles.image}
-        />
+        {look?.source === 'builtin' ? (
+          <BuiltinLookImage lookId={look.id} {...imageProps} />
+        ) : (
+          <GradedImage {...imageProps} />
+        )}
       </View>
       <Text variant="caption" color={isSelected ? 'accent' : 'textMuted'} numberOfLines={1} style={styles.name}>
         {name}

@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../context/routes';
 import { useServices } from '../../context/services';
 import { useAsync } from '../../context/useAsync';
+import { getPremiumItems } from '../../domain/tier';
 import { UserError } from '../../domain/userError';
+import { ExportGate } from '../../editing/premium/ExportGate';
 import { getStoredProject } from '../../storage/projectRepository';
 import { PendingState } from '../../ui/PendingState';
 import { Sheet } from '../../ui/Sheet';
@@ -18,11 +20,19 @@ export function ExportSheet({ route, navigation }: ScreenProps<'Export'>) {
     if (!history) throw new UserError('editStackTooNew');
     return { project, editStack: history.present };
   }, [services, projectId]);
-  const edit = useAsync(loadEdit);
+  const { value: edit, ...pendingResult } = useAsync(loadEdit);
 
   return (
     <Sheet title={t('exporting.title')} onClose={() => navigation.goBack()}>
-      {edit.value ? <PhotoExportForm {...edit.value} /> : <PendingState result={edit} />}
+      {edit ? (
+        <ExportGate items={getPremiumItems([edit.editStack])}>
+          {(getExportedStack) => (
+            <PhotoExportForm project={edit.project} editStack={getExportedStack(edit.editStack)} />
+          )}
+        </ExportGate>
+      ) : (
+        <PendingState result={pendingResult} />
+      )}
     </Sheet>
   );
 }

@@ -1,6 +1,7 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useRootNavigation } from '../../context/routes';
 import { useServices } from '../../context/services';
 import { useTier } from '../../context/tier';
 import { getCroppedSize } from '../../domain/editStack/crop';
@@ -16,7 +17,6 @@ import type { Project } from '../../domain/project';
 import { getMaxPhotoEdge } from '../../domain/tier';
 import { formatByteCount } from '../../i18n/formatByteCount';
 import { createPhotoExportTask } from '../../jobs/exportPhoto';
-import { useDialogs } from '../../ui/dialogs/useDialogs';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Slider } from '../../ui/slider/Slider';
 import { SwitchRow } from '../../ui/SwitchRow';
@@ -29,7 +29,7 @@ export function PhotoExportForm({ project, editStack }: { project: Project; edit
   const { t, i18n } = useTranslation();
   const services = useServices();
   const tier = useTier();
-  const { showMessage } = useDialogs();
+  const navigation = useRootNavigation();
   const [settings, setSettings] = useState(DEFAULT_PHOTO_EXPORT_SETTINGS);
   const changeSettings = (changes: Partial<PhotoExportSettings>) => setSettings({ ...settings, ...changes });
 
@@ -48,7 +48,7 @@ export function PhotoExportForm({ project, editStack }: { project: Project; edit
 
   function selectEdge(maxEdge: number) {
     if (maxEdge <= tierMaxEdge) changeSettings({ maxEdge });
-    else void showMessage(t('exporting.resolution'), t('exporting.freeLimit', { edge: tierMaxEdge }));
+    else navigation.navigate('Paywall', { reason: { kind: 'photoSize', limit: tierMaxEdge } });
   }
 
   return (

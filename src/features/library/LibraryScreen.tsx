@@ -2,6 +2,7 @@ import Box from 'lucide-react-native/icons/box';
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import Plus from 'lucide-react-native/icons/plus';
+import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
 import { useRootNavigation } from '../../context/routes';
 import { useServices } from '../../context/services';
@@ -38,6 +39,7 @@ export function LibraryScreen() {
   return (
     <Screen hasTabBar>
       <ScreenHeader title={t('tabs.library')}>
+        <IconButton label={t('settings.title')} icon={Settings} onPress={() => navigation.navigate('Settings')} />
         <IconButton label={t('luts.title')} icon={Box} onPress={() => navigation.navigate('LutManager')} />
         {rows.value && !isEmpty && <IconButton color="accent" {...importAction} />}
       </ScreenHeader>

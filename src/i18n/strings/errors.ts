@@ -2,6 +2,13 @@ import { defineStrings } from '../defineStrings';
 
 export const errors = defineStrings({
   en: {
+    assetFailed: '“{{name}}” could not be downloaded. {{cause}}.',
+    assetOffline: 'Connect to the internet to download “{{name}}”. After that it works offline.',
+    premiumRequired: 'Exporting with {{names}} needs Pro.',
+    purchasePending: 'Your purchase is waiting for approval or payment. Pro unlocks once it completes.',
+    serverTimeout: 'The server took too long to answer. Try again.',
+    serverUnavailable: 'The server cannot be reached. Check your connection and try again.',
+    storeUnavailable: 'The store could not complete the request. {{cause}}',
     databaseTooNew:
       'Your projects were saved by a newer version of the app. Update the app to open them. Nothing was changed.',
     editStackTooNew:
@@ -17,6 +24,13 @@ export const errors = defineStrings({
     unexpected: 'That did not work: {{cause}}',
   },
   es: {
+    assetFailed: 'No se pudo descargar «{{name}}». {{cause}}.',
+    assetOffline: 'Conéctate a internet para descargar «{{name}}». Después funciona sin conexión.',
+    premiumRequired: 'Exportar con {{names}} requiere Pro.',
+    purchasePending: 'Tu compra está pendiente de aprobación o de pago. Pro se activará cuando se complete.',
+    serverTimeout: 'El servidor tardó demasiado en responder. Vuelve a intentarlo.',
+    serverUnavailable: 'No se puede conectar con el servidor. Revisa tu conexión y vuelve a intentarlo.',
+    storeUnavailable: 'La tienda no pudo completar la solicitud. {{cause}}',
     databaseTooNew:
       'Tus proyectos se guardaron con una versión más reciente. Actualiza la app para abrirlos. No se ha cambiado nada.',
     editStackTooNew:
@@ -32,6 +46,13 @@ export const errors = defineStrings({
     unexpected: 'No se pudo completar: {{cause}}',
   },
   de: {
+    assetFailed: '„{{name}}“ konnte nicht geladen werden. {{cause}}.',
+    assetOffline: 'Verbinde dich mit dem Internet, um „{{name}}“ zu laden. Danach geht es auch offline.',
+    premiumRequired: 'Für den Export mit {{names}} brauchst du Pro.',
+    purchasePending: 'Dein Kauf wartet auf Freigabe oder Zahlung. Danach wird Pro freigeschaltet.',
+    serverTimeout: 'Der Server hat zu lange gebraucht. Versuche es erneut.',
+    serverUnavailable: 'Der Server ist nicht erreichbar. Prüfe deine Verbindung und versuche es erneut.',
+    storeUnavailable: 'Der Store konnte die Anfrage nicht abschließen. {{cause}}',
     databaseTooNew:
       'Deine Projekte stammen aus einer neueren Version. Aktualisiere die App, um sie zu öffnen. Es wurde nichts geändert.',
     editStackTooNew:
@@ -48,6 +69,13 @@ export const errors = defineStrings({
     unexpected: 'Das hat nicht geklappt: {{cause}}',
   },
   ja: {
+    assetFailed: '「{{name}}」をダウンロードできませんでした。{{cause}}',
+    assetOffline: '「{{name}}」のダウンロードには接続が必要です。その後はオフラインでも使えます。',
+    premiumRequired: '{{names}}を使った書き出しにはProが必要です。',
+    purchasePending: '購入は承認または支払い待ちです。完了するとProが有効になります。',
+    serverTimeout: 'サーバーが時間内に応答しませんでした。再試行してください。',
+    serverUnavailable: 'サーバーに接続できません。接続を確認して再試行してください。',
+    storeUnavailable: 'ストアでリクエストを完了できませんでした。{{cause}}',
     databaseTooNew:
       'プロジェクトは新しいバージョンで保存されています。アプリを更新してください。データは変更されていません。',
     editStackTooNew:

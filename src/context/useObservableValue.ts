@@ -1,0 +1,6 @@
+import { useSyncExternalStore } from 'react';
+import type { ObservableValue } from '../domain/ObservableValue';
+
+export function useObservableValue<Value>(observable: ObservableValue<Value>): Value {
+  return useSyncExternalStore(observable.addListener, observable.getValue);
+}

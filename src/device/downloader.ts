@@ -1,0 +1,27 @@
+import type * as NativeFs from '@dr.pogodin/react-native-fs';
+import type { Downloader } from '../services/Downloader';
+
+const PROGRESS_INTERVAL_MS = 100;
+/** Longer than the library's defaults, so that the caller's signal is what ends a slow download. */
+const NATIVE_TIMEOUT_MS = 60_000;
+
+export function createDownloader(nativeFs: typeof NativeFs): Downloader {
+  return {
+    async downloadFile(url, path, { signal, onProgress }) {
+      const { jobId, promise } = nativeFs.downloadFile({
+        fromUrl: url,
+        toFile: path,
+        cacheable: false,
+        connectionTimeout: NATIVE_TIMEOUT_MS,
+        readTimeout: NATIVE_TIMEOUT_MS,
+        progressInterval: PROGRESS_INTERVAL_MS,
+        // iOS reports progress only if there is also a `begin` callback.
+        begin: () => onProgress(0),
+        progress: ({ bytesWritten }) => onProgress(bytesWritten),
+      });
+      signal.addEventListener('abort', () => nativeFs.stopDownload(jobId));
+      const { statusCode } = await promise;
+      return statusCode === 200 ? nativeFs.hash(path, 'sha256') : null;
+    },
+  };
+}
