@@ -2,8 +2,9 @@ import { throwIfAborted, type TaskOptions } from '../domain/async';
 import { getClipFrameRect, type Composition, type CompositionClip } from '../domain/composition';
 import { intersectRects, splitIntoTiles, toPixelRect, type Rect, type Size } from '../domain/geometry';
 import type { PositionedFrame } from '../render/drawFrame';
+import type { SourceImage } from '../render/frame';
 import { renderTile, TILE_EDGE } from '../render/offscreen';
-import { getSourceRegion } from '../render/sourceRegion';
+import { getOverviewRegion, getSourceRegion } from '../render/sourceRegion';
 import type { EncodeOptions, ImageWriter } from '../services/ImageCodec';
 import type { AppServices } from './AppServices';
 import { loadRenderResources } from './loadRenderResources';
@@ -34,15 +35,21 @@ async function openClipReader(
   const { x, y, ...frameSize } = getClipFrameRect(composition, clip, size);
   const resources = await loadRenderResources(services, editStack);
   const reader = await openSourceReader(services, clip.source);
+  const overviewRegion = getOverviewRegion(clip.source, editStack);
+  let overview: SourceImage | undefined;
   return {
     async readFrame(tile) {
       const visibleRect = intersectRects(tile, toPixelRect(clip.bounds, size));
       if (!visibleRect) return null;
       const rectInFrame = { ...visibleRect, x: visibleRect.x - x, y: visibleRect.y - y };
+      if (overviewRegion) overview ??= await reader.readRegion(overviewRegion);
       const source = await reader.readRegion(getSourceRegion(clip.source, editStack, frameSize, rectInFrame));
-      return { frame: { size: frameSize, source, editStack, resources }, origin: { x, y }, visibleRect };
+      return { frame: { size: frameSize, source, overview, editStack, resources }, origin: { x, y }, visibleRect };
     },
-    close: () => reader.close(),
+    close() {
+      overview?.image.dispose();
+      reader.close();
+    },
   };
 }
 

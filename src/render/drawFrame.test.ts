@@ -2,7 +2,20 @@ import { getMaxDifference } from '../../test/support/images';
 import { COLOR_CHART, renderColors } from '../../test/support/renderColors';
 import { getRenderContext } from './renderContext';
 
-const pinnedOperations = ['whiteBalance', 'exposure', 'tone', 'saturation'];
+const pinnedOperations = [
+  'detail',
+  'whiteBalance',
+  'exposure',
+  'dehaze',
+  'localTone',
+  'tone',
+  'saturation',
+  'vignette',
+  'fade',
+  'curves',
+  'hsl',
+  'splitTone',
+];
 
 test('a neutral edit returns the source pixels', () => {
   expect(renderColors(COLOR_CHART, {})).toEqual(COLOR_CHART);
@@ -17,7 +30,7 @@ test('changing a pinned operation compiles no shader', () => {
   const effectCount = getRenderContext().effects.size;
   renderColors(
     COLOR_CHART,
-    { adjustments: { exposure: 1, temp: 20, contrast: 30, vibrance: 40 } },
+    { adjustments: { exposure: 1, temp: 20, contrast: 30, vibrance: 40, shadows: 50, sharpening: 60 } },
     { pinnedOperations },
   );
   expect(getRenderContext().effects.size).toBe(effectCount);

@@ -1,8 +1,9 @@
-import { ClipOp, Skia, type SkCanvas } from '@shopify/react-native-skia';
+import { ClipOp, type SkCanvas } from '@shopify/react-native-skia';
 import type { Point, Rect } from '../domain/geometry';
 import type { Frame } from './frame';
 import { createGradeShader } from './gradeShader';
-import { disposeAfterFrame, runInFrameScope } from './renderContext';
+import { runInFrameScope } from './renderContext';
+import { drawShader } from './shader';
 
 /**
  * Draws the edited frame from the canvas origin to `frame.size`. Everything that the app shows or exports goes
@@ -10,12 +11,7 @@ import { disposeAfterFrame, runInFrameScope } from './renderContext';
  */
 export function drawFrame(canvas: SkCanvas, frame: Frame): void {
   'worklet';
-  runInFrameScope(() => {
-    const paint = disposeAfterFrame(Skia.Paint());
-    paint.setAntiAlias(false);
-    paint.setShader(createGradeShader(frame));
-    canvas.drawRect({ x: 0, y: 0, width: frame.size.width, height: frame.size.height }, paint);
-  });
+  runInFrameScope(() => drawShader(canvas, createGradeShader(frame), frame.size));
 }
 
 /** A frame with its top left corner at `origin`, of which only `visibleRect` is drawn. Both are in canvas pixels. */

@@ -41,13 +41,28 @@ export interface RenderResources {
 
 export const NO_RENDER_RESOURCES: RenderResources = { look: null };
 
-export type OperationName = 'whiteBalance' | 'exposure' | 'tone' | 'saturation' | 'look';
+export type OperationName =
+  | 'detail'
+  | 'whiteBalance'
+  | 'exposure'
+  | 'dehaze'
+  | 'localTone'
+  | 'tone'
+  | 'saturation'
+  | 'vignette'
+  | 'fade'
+  | 'curves'
+  | 'hsl'
+  | 'look'
+  | 'splitTone';
 
 /** Everything that `drawFrame` needs. It is plain data and raster images, so it can be sent to any runtime. */
 export interface Frame {
   /** The size, in output pixels, of the whole cropped frame. */
   size: Size;
   source: SourceImage;
+  /** The whole source, for low-resolution passes, if `source` is only a region of it. Tiles that share it have no seams. */
+  overview?: SourceImage;
   editStack: EditStack;
   resources: RenderResources;
   /** Operations that stay in the shader at their neutral values, so that dragging their sliders compiles nothing. */

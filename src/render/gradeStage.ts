@@ -1,5 +1,7 @@
+import type { SkShader } from '@shopify/react-native-skia';
 import type { Frame } from './frame';
-import type { ShaderCode } from './shader';
+import { createShader, type ShaderCode } from './shader';
+import { SRGB_SKSL } from './sksl/color';
 
 /** Rec.709 primaries, either in linear light or encoded with the sRGB curve. Neither is clamped. */
 export type StageEncoding = 'linear' | 'display';
@@ -14,3 +16,23 @@ export interface GradeStage extends ShaderCode {
 
 /** A worklet that returns an operation's stage, or null if the operation does not affect `frame`. */
 export type GradeOperation = (frame: Frame) => GradeStage | null;
+
+export function getConversionStatement(from: StageEncoding, to: StageEncoding): string {
+  'worklet';
+  if (from === to) return '';
+  return to === 'linear' ? 'color = decodeSrgb(color);' : 'color = encodeSrgb(color);';
+}
+
+/** Fuses the active `operations` into one display-encoded shader, because a surface between them would have 8 bits. */
+export function fuseOperations(frame: Frame, operations: readonly GradeOperation[]): SkShader {
+  'worklet';
+  const stages = operations.map((createStage) => createStage(frame)).filter((stage) => stage !== null);
+  const statements = ['float3 color;'];
+  let { encoding } = stages[0];
+  for (const stage of stages) {
+    statements.push(getConversionStatement(encoding, stage.encoding), stage.statement);
+    encoding = stage.encoding;
+  }
+  statements.push(getConversionStatement(encoding, 'display'), 'return half4(saturate(color), 1.0);');
+  return createShader([{ definitions: [SRGB_SKSL] }, ...stages], statements.join('\n'));
+}

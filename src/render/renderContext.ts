@@ -1,4 +1,4 @@
-import type { SkRuntimeEffect, SkSurface } from '@shopify/react-native-skia';
+import type { SkImage, SkRuntimeEffect, SkSurface } from '@shopify/react-native-skia';
 
 interface SkiaObject {
   dispose(): void;
@@ -10,6 +10,8 @@ interface RenderContext {
   effects: Map<string, SkRuntimeEffect>;
   frameObjects: SkiaObject[];
   offscreenSurface: SkSurface | null;
+  /** The table of the latest curves, so that playback does not rebuild it for each frame. */
+  curveTable?: { curvesJson: string; image: SkImage };
 }
 
 declare global {

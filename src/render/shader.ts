@@ -1,4 +1,5 @@
-import { Skia, type SkRuntimeEffect, type SkShader } from '@shopify/react-native-skia';
+import { Skia, type SkCanvas, type SkRuntimeEffect, type SkShader } from '@shopify/react-native-skia';
+import type { Size } from '../domain/geometry';
 import { disposeAfterFrame, getRenderContext } from './renderContext';
 
 /** A number is a `float`. An array is a `float2`, `float3`, `float4` or column-major `float3x3`, by its length. */
@@ -46,4 +47,13 @@ export function createShader(parts: readonly ShaderCode[], mainBody: string): Sk
   }
   const source = [...declarations, ...definitions, `half4 main(float2 position) {\n${mainBody}\n}`].join('\n');
   return disposeAfterFrame(getEffect(source).makeShaderWithChildren(uniformValues.flat(), children));
+}
+
+/** Fills the canvas from its origin to `size` with `shader`. Call it inside a frame scope. */
+export function drawShader(canvas: SkCanvas, shader: SkShader, { width, height }: Size): void {
+  'worklet';
+  const paint = disposeAfterFrame(Skia.Paint());
+  paint.setAntiAlias(false);
+  paint.setShader(shader);
+  canvas.drawRect({ x: 0, y: 0, width, height }, paint);
 }

@@ -5,15 +5,19 @@ import {
   expandRect,
   getLongEdge,
   intersectRects,
+  limitLongEdge,
   scaleSize,
   toFractionRect,
   toPixelRect,
   type Rect,
   type Size,
 } from '../domain/geometry';
+import { getDetailMargin } from './operations/detail/detail';
+import { usesLocalDetail } from './operations/localDetail/localDetail';
 
 /** Bilinear filtering reads the neighbors of the outermost pixels. */
 const FILTER_MARGIN = 2;
+const OVERVIEW_MAX_EDGE = 1024;
 
 /** A `region` of the source scaled to `scaledSize`, both in pixels. */
 export interface SourceRegion {
@@ -32,8 +36,16 @@ export function getSourceRegion(
   const scaledSize = scaleSize(sourceSize, Math.min(1, scale));
   const frameToSource = invertTransform(getCropTransform(sourceSize, editStack.crop));
   const sourceBounds = transformRect(frameToSource, toFractionRect(visibleRect, frameSize));
-  const paddedRegion = expandRect(toPixelRect(sourceBounds, scaledSize), FILTER_MARGIN);
+  const margin = FILTER_MARGIN + getDetailMargin(sourceSize);
+  const paddedRegion = expandRect(toPixelRect(sourceBounds, scaledSize), margin);
   const region = intersectRects(paddedRegion, { x: 0, y: 0, ...scaledSize });
   if (!region) throw new Error(`The crop ${JSON.stringify(editStack.crop)} lies outside the source`);
   return { scaledSize, region };
+}
+
+/** Returns the region to decode as `Frame.overview`, or null if `editStack` has no low-resolution pass. */
+export function getOverviewRegion(sourceSize: Size, editStack: EditStack): SourceRegion | null {
+  if (!usesLocalDetail(editStack)) return null;
+  const scaledSize = limitLongEdge(sourceSize, OVERVIEW_MAX_EDGE);
+  return { scaledSize, region: { x: 0, y: 0, ...scaledSize } };
 }

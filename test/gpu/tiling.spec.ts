@@ -18,3 +18,16 @@ test('a straightened gradient has no seam between tiles', async ({ renderFile },
   const row = Array.from({ length: output.width }, (_value, x) => getPixel(output, x, 60)[0]);
   expect(getMaxDifference(row.slice(1), row.slice(0, -1))).toBeLessThanOrEqual(2);
 });
+
+test('operations that sample their surroundings leave no seam between tiles', async ({ renderFile }, testInfo) => {
+  const inputPath = testInfo.outputPath('source.png');
+  const getCode = (x, y) => Math.round(110 + 30 * Math.sin(x / 70) + ((x * 7 + y * 13) % 11));
+  await createChart(3000, 60, (x, y) => Array(3).fill(getCode(x, y))).toFile(inputPath);
+  const adjustments = { shadows: 80, clarity: 100, dehaze: 40, sharpening: 100, noiseReduction: 20 };
+  const tiled = await readImage(await renderFile({ inputPath, editStack: { adjustments } }));
+  const rightHalf = await readImage(
+    await renderFile({ inputPath, editStack: { adjustments, crop: { x: 0.5, w: 0.5 } } }),
+  );
+  const readRow = (image, startX) => Array.from({ length: 1500 }, (_value, x) => getPixel(image, startX + x, 30)[0]);
+  expect(getMaxDifference(readRow(tiled, 1500), readRow(rightHalf, 0))).toBeLessThanOrEqual(1);
+});

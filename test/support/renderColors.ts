@@ -37,3 +37,23 @@ export function renderColors(colors, editStack, frameFields?) {
 export function renderGray(code, editStack) {
   return renderColors([[code, code, code]], editStack)[0][1];
 }
+
+/** Runs one row of gray `codes` through `drawFrame`. */
+export function renderGrayRow(codes, editStack) {
+  return renderColors(
+    codes.map((code) => [code, code, code]),
+    editStack,
+  ).map(([, green]) => green);
+}
+
+/** Returns the difference that remains between fine stripes of `meanCode` ± `amplitude`, as a multiple of the original. */
+export function measureStripeGain(meanCode, amplitude, editStack) {
+  const stripes = Array.from({ length: 32 }, (_value, x) => meanCode + (x % 2 === 0 ? amplitude : -amplitude));
+  const output = renderGrayRow(stripes, editStack);
+  return (output[16] - output[17]) / (2 * amplitude);
+}
+
+/** Returns a row of 64 codes that steps from `leftCode` to `rightCode` at index 32. */
+export function createStepEdge(leftCode, rightCode) {
+  return [...Array(32).fill(leftCode), ...Array(32).fill(rightCode)];
+}

@@ -13,7 +13,19 @@ async function createBusyFrame() {
   const shaperCubeText = createCubeText(2, invertColor).replace('\n', '\nLUT_1D_SIZE 2\n0 0 0\n1 1 1\n');
   return createColorFrame(
     COLOR_CHART,
-    { adjustments, lookId: 'test' },
+    {
+      adjustments,
+      curves: {
+        r: [
+          { x: 0, y: 0.1 },
+          { x: 0.5, y: 0.4 },
+          { x: 1, y: 1 },
+        ],
+      },
+      hsl: NEUTRAL_EDIT_STACK.hsl.map(() => ({ h: 10, s: 10, l: 10 })),
+      lookId: 'test',
+      splitTone: { shadowSaturation: 20 },
+    },
     { resources: await createLookResources(shaperCubeText) },
   );
 }

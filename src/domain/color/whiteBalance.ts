@@ -1,3 +1,4 @@
+import { clamp, findLargestValid } from '../math';
 import {
   createDiagonalMatrix,
   getDotProduct,
@@ -48,13 +49,20 @@ function getPlanckianChromaticity(mireds: number): Chromaticity {
   };
 }
 
-/** Returns the XYZ color of the illuminant that `temp` and `tint` render neutral. Zero for both gives D65. */
-function getIlluminant(temp: number, tint: number): Vector3 {
+/** Returns the point at `temp` of the Planckian locus, translated so that it passes through D65. */
+function getLocusPoint(temp: number): Chromaticity {
   'worklet';
   const reference = getPlanckianChromaticity(D65_MIREDS);
   const shifted = getPlanckianChromaticity(D65_MIREDS - temp * MIREDS_PER_TEMP_UNIT);
-  const u = D65.u + shifted.u - reference.u + tint * TINT_UNIT_OFFSET.u;
-  const v = D65.v + shifted.v - reference.v + tint * TINT_UNIT_OFFSET.v;
+  return { u: D65.u + shifted.u - reference.u, v: D65.v + shifted.v - reference.v };
+}
+
+/** Returns the XYZ color of the illuminant that `temp` and `tint` render neutral. Zero for both gives D65. */
+function getIlluminant(temp: number, tint: number): Vector3 {
+  'worklet';
+  const locusPoint = getLocusPoint(temp);
+  const u = locusPoint.u + tint * TINT_UNIT_OFFSET.u;
+  const v = locusPoint.v + tint * TINT_UNIT_OFFSET.v;
   return [(1.5 * u) / v, 1, (4 - u - 10 * v) / (2 * v)];
 }
 
@@ -70,4 +78,28 @@ export function getWhiteBalanceMatrix(temp: number, tint: number): Matrix3 {
   const whiteLuminance = getDotProduct(CONE_TO_LUMINANCE, adaptedWhite);
   const scaling = createDiagonalMatrix(mapVector(gains, (gain) => gain / whiteLuminance));
   return multiplyMatrices(CONE_TO_REC709, multiplyMatrices(scaling, REC709_TO_CONE));
+}
+
+export interface WhiteBalance {
+  temp: number;
+  tint: number;
+}
+
+/** Returns the whole slider values that come closest to rendering the linear Rec.709 `color`, which is not black, neutral. */
+export function solveWhiteBalance(color: Vector3): WhiteBalance {
+  const [x, y, z] = transformVector(REC709_TO_XYZ, color);
+  const denominator = x + 15 * y + 3 * z;
+  function getOffsetFromLocus(temp: number): Chromaticity {
+    const { u, v } = getLocusPoint(temp);
+    return { u: (4 * x) / denominator - u, v: (6 * y) / denominator - v };
+  }
+  // At the solution the offset is parallel to the tint axis, so their cross product changes sign there.
+  const temp = findLargestValid(-100, 100, (candidate) => {
+    const { u, v } = getOffsetFromLocus(candidate);
+    return u * TINT_UNIT_OFFSET.v <= v * TINT_UNIT_OFFSET.u;
+  });
+  const { u, v } = getOffsetFromLocus(temp);
+  const tint = (u * TINT_UNIT_OFFSET.u + v * TINT_UNIT_OFFSET.v) / (TINT_UNIT_OFFSET.u ** 2 + TINT_UNIT_OFFSET.v ** 2);
+  // Adding zero turns negative zero into zero.
+  return { temp: Math.round(temp) + 0, tint: Math.round(clamp(tint, -100, 100)) + 0 };
 }

@@ -14,6 +14,12 @@ export const adjustmentsSchema = v.strictObject({
   tint: createRangeField(-100, 100),
   saturation: createRangeField(-100, 100),
   vibrance: createRangeField(-100, 100),
+  clarity: createRangeField(-100, 100),
+  dehaze: createRangeField(-100, 100),
+  fade: createRangeField(0, 100),
+  vignette: createRangeField(-100, 100),
+  sharpening: createRangeField(0, 100),
+  noiseReduction: createRangeField(0, 100),
 });
 
 /** Zero is the neutral value of every adjustment. */

@@ -4,9 +4,11 @@ import {
   createRotation,
   createScaling,
   createTranslation,
+  transformRect,
   type AffineTransform,
 } from '../affineTransform';
-import { scaleSize, type Size } from '../geometry';
+import { getContainScale, scaleSize, toPixelRect, type Size } from '../geometry';
+import { mix } from '../math';
 import { createRangeField } from './fields';
 
 const MIN_CROP_FRACTION = 0.01;
@@ -28,30 +30,53 @@ export const cropSchema = v.strictObject({
 
 export type Crop = v.InferOutput<typeof cropSchema>;
 
-function getTurnedSize(sourceSize: Size, crop: Crop): Size {
+export function getTurnedSize({ width, height }: Size, crop: Crop): Size {
   'worklet';
-  return crop.quarterTurns % 2 === 0 ? sourceSize : { width: sourceSize.height, height: sourceSize.width };
+  return crop.quarterTurns % 2 === 0 ? { width, height } : { width: height, height: width };
+}
+
+/** Returns the largest scaling of the crop's rectangle, about the center of the source, that stays inside the source. */
+export function getCropFitScale(sourceSize: Size, crop: Crop): number {
+  'worklet';
+  const size = getTurnedSize(sourceSize, crop);
+  const centeredRect = toPixelRect({ x: crop.x - 0.5, y: crop.y - 0.5, width: crop.w, height: crop.h }, size);
+  const { x, y, width, height } = transformRect(createRotation(-crop.angle), centeredRect);
+  return getContainScale({ width: 2 * Math.max(-x, x + width), height: 2 * Math.max(-y, y + height) }, size);
+}
+
+/**
+ * Returns the crop as it is rendered: shrunk until it has no empty corner. The stored rectangle keeps its size, so
+ * reducing the angle again restores it.
+ */
+export function fitCrop(sourceSize: Size, crop: Crop): Crop {
+  'worklet';
+  const scale = getCropFitScale(sourceSize, crop);
+  if (scale >= 1) return crop;
+  return { ...crop, x: mix(0.5, crop.x, scale), y: mix(0.5, crop.y, scale), w: crop.w * scale, h: crop.h * scale };
 }
 
 /** Returns the size of the cropped frame in source pixels. */
 export function getCroppedSize(sourceSize: Size, crop: Crop): Size {
   'worklet';
   const { width, height } = getTurnedSize(sourceSize, crop);
-  return scaleSize({ width: width * crop.w, height: height * crop.h }, 1);
+  const { w, h } = fitCrop(sourceSize, crop);
+  return scaleSize({ width: width * w, height: height * h }, 1);
 }
 
 /** Returns the transform from fractions of the source to fractions of the cropped frame. */
 export function getCropTransform(sourceSize: Size, crop: Crop): AffineTransform {
   'worklet';
-  const turnedSize = getTurnedSize(sourceSize, crop);
+  const { width, height } = getTurnedSize(sourceSize, crop);
+  const { x, y } = fitCrop(sourceSize, crop);
+  const croppedSize = getCroppedSize(sourceSize, crop);
   return composeTransforms([
     createTranslation(-0.5, -0.5),
     createScaling(sourceSize.width, sourceSize.height),
     createRotation(crop.quarterTurns * 90),
     createScaling(crop.flipHorizontal ? -1 : 1, crop.flipVertical ? -1 : 1),
     createRotation(crop.angle),
-    createScaling(1 / turnedSize.width, 1 / turnedSize.height),
-    createTranslation(0.5 - crop.x, 0.5 - crop.y),
-    createScaling(1 / crop.w, 1 / crop.h),
+    // The rectangle starts on a whole pixel, so that a crop without an angle is not resampled.
+    createTranslation(width / 2 - Math.round(x * width), height / 2 - Math.round(y * height)),
+    createScaling(1 / croppedSize.width, 1 / croppedSize.height),
   ]);
 }

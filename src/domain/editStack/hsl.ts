@@ -11,3 +11,5 @@ const bandSchema = v.strictObject({
 
 /** One entry per band, in the order of `HSL_BANDS`. */
 export const hslSchema = v.pipe(v.array(bandSchema), v.length(HSL_BANDS.length));
+
+export type HslBand = v.InferOutput<typeof bandSchema>;

@@ -8,3 +8,5 @@ export const splitToneSchema = v.strictObject({
   highlightSaturation: createRangeField(0, 100),
   balance: createRangeField(-100, 100),
 });
+
+export type SplitTone = v.InferOutput<typeof splitToneSchema>;

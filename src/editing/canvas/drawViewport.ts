@@ -24,5 +24,9 @@ export function drawViewport(canvas: SkCanvas, { frame, detail, viewport, pixelS
   if (!detail) return;
   const detailRect = toPixelRect(detail.frameBounds, size);
   const visibleRect = { ...detailRect, x: origin.x + detailRect.x, y: origin.y + detailRect.y };
-  drawPositionedFrame(canvas, { frame: { ...frame, size, source: detail.source }, origin, visibleRect });
+  drawPositionedFrame(canvas, {
+    frame: { ...frame, size, source: detail.source, overview: frame.source },
+    origin,
+    visibleRect,
+  });
 }

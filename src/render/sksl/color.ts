@@ -27,3 +27,13 @@ float2 getChannelRange(float3 color) {
 float3 remapChannelRange(float3 color, float2 range, float2 mappedRange) {
   return mappedRange.x + (color - range.x) * (mappedRange.y - mappedRange.x) / max(range.y - range.x, EPSILON);
 }`;
+
+/** Needs `CHANNELS_SKSL`. */
+export const GAMUT_SKSL = `
+// Returns gray + chroma, with chroma shortened as far as needed to stay within 0 to 1. Clipping would change the hue.
+float3 fitToGamut(float gray, float3 chroma) {
+  gray = saturate(gray);
+  float2 range = getChannelRange(chroma);
+  float2 limits = float2(gray, 1.0 - gray) / max(float2(-range.x, range.y), EPSILON);
+  return gray + chroma * min(1.0, min(limits.x, limits.y));
+}`;

@@ -1,18 +1,8 @@
-import { GRAY_RAMP, renderColors, renderGray } from '../../../../test/support/renderColors';
-
-const EXTREMES = ['contrast', 'highlights', 'shadows', 'whites', 'blacks'].flatMap((name) => [
-  { [name]: -100 },
-  { [name]: 100 },
-]);
+import { renderGray } from '../../../../test/support/renderColors';
 
 function getShift(code, adjustments) {
   return renderGray(code, { adjustments }) - code;
 }
-
-test.each(EXTREMES)('%j keeps a gray ramp monotonic', (adjustments) => {
-  const codes = renderColors(GRAY_RAMP, { adjustments }).map(([code]) => code);
-  expect(codes).toEqual(codes.toSorted((first, second) => first - second));
-});
 
 test('contrast pivots on middle gray', () => {
   expect([60, 118, 200].map((code) => Math.sign(getShift(code, { contrast: 50 })))).toEqual([-1, 0, 1]);

@@ -6,17 +6,10 @@ import { CHANNELS_SKSL } from '../../sksl/color';
 const TONE_SKSL = `
 const float MIDDLE_GRAY_SIGNAL = 0.4614;
 const float CONTRAST_GAIN = 1.15;
-const float ZONE_GAIN = 0.75;
 const float ENDPOINT_GAIN = 0.16;
 
 float2 applyContrast(float2 signal, float amount) {
   return signal + amount * CONTRAST_GAIN * signal * (1.0 - signal) * (signal - MIDDLE_GRAY_SIGNAL);
-}
-
-// Moves the tones around a quarter of full scale, and keeps black and white.
-float2 liftShadows(float2 signal, float amount) {
-  float2 darkness = 1.0 - signal;
-  return signal + amount * ZONE_GAIN * signal * darkness * darkness * darkness;
 }
 
 // Moves black, and keeps white.
@@ -25,31 +18,25 @@ float2 liftBlacks(float2 signal, float amount) {
   return signal + amount * ENDPOINT_GAIN * darkness * darkness * darkness;
 }
 
-// zones holds the amounts of blacks, shadows, highlights and whites.
-float3 applyTone(float3 color, float contrast, float4 zones) {
+float3 applyTone(float3 color, float contrast, float blacks, float whites) {
   color = saturate(color);
   float2 range = getChannelRange(color);
   float2 signal = range;
   // Two gentle passes reach further than one monotonic polynomial can.
-  for (int pass = 0; pass < 2; pass++) {
-    signal = liftShadows(signal, zones.y);
-    signal = 1.0 - liftShadows(1.0 - signal, -zones.z);
-    signal = applyContrast(signal, contrast);
-  }
-  signal = liftBlacks(signal, zones.x);
-  signal = 1.0 - liftBlacks(1.0 - signal, -zones.w);
+  signal = applyContrast(applyContrast(signal, contrast), contrast);
+  signal = liftBlacks(signal, blacks);
+  signal = 1.0 - liftBlacks(1.0 - signal, -whites);
   return remapChannelRange(color, range, saturate(signal));
 }`;
 
 export function createToneStage(frame: Frame): GradeStage | null {
   'worklet';
-  const { contrast, blacks, shadows, highlights, whites } = frame.editStack.adjustments;
-  const zones = [blacks, shadows, highlights, whites];
-  if (!isOperationActive(frame, 'tone', [contrast, ...zones])) return null;
+  const { contrast, blacks, whites } = frame.editStack.adjustments;
+  if (!isOperationActive(frame, 'tone', [contrast, blacks, whites])) return null;
   return {
     encoding: 'display',
-    uniforms: { toneContrast: contrast / 100, toneZones: zones.map((value) => value / 100) },
+    uniforms: { toneContrast: contrast / 100, toneBlacks: blacks / 100, toneWhites: whites / 100 },
     definitions: [CHANNELS_SKSL, TONE_SKSL],
-    statement: 'color = applyTone(color, toneContrast, toneZones);',
+    statement: 'color = applyTone(color, toneContrast, toneBlacks, toneWhites);',
   };
 }
