@@ -35,6 +35,12 @@ export function composeTransforms(transforms: AffineTransform[]): AffineTransfor
   ]);
 }
 
+/** Returns a clockwise rotation about the center of the unit square. */
+export function createUnitRotation(degrees: number): AffineTransform {
+  'worklet';
+  return composeTransforms([createTranslation(-0.5, -0.5), createRotation(degrees), createTranslation(0.5, 0.5)]);
+}
+
 export function invertTransform(transform: AffineTransform): AffineTransform {
   'worklet';
   const [scaleX, skewX, translateX, skewY, scaleY, translateY] = transform;

@@ -3,6 +3,19 @@ export function yieldToEventLoop(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 0));
 }
 
+/** Resolves after `durationMs`, or as soon as `signal` aborts. */
+export function waitForDuration(durationMs: number, signal: AbortSignal): Promise<void> {
+  return new Promise((resolve) => {
+    const finishWaiting = () => {
+      clearTimeout(timeout);
+      signal.removeEventListener('abort', finishWaiting);
+      resolve();
+    };
+    const timeout = setTimeout(finishWaiting, signal.aborted ? 0 : Math.max(0, Math.ceil(durationMs)));
+    signal.addEventListener('abort', finishWaiting);
+  });
+}
+
 export class AbortError extends Error {
   constructor() {
     super('The operation was aborted');

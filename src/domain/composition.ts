@@ -1,11 +1,12 @@
 import { getCroppedSize } from './editStack/crop';
 import type { EditStack } from './editStack/editStack';
 import type { Layer } from './editStack/layer';
+import { resolveTrim } from './editStack/trim';
 import { getCoverScale, toPixelRect, UNIT_RECT, type Rect, type Size } from './geometry';
 import type { MediaSource } from './project';
 
 /** The part `inMs` to `outMs` of a source plays from `startMs` of the composition. */
-interface Timing {
+export interface Timing {
   startMs: number;
   inMs: number;
   outMs: number;
@@ -25,6 +26,8 @@ export interface Framing {
 
 /** A graded source located in space and time: a whole photo, a template slot or a timeline clip. */
 export interface CompositionClip {
+  /** Stable across edits, so that a player keeps the clip's decoder open. */
+  id: string;
   source: MediaSource;
   editStack: EditStack;
   /** In fractions of the composition's size. */
@@ -42,10 +45,15 @@ interface CompositionLayer extends Fades {
   timing: Timing | null;
 }
 
-interface CompositionAudio extends Timing, Fades {
+export interface CompositionAudio extends Timing, Fades {
   track: 'video' | 'music' | 'sfx' | 'voice';
   sourceUri: string;
   volume: number;
+}
+
+interface Motion {
+  durationMs: number;
+  frameRate: number;
 }
 
 /** What a photo, a clip, a template and a timeline each evaluate to, and what thumbnails and exports consume. */
@@ -53,7 +61,7 @@ export interface Composition {
   /** The full resolution in pixels. */
   size: Size;
   /** Null for a still image. */
-  motion: { durationMs: number; frameRate: number } | null;
+  motion: Motion | null;
   /** From bottom to top. */
   clips: CompositionClip[];
   /** One look over every clip, applied after the clip's own grade. */
@@ -63,17 +71,54 @@ export interface Composition {
   audioItems: CompositionAudio[];
 }
 
+export interface MotionComposition extends Composition {
+  motion: Motion;
+}
+
 const CENTERED_FRAMING: Framing = { x: 0.5, y: 0.5, zoom: 1 };
 
 export function createPhotoComposition(source: MediaSource, editStack: EditStack): Composition {
   return {
     size: getCroppedSize(source, editStack.crop),
     motion: null,
-    clips: [{ source, editStack, bounds: UNIT_RECT, framing: CENTERED_FRAMING, timing: null, transition: null }],
+    clips: [
+      { id: 'source', source, editStack, bounds: UNIT_RECT, framing: CENTERED_FRAMING, timing: null, transition: null },
+    ],
     sharedLook: null,
     layers: [],
     audioItems: [],
   };
+}
+
+/** Returns the composition of a single video, cut to its trim. */
+export function createVideoComposition(source: MediaSource, editStack: EditStack): MotionComposition {
+  const { video, durationMs, sourceUri } = source;
+  if (!video || durationMs === null) throw new Error(`${sourceUri} is not a video`);
+  const timing = { startMs: 0, ...resolveTrim(editStack.trim, durationMs) };
+  if (timing.inMs >= timing.outMs)
+    throw new Error(`trim.inMs ${editStack.trim.inMs} is past the end of the clip at ${durationMs} ms`);
+  const still = createPhotoComposition(source, editStack);
+  const audio: CompositionAudio = { ...timing, track: 'video', sourceUri, volume: 1, fadeInMs: 0, fadeOutMs: 0 };
+  return {
+    ...still,
+    motion: { durationMs: timing.outMs - timing.inMs, frameRate: video.frameRate },
+    clips: still.clips.map((clip) => ({ ...clip, timing })),
+    audioItems: video.hasAudio && !editStack.isMuted ? [audio] : [],
+  };
+}
+
+export function getEndMs({ startMs, inMs, outMs }: Timing): number {
+  'worklet';
+  return startMs + outMs - inMs;
+}
+
+export function isClipVisible({ timing }: CompositionClip, timeMs: number): boolean {
+  return timing === null || (timeMs >= timing.startMs && timeMs < getEndMs(timing));
+}
+
+/** Returns the time in a clip's source that is shown at the composition time `timeMs`. */
+export function getSourceTimeMs({ timing }: CompositionClip, timeMs: number): number {
+  return timing ? timing.inMs + timeMs - timing.startMs : timeMs;
 }
 
 /** Returns the rectangle, in pixels of an output of `outputSize`, of a clip's whole frame, including its overflow. */

@@ -95,3 +95,9 @@ export function splitIntoTiles(size: Size, tileEdge: number): Rect[] {
   }
   return tiles;
 }
+
+/** Returns `size` after a rotation by a multiple of 90 degrees. */
+export function turnSize({ width, height }: Size, degrees: number): Size {
+  'worklet';
+  return degrees % 180 === 0 ? { width, height } : { width: height, height: width };
+}

@@ -56,6 +56,13 @@ export type OperationName =
   | 'look'
   | 'splitTone';
 
+export interface FrameTime {
+  /** The position in the untrimmed source, so that preview and export animate alike. */
+  sourceTimeMs: number;
+  sourceDurationMs: number;
+  frameRate: number;
+}
+
 /** Everything that `drawFrame` needs. It is plain data and raster images, so it can be sent to any runtime. */
 export interface Frame {
   /** The size, in output pixels, of the whole cropped frame. */
@@ -65,6 +72,8 @@ export interface Frame {
   overview?: SourceImage;
   editStack: EditStack;
   resources: RenderResources;
+  /** Absent for a still image. */
+  time?: FrameTime;
   /** Operations that stay in the shader at their neutral values, so that dragging their sliders compiles nothing. */
   pinnedOperations?: readonly OperationName[];
 }

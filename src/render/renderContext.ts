@@ -10,6 +10,7 @@ interface RenderContext {
   effects: Map<string, SkRuntimeEffect>;
   frameObjects: SkiaObject[];
   offscreenSurface: SkSurface | null;
+  videoSurface: SkSurface | null;
   /** The table of the latest curves, so that playback does not rebuild it for each frame. */
   curveTable?: { curvesJson: string; image: SkImage };
 }
@@ -22,7 +23,7 @@ declare global {
 /** Returns the context of the calling runtime. */
 export function getRenderContext(): RenderContext {
   'worklet';
-  globalThis.renderContext ??= { effects: new Map(), frameObjects: [], offscreenSurface: null };
+  globalThis.renderContext ??= { effects: new Map(), frameObjects: [], offscreenSurface: null, videoSurface: null };
   return globalThis.renderContext;
 }
 

@@ -10,6 +10,7 @@ import { layerSchema } from './layer';
 import { maskSchema } from './mask';
 import { sourceOverrideSchema } from './sourceOverride';
 import { splitToneSchema } from './splitTone';
+import { trimSchema } from './trim';
 
 export const EDIT_STACK_FORMAT_VERSION = 1;
 
@@ -27,6 +28,8 @@ const editStackSchema = v.strictObject({
   fx: v.optional(v.array(fxSchema), []),
   layers: v.optional(v.array(layerSchema), []),
   crop: v.optional(cropSchema, {}),
+  trim: v.optional(trimSchema, {}),
+  isMuted: v.optional(v.boolean(), false),
 });
 
 /** Every edit of one source, as immutable plain data. */

@@ -1,8 +1,8 @@
 import {
   composeTransforms,
-  createRotation,
   createScaling,
   createTranslation,
+  createUnitRotation,
   type AffineTransform,
 } from '../../../domain/affineTransform';
 import { getCropTransform } from '../../../domain/editStack/crop';
@@ -23,9 +23,7 @@ function getImageTransform({ source, editStack, size }: Frame): AffineTransform 
   const { image, bounds, sourceSize } = source;
   return composeTransforms([
     createScaling(1 / image.width(), 1 / image.height()),
-    createTranslation(-0.5, -0.5),
-    createRotation(source.rotationDegrees ?? 0),
-    createTranslation(0.5, 0.5),
+    createUnitRotation(source.rotationDegrees ?? 0),
     createScaling(bounds.width, bounds.height),
     createTranslation(bounds.x, bounds.y),
     getCropTransform(sourceSize, editStack.crop),

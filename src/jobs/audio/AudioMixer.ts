@@ -1,0 +1,64 @@
+import { CHANNEL_COUNT, toDurationMs, toSampleFrames } from '../../domain/audio/audioFormat';
+import { AudioResampler } from '../../domain/audio/AudioResampler';
+import { getEndMs, type CompositionAudio } from '../../domain/composition';
+import type { AudioDecoder } from '../../services/VideoCodec';
+import { getDocumentPath } from '../../storage/files';
+import type { AppServices } from '../AppServices';
+
+interface OpenItem {
+  decoder: AudioDecoder;
+  resampler: AudioResampler;
+}
+
+/** Mixes a composition's audio from `startMs` on, for playback and export alike. A decoder is open only while it sounds. */
+export class AudioMixer {
+  private readonly openItems = new Map<CompositionAudio, OpenItem>();
+  /** The composition time of the next sample frame. */
+  private positionFrame: number;
+
+  constructor(
+    private readonly services: AppServices,
+    private readonly items: readonly CompositionAudio[],
+    startMs: number,
+  ) {
+    this.positionFrame = toSampleFrames(startMs);
+  }
+
+  /** Returns the samples from the end of the previous read up to the composition time `endMs`. */
+  async readSamplesUntil(endMs: number): Promise<Float32Array<ArrayBuffer>> {
+    const startFrame = this.positionFrame;
+    const endFrame = Math.max(startFrame, toSampleFrames(endMs));
+    const output = new Float32Array((endFrame - startFrame) * CHANNEL_COUNT);
+    for (const item of this.items) {
+      const itemEndFrame = toSampleFrames(getEndMs(item));
+      const firstFrame = Math.max(startFrame, toSampleFrames(item.startMs));
+      const frameCount = Math.min(endFrame, itemEndFrame) - firstFrame;
+      if (frameCount <= 0) continue;
+      const { resampler } = this.openItems.get(item) ?? (await this.openItem(item, firstFrame));
+      const samples = await resampler.readSamples(frameCount);
+      const offset = (firstFrame - startFrame) * CHANNEL_COUNT;
+      for (let index = 0; index < samples.length; index++) output[offset + index] += samples[index] * item.volume;
+      if (itemEndFrame <= endFrame) this.closeItem(item);
+    }
+    this.positionFrame = endFrame;
+    return output;
+  }
+
+  close(): void {
+    for (const item of this.openItems.keys()) this.closeItem(item);
+  }
+
+  private async openItem(item: CompositionAudio, firstFrame: number): Promise<OpenItem> {
+    const { fileSystem, videoCodec } = this.services;
+    const sourceTimeMs = Math.max(0, item.inMs + toDurationMs(firstFrame) - item.startMs);
+    const decoder = await videoCodec.openAudioDecoder(getDocumentPath(fileSystem, item.sourceUri), sourceTimeMs);
+    const openItem = { decoder, resampler: new AudioResampler(() => decoder.readChunk(), sourceTimeMs) };
+    this.openItems.set(item, openItem);
+    return openItem;
+  }
+
+  private closeItem(item: CompositionAudio): void {
+    this.openItems.get(item)?.decoder.close();
+    this.openItems.delete(item);
+  }
+}

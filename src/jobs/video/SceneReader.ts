@@ -1,0 +1,95 @@
+import {
+  getClipFrameRect,
+  getSourceTimeMs,
+  isClipVisible,
+  type CompositionClip,
+  type MotionComposition,
+} from '../../domain/composition';
+import { UNIT_RECT } from '../../domain/geometry';
+import type { MediaSource } from '../../domain/project';
+import { getEarlyFrameMs } from '../../domain/video/frameRate';
+import type { RenderResources, SourceImage } from '../../render/frame';
+import type { Scene, SceneClip } from '../../render/scene';
+import type { VideoSource } from '../../render/videoSource';
+import type { AppServices } from '../AppServices';
+import { loadRenderResources } from '../loadRenderResources';
+import { loadSourceImage } from '../sourceReader';
+import { openVideoTrack, type VideoFile } from './videoTrack';
+
+export interface SceneReaderOptions {
+  getVideoFile: (source: MediaSource) => VideoFile;
+  /** The long edge at which still images are decoded. */
+  stillMaxEdge: number;
+}
+
+interface ClipMedia {
+  source: SourceImage | VideoSource;
+  decodeFrameAt?(timeMs: number): Promise<void>;
+  close?(): void;
+}
+
+/** Decodes a composition one instant at a time. Media stay open only around the time that is being read. */
+export class SceneReader {
+  private readonly openMedia = new Map<string, ClipMedia>();
+  private readonly resources = new WeakMap<CompositionClip, RenderResources>();
+  /** The media of the previous scene, which is on screen until its successor is ready. */
+  private previousKeys: string[] = [];
+
+  constructor(
+    private readonly services: AppServices,
+    private readonly options: SceneReaderOptions,
+  ) {}
+
+  /** Returns the scene at `timeMs`, whose video sources show their frames until the next call. Calls must not overlap. */
+  async readScene(composition: MotionComposition, timeMs: number): Promise<Scene> {
+    const visibleClips = composition.clips.filter((clip) => isClipVisible(clip, timeMs));
+    const keys = visibleClips.map((clip) => this.getMediaKey(clip));
+    this.closeMediaExcept([...this.previousKeys, ...keys]);
+    this.previousKeys = keys;
+    const clips: SceneClip[] = [];
+    for (const clip of visibleClips) clips.push(await this.readClip(composition, clip, timeMs));
+    return { timeMs, clips };
+  }
+
+  /** Closes all media. A later `readScene` opens them again. */
+  close(): void {
+    this.closeMediaExcept([]);
+  }
+
+  private getMediaKey({ id, source }: CompositionClip): string {
+    return `${id} ${source.video ? this.options.getVideoFile(source).path : source.sourceUri}`;
+  }
+
+  private closeMediaExcept(keptKeys: string[]): void {
+    for (const [key, media] of this.openMedia) {
+      if (keptKeys.includes(key)) continue;
+      media.close?.();
+      this.openMedia.delete(key);
+    }
+  }
+
+  private async openClipMedia({ source }: CompositionClip): Promise<ClipMedia> {
+    if (source.video) return openVideoTrack(this.services, source, this.options.getVideoFile(source));
+    return { source: await loadSourceImage(this.services, source, this.options.stillMaxEdge) };
+  }
+
+  private async readClip(composition: MotionComposition, clip: CompositionClip, timeMs: number): Promise<SceneClip> {
+    const key = this.getMediaKey(clip);
+    const media = this.openMedia.get(key) ?? (await this.openClipMedia(clip));
+    this.openMedia.set(key, media);
+    const resources = this.resources.get(clip) ?? (await loadRenderResources(this.services, clip.editStack));
+    this.resources.set(clip, resources);
+
+    const { frameRate, durationMs } = composition.motion;
+    const sourceTimeMs = getSourceTimeMs(clip, timeMs);
+    await media.decodeFrameAt?.(sourceTimeMs + getEarlyFrameMs(clip.source.video?.frameRate ?? frameRate));
+    return {
+      source: media.source,
+      editStack: clip.editStack,
+      resources,
+      time: { sourceTimeMs, sourceDurationMs: clip.source.durationMs ?? clip.timing?.outMs ?? durationMs, frameRate },
+      frameBounds: getClipFrameRect(composition, clip, UNIT_RECT),
+      visibleBounds: clip.bounds,
+    };
+  }
+}

@@ -1,0 +1,36 @@
+import type { SkCanvas } from '@shopify/react-native-skia';
+import { toPixelRect, type Rect, type Size } from '../domain/geometry';
+import { drawPositionedFrame } from './drawFrame';
+import type { Frame, SourceImage } from './frame';
+import { runInFrameScope } from './renderContext';
+import { resolveSource, type VideoSource } from './videoSource';
+
+export interface SceneClip extends Pick<Frame, 'editStack' | 'resources' | 'time'> {
+  source: SourceImage | VideoSource;
+  /** The clip's whole frame and the part of it that is shown, in fractions of the output. */
+  frameBounds: Rect;
+  visibleBounds: Rect;
+}
+
+/** One instant of a composition, decoded and ready to be drawn at any size on any runtime. */
+export interface Scene {
+  timeMs: number;
+  /** From bottom to top. */
+  clips: SceneClip[];
+}
+
+function drawSceneClip(canvas: SkCanvas, clip: SceneClip, outputSize: Size): void {
+  'worklet';
+  const source = resolveSource(clip.source);
+  if (!source) return;
+  const frameRect = toPixelRect(clip.frameBounds, outputSize);
+  const frame = { ...clip, source, size: { width: frameRect.width, height: frameRect.height } };
+  drawPositionedFrame(canvas, { frame, origin: frameRect, visibleRect: toPixelRect(clip.visibleBounds, outputSize) });
+}
+
+export function drawScene(canvas: SkCanvas, scene: Scene, outputSize: Size): void {
+  'worklet';
+  runInFrameScope(() => {
+    for (const clip of scene.clips) drawSceneClip(canvas, clip, outputSize);
+  });
+}
