@@ -4,14 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../ui/IconButton';
 import type { PlayerState } from './usePlayer';
 
-export function PlayButton({
-  playerState: { player, isPlaying },
-  onPlay,
-}: {
-  playerState: PlayerState;
-  onPlay: () => void;
-}) {
+export function PlayButton({ playerState: { player, isPlaying } }: { playerState: PlayerState }) {
   const { t } = useTranslation();
   if (isPlaying) return <IconButton label={t('video.pause')} icon={Pause} onPress={() => player.pause()} />;
-  return <IconButton label={t('video.play')} icon={Play} onPress={onPlay} />;
+  return <IconButton label={t('video.play')} icon={Play} onPress={() => player.play()} />;
 }

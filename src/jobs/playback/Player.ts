@@ -31,6 +31,9 @@ export class Player {
   private commandController = new AbortController();
   private commandChain = Promise.resolve();
   private timeMs = 0;
+  private isPlaying = false;
+  private range: TimeRange = { inMs: 0, outMs: Infinity };
+  private isLooping = false;
 
   constructor(
     private readonly services: AppServices,
@@ -43,23 +46,31 @@ export class Player {
     this.proxyReader = new SceneReader(services, { getVideoFile: getProxy, stillMaxEdge: STILL_MAX_EDGE });
   }
 
-  /** Pauses on the current time of `composition`, and starts to create its proxies in the background. */
+  /** Continues at the same time in `composition`, and starts to create its proxies in the background. */
   setComposition(composition: MotionComposition): void {
     this.composition = composition;
-    this.pause();
+    if (this.isPlaying) this.play();
+    else this.pause();
     for (const { source } of composition.clips) {
       if (source.video && !this.proxies.has(source.sourceUri)) void this.loadProxy(source);
     }
   }
 
-  /** Plays to the end of `range`: from the current time, or from the start of `range` if nothing of it lies ahead. */
-  play(range: TimeRange, isLooping: boolean): void {
-    const { frameRate } = this.composition.motion;
+  setPlaybackRange(range: TimeRange, isLooping: boolean): void {
+    this.range = range;
+    this.isLooping = isLooping;
+    if (this.isPlaying) this.play();
+  }
+
+  /** Plays to the end of the playback range: from the current time, or from its start if nothing of it lies ahead. */
+  play(): void {
+    const { frameRate, durationMs } = this.composition.motion;
+    const range = { ...this.range, outMs: Math.min(this.range.outMs, durationMs) };
     const canResume =
       this.timeMs >= range.inMs && getFrameIndex(this.timeMs, frameRate) + 1 < getFrameCount(range.outMs, frameRate);
     if (!canResume) this.timeMs = range.inMs;
     this.runCommand(true, async (controller) => {
-      await this.playWithSound(range, isLooping, controller);
+      await this.playWithSound(range, controller);
       if (!controller.signal.aborted) this.seekTo(getFrameTimeMs(getFrameCount(range.outMs, frameRate) - 1, frameRate));
     });
   }
@@ -88,20 +99,25 @@ export class Player {
     });
   }
 
+  private setPlaying(isPlaying: boolean): void {
+    this.isPlaying = isPlaying;
+    this.listener.onPlayingChange(isPlaying);
+  }
+
   private runCommand(isPlaying: boolean, command: (controller: AbortController) => Promise<void>): void {
     const controller = new AbortController();
     this.commandController.abort();
     this.commandController = controller;
-    this.listener.onPlayingChange(isPlaying);
+    this.setPlaying(isPlaying);
     this.commandChain = this.commandChain
       .then(() => (controller.signal.aborted ? undefined : command(controller)))
       .catch((error: unknown) => {
-        if (controller === this.commandController) this.listener.onPlayingChange(false);
+        if (controller === this.commandController) this.setPlaying(false);
         this.listener.onError(error);
       });
   }
 
-  private async playWithSound(range: TimeRange, isLooping: boolean, controller: AbortController): Promise<void> {
+  private async playWithSound(range: TimeRange, controller: AbortController): Promise<void> {
     const showFrame = async (timeMs: number) => {
       if (controller.signal.aborted) return;
       this.timeMs = timeMs;
@@ -111,7 +127,7 @@ export class Player {
     const playback = { composition: this.composition, range, queue, showFrame, controller };
     try {
       await playRange(this.services, { ...playback, range: { ...range, inMs: this.timeMs } });
-      while (isLooping && !controller.signal.aborted) await playRange(this.services, playback);
+      while (this.isLooping && !controller.signal.aborted) await playRange(this.services, playback);
     } finally {
       await queue.close();
     }

@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { CAMERA_ENCODING_IDS, CAMERA_ENCODINGS, type CameraEncodingId } from '../../../domain/color/cameraEncodings';
+import { NEUTRAL_EDIT_STACK } from '../../../domain/editStack/editStack';
+import type { SourceEncoding, SourceImage } from '../../../render/frame';
+import { Sheet } from '../../../ui/Sheet';
+import { Text } from '../../../ui/Text';
+import { spacing } from '../../../ui/theme';
+import { Touchable } from '../../../ui/Touchable';
+import { GradedImage } from '../../looks/GradedImage';
+
+const THUMBNAIL_MAX_EDGE = 336;
+
+interface EncodingSheetProps {
+  source: SourceImage;
+  selectedEncoding: SourceEncoding;
+  /** Listed first, since a creator's clips mostly come from one camera. */
+  recentId: CameraEncodingId | undefined;
+  onClose: (encodingId: CameraEncodingId | null) => void;
+}
+
+/** Shows the source converted from each camera encoding, for the user to pick the right one. */
+export function EncodingSheet({ source, selectedEncoding, recentId, onClose }: EncodingSheetProps) {
+  const { t } = useTranslation();
+  const encodingIds = new Set([recentId ?? CAMERA_ENCODING_IDS[0], ...CAMERA_ENCODING_IDS]);
+  return (
+    <Sheet title={t('video.encodingTitle')} onClose={() => onClose(null)}>
+      <Text color="textMuted">{t('video.encodingMessage')}</Text>
+      <View role="radiogroup" style={styles.grid}>
+        {[...encodingIds].map((encoding) => (
+          <Touchable
+            key={encoding}
+            role="radio"
+            aria-checked={encoding === selectedEncoding}
+            style={styles.cell}
+            onPress={() => onClose(encoding)}
+          >
+            <GradedImage
+              source={source}
+              editStack={{ ...NEUTRAL_EDIT_STACK, logTo709: true, sourceOverride: { encoding, range: null } }}
+              maxEdge={THUMBNAIL_MAX_EDGE}
+              style={styles.image}
+            />
+            <Text variant="caption" color={encoding === selectedEncoding ? 'accent' : 'text'}>
+              {CAMERA_ENCODINGS[encoding].name}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
+  cell: { width: '33.33%', gap: spacing.xs, padding: spacing.xs },
+  image: { aspectRatio: 3 / 2 },
+});

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { isHdrEncoding } from '../../../domain/color/cameraEncodings';
+import { Button } from '../../../ui/Button';
+import { Text } from '../../../ui/Text';
+import { useEditSession } from '../../session/EditSession';
+import { useSourceEncoding } from './useSourceEncoding';
+
+/** Switches Log→709, and asks for the encoding the first time if the file does not declare one. */
+export function LogButton() {
+  const { t } = useTranslation();
+  const { editStack, applyChanges } = useEditSession();
+  const { encoding, requestEncoding } = useSourceEncoding();
+  if (isHdrEncoding(encoding)) {
+    return (
+      <Text variant="label" color="textMuted">
+        {t('video.hdrTo709')}
+      </Text>
+    );
+  }
+  const isConverting = editStack.logTo709 && encoding !== 'srgb';
+  return (
+    <Button
+      isCompact
+      role="switch"
+      aria-checked={isConverting}
+      variant={isConverting ? 'primary' : 'secondary'}
+      label={t('video.logTo709')}
+      onPress={encoding === 'srgb' ? requestEncoding : () => applyChanges({ logTo709: !isConverting })}
+    />
+  );
+}
