@@ -3,6 +3,7 @@ import { createNativeStackNavigator, type NativeStackNavigationOptions } from '@
 import type { RootRoutes } from '../context/routes';
 import { EditorScreen } from '../features/editor/EditorScreen';
 import { ExportSheet } from '../features/export/ExportSheet';
+import { ApplyLookSheet } from '../features/library/ApplyLookSheet';
 import { LutManagerScreen } from '../features/luts/LutManagerScreen';
 import { colors } from '../ui/theme';
 import { TabNavigator } from './TabNavigator';
@@ -36,6 +37,7 @@ export function RootNavigator() {
     <NavigationContainer theme={NAVIGATION_THEME}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="ApplyLook" component={ApplyLookSheet} options={SHEET_OPTIONS} />
         <Stack.Screen name="Editor" component={EditorScreen} options={WORKSPACE_OPTIONS} />
         <Stack.Screen name="Export" component={ExportSheet} options={SHEET_OPTIONS} />
         <Stack.Screen name="LutManager" component={LutManagerScreen} />

@@ -1,7 +1,9 @@
 import type { CameraEncodingId } from './color/cameraEncodings';
 import type { Size } from './geometry';
 
-export type ProjectType = 'photo' | 'video' | 'timeline' | 'template';
+export const PROJECT_TYPES = ['photo', 'video', 'timeline', 'template'] as const;
+
+export type ProjectType = (typeof PROJECT_TYPES)[number];
 
 export type ColorSpace = 'srgb' | 'log' | 'rec709';
 
@@ -52,4 +54,10 @@ export interface Folder {
   id: string;
   name: string;
   createdAt: number;
+}
+
+/** An omitted field matches every project. */
+export interface ProjectFilter {
+  folderId?: string;
+  type?: ProjectType;
 }

@@ -6,6 +6,7 @@ export type UserErrorCode =
   | 'imageTooLarge'
   | 'lutUnreadable'
   | 'nameInvalid'
+  | 'tooDarkToBalance'
   | 'galleryPermissionDenied'
   | 'databaseTooNew'
   | 'editStackTooNew';

@@ -6,6 +6,7 @@ import type { EncodeOptions } from '../services/ImageCodec';
 import { getProjectCacheDirectory, publishFile, runWithTemporaryPath } from '../storage/files';
 import { getEditHistory } from '../storage/projectRepository';
 import type { AppServices } from './AppServices';
+import type { Priority } from './RenderQueue';
 import { renderStill } from './renderStill';
 
 const THUMBNAIL_EDGE = 576;
@@ -16,6 +17,7 @@ export async function getProjectThumbnail(
   services: AppServices,
   project: Project,
   signal?: AbortSignal,
+  priority: Priority = 'thumbnail',
 ): Promise<string> {
   const { fileSystem, renderQueue } = services;
   const directory = `${getProjectCacheDirectory(fileSystem, project.id)}/thumbnails`;
@@ -34,7 +36,7 @@ export async function getProjectThumbnail(
   }
 
   if (!(await fileSystem.hasPath(path))) {
-    await renderQueue.runTask('thumbnail', () => runWithTemporaryPath(fileSystem, renderThumbnail), signal);
+    await renderQueue.runTask(priority, () => runWithTemporaryPath(fileSystem, renderThumbnail), signal);
   }
   return path;
 }

@@ -1,4 +1,5 @@
 import { Q, type Model } from '@nozbe/watermelondb';
+import { commitBatch } from './commitBatch';
 import { getDocumentPath } from './files';
 import { FileReferenceModel } from './models/FileReferenceModel';
 import type { Storage } from './Storage';
@@ -39,7 +40,7 @@ export async function commitWithFileReferences(
     [...paths].map((path) => ({ ownerId, path })),
   );
 
-  await storage.database.batch([
+  await commitBatch(storage, [
     ...prepareRecords(),
     ...newReferences.map((fields) => getReferences(storage).prepareCreate((record) => Object.assign(record, fields))),
     ...staleReferences.map((reference) => reference.prepareDestroyPermanently()),

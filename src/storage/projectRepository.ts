@@ -1,17 +1,20 @@
-import { Q } from '@nozbe/watermelondb';
-import {
-  EDIT_STACK_FORMAT_VERSION,
-  getReferencedPaths,
-  parseEditStack,
-  type EditStack,
-} from '../domain/editStack/editStack';
+import { Q, type Query } from '@nozbe/watermelondb';
+import { EDIT_STACK_FORMAT_VERSION, type EditStack } from '../domain/editStack/editStack';
 import { createHistory, type History } from '../domain/history';
-import type { MediaSource, Project } from '../domain/project';
+import type { Project, ProjectFilter } from '../domain/project';
 import { UserError } from '../domain/userError';
 import { commitWithFileReferences } from './fileReferences';
 import { getProjectCacheDirectory } from './files';
-import { EditStackModel } from './models/EditStackModel';
-import { ProjectModel } from './models/ProjectModel';
+import type { ProjectModel } from './models/ProjectModel';
+import {
+  commitHistories,
+  fetchProjectRecords,
+  getEditStacks,
+  getProjectPaths,
+  getProjects,
+  parseHistory,
+  prepareProject,
+} from './projectRecords';
 import { createLiveQuery, type LiveQuery, type Storage } from './Storage';
 
 export type NewProject = Omit<Project, 'id' | 'editStackId' | 'createdAt' | 'updatedAt'>;
@@ -22,52 +25,43 @@ export interface StoredProject {
   history: History<EditStack> | null;
 }
 
-function getProjects({ database }: Storage) {
-  return database.get<ProjectModel>(ProjectModel.table);
-}
-
-function getEditStacks({ database }: Storage) {
-  return database.get<EditStackModel>(EditStackModel.table);
-}
-
-/** Returns every file that a project needs, including those that only an undo or a redo would bring back. */
-function getProjectPaths({ sourceUri, rawUri }: MediaSource, history: History<EditStack>): string[] {
-  const editPaths = [history.present, ...history.undoSteps, ...history.redoSteps].flatMap(getReferencedPaths);
-  return [sourceUri, rawUri, ...editPaths].filter((path) => path !== null);
-}
-
-function setHistory(record: EditStackModel, history: History<EditStack>): void {
-  record.formatVersion = EDIT_STACK_FORMAT_VERSION;
-  record.historyJson = JSON.stringify(history);
-}
-
 export function createProject(storage: Storage, fields: NewProject, editStack: EditStack): Promise<Project> {
   return storage.database.write(async () => {
     const history = createHistory(editStack);
-    const stackRecord = getEditStacks(storage).prepareCreate((record) => setHistory(record, history));
-    const projectRecord = getProjects(storage).prepareCreate((record) =>
-      Object.assign(record, fields, { editStackId: stackRecord.id, editedAt: Date.now() }),
-    );
+    const { projectRecord, stackRecord } = prepareProject(storage, fields, history);
     const paths = new Map([[projectRecord.id, getProjectPaths(fields, history)]]);
     await commitWithFileReferences(storage, paths, () => [stackRecord, projectRecord]);
     return projectRecord.toProject();
   });
 }
 
-/** Observes the first `limit` projects: those in no Folder and then each Folder's, newest first within a group. */
-export function observeProjects(storage: Storage, limit: number): LiveQuery<Project[]> {
-  const query = getProjects(storage).query(Q.sortBy('folder_id'), Q.sortBy('created_at', Q.desc), Q.take(limit));
-  return createLiveQuery(query.observeWithColumns(['edited_at']), (records) =>
+/** The Library's order: the projects in no Folder and then each Folder's, newest first within a group. */
+function queryProjects(storage: Storage, { folderId, type }: ProjectFilter): Query<ProjectModel> {
+  return getProjects(storage).query(
+    ...(folderId === undefined ? [] : [Q.where('folder_id', folderId)]),
+    ...(type === undefined ? [] : [Q.where('type', type)]),
+    Q.sortBy('folder_id'),
+    Q.sortBy('created_at', Q.desc),
+    Q.sortBy('id'),
+  );
+}
+
+/** Observes the first `limit` projects that match `filter`, in the Library's order. */
+export function observeProjects(storage: Storage, limit: number, filter: ProjectFilter = {}): LiveQuery<Project[]> {
+  const query = queryProjects(storage, filter).extend(Q.take(limit));
+  return createLiveQuery(query.observeWithColumns(['edited_at', 'folder_id']), (records) =>
     records.map((record) => record.toProject()),
   );
 }
 
+/** Returns the ids of all projects that match `filter`, in the Library's order. */
+export function getProjectIds(storage: Storage, filter: ProjectFilter): Promise<string[]> {
+  return queryProjects(storage, filter).fetchIds();
+}
+
 /** Returns a project's edit stack with its undo history, or null if a newer release wrote it. */
 export async function getEditHistory(storage: Storage, project: Project): Promise<History<EditStack> | null> {
-  const record = await getEditStacks(storage).find(project.editStackId);
-  if (record.formatVersion > EDIT_STACK_FORMAT_VERSION) return null;
-  const history = JSON.parse(record.historyJson) as History<EditStack>;
-  return { ...history, present: parseEditStack(history.present) };
+  return parseHistory(await getEditStacks(storage).find(project.editStackId));
 }
 
 /** Reads a project after the writes that are already queued. */
@@ -83,27 +77,17 @@ export function saveEditHistory(storage: Storage, projectId: string, history: Hi
     const projectRecord = await getProjects(storage).find(projectId);
     const stackRecord = await getEditStacks(storage).find(projectRecord.editStackId);
     if (stackRecord.formatVersion > EDIT_STACK_FORMAT_VERSION) throw new UserError('editStackTooNew');
-    await commitWithFileReferences(storage, new Map([[projectId, getProjectPaths(projectRecord, history)]]), () => [
-      stackRecord.prepareUpdate((record) => setHistory(record, history)),
-      projectRecord.prepareUpdate((record) => {
-        record.editedAt = Math.max(Date.now(), record.editedAt + 1);
-      }),
-    ]);
+    await commitHistories(storage, [{ projectRecord, stackRecord, history }]);
   });
 }
 
 /** Deletes the projects with their edit stacks, their cached files and the files that nothing else uses. */
 export async function deleteProjects(storage: Storage, projectIds: string[]): Promise<void> {
   await storage.database.write(async () => {
-    const projectRecords = await getProjects(storage)
-      .query(Q.where('id', Q.oneOf(projectIds)))
-      .fetch();
-    const stackIds = projectRecords.map((record) => record.editStackId);
-    const stackRecords = await getEditStacks(storage)
-      .query(Q.where('id', Q.oneOf(stackIds)))
-      .fetch();
+    const projects = await fetchProjectRecords(storage, projectIds);
+    const records = projects.flatMap(({ projectRecord, stackRecord }) => [projectRecord, stackRecord]);
     await commitWithFileReferences(storage, new Map(projectIds.map((id) => [id, []])), () =>
-      [...projectRecords, ...stackRecords].map((record) => record.prepareDestroyPermanently()),
+      records.map((record) => record.prepareDestroyPermanently()),
     );
   });
   for (const id of projectIds) await storage.fileSystem.deletePath(getProjectCacheDirectory(storage.fileSystem, id));

@@ -9,15 +9,16 @@ export interface ListRowProps {
   label: string;
   icon?: IconGlyph;
   isDestructive?: boolean;
+  disabled?: boolean;
   /** Shown at the trailing edge. */
   children?: ReactNode;
   onPress: () => void;
 }
 
-export function ListRow({ label, icon, isDestructive, children, onPress }: ListRowProps) {
+export function ListRow({ label, icon, isDestructive, disabled, children, onPress }: ListRowProps) {
   const color = isDestructive ? 'danger' : 'text';
   return (
-    <Touchable style={[layout.row, layout.topRule, styles.row]} onPress={onPress}>
+    <Touchable disabled={disabled} style={[layout.row, layout.topRule, styles.row]} onPress={onPress}>
       {icon && <Icon glyph={icon} color={color} />}
       <Text color={color} style={layout.fill}>
         {label}

@@ -11,7 +11,8 @@ import { getContainScale, scaleSize, toPixelRect, type Size } from '../geometry'
 import { mix } from '../math';
 import { createRangeField } from './fields';
 
-const MIN_CROP_FRACTION = 0.01;
+export const MIN_CROP_FRACTION = 0.01;
+export const MAX_CROP_ANGLE = 45;
 
 /**
  * The source is turned clockwise by `quarterTurns`, flipped, and straightened by `angle` degrees about its center.
@@ -22,7 +23,7 @@ export const cropSchema = v.strictObject({
   y: createRangeField(0, 1),
   w: createRangeField(MIN_CROP_FRACTION, 1, 1),
   h: createRangeField(MIN_CROP_FRACTION, 1, 1),
-  angle: createRangeField(-45, 45),
+  angle: createRangeField(-MAX_CROP_ANGLE, MAX_CROP_ANGLE),
   quarterTurns: v.optional(v.picklist([0, 1, 2, 3]), 0),
   flipHorizontal: v.optional(v.boolean(), false),
   flipVertical: v.optional(v.boolean(), false),

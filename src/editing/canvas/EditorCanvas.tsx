@@ -3,81 +3,86 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useDerivedValue, useSharedValue } from 'react-native-reanimated';
-import { getCroppedSize } from '../../domain/editStack/crop';
+import { getCroppedSize, type Crop } from '../../domain/editStack/crop';
 import { NEUTRAL_EDIT_STACK } from '../../domain/editStack/editStack';
 import { scaleSize, type Size } from '../../domain/geometry';
 import type { MediaSource } from '../../domain/project';
 import type { SourceImage } from '../../render/frame';
-import { Text } from '../../ui/Text';
-import { colors, layout, radii, spacing } from '../../ui/theme';
+import { layout } from '../../ui/theme';
 import { useEditSession } from '../session/EditSession';
+import { getCanvasGeometry, getWholeSourceLayout, type CanvasLayout } from './canvasGeometry';
+import { CanvasLabel } from './CanvasLabel';
 import { drawViewport } from './drawViewport';
 import { PIXEL_RATIO, PixelCanvas, recordPixelPicture } from './PixelCanvas';
 import { useCanvasGesture } from './useCanvasGesture';
 import { useDetailRegion } from './useDetailRegion';
-import { useRenderResources } from './useRenderResources';
-import { FITTED_VIEWPORT } from './viewport';
+import { FITTED_VIEWPORT, type Viewport } from './viewport';
 
 interface EditorCanvasProps {
   mediaSource: MediaSource;
   /** The whole source at about screen resolution. */
   preview: SourceImage;
   viewSize: Size;
+  /** Called when the unzoomed image is swiped: with 1 toward the next item, and -1 toward the previous one. */
+  onSwipe?: (offset: number) => void;
 }
 
-/** Shows the session's live edit, zoomable to real pixels. Holding it shows the original. */
-export function EditorCanvas({ mediaSource, preview, viewSize }: EditorCanvasProps) {
+/** Shows the session's live edit, zoomable to real pixels, under the open tool's overlay. Holding it shows the original. */
+export function EditorCanvas({ mediaSource, preview, viewSize, onSwipe }: EditorCanvasProps) {
   const { t } = useTranslation();
-  const { editStack, liveStack, pinnedOperations } = useEditSession();
-  const resources = useRenderResources(editStack);
+  const { editStack, liveStack, pinnedOperations, resources, canvasOverlay } = useEditSession();
   const viewport = useSharedValue(FITTED_VIEWPORT);
   const [settledViewport, setSettledViewport] = useState(FITTED_VIEWPORT);
   const [showsOriginal, setShowsOriginal] = useState(false);
+  const { sourceSize } = preview;
+  const showsWholeSource = canvasOverlay?.showsWholeSource ?? false;
   const pixelSize = scaleSize(viewSize, PIXEL_RATIO);
-  const detail = useDetailRegion({ mediaSource, preview, editStack, viewport: settledViewport, pixelSize });
+  const detailRegion = useDetailRegion({ mediaSource, preview, editStack, viewport: settledViewport, pixelSize });
+  const detail = showsWholeSource ? null : detailRegion;
   const gesture = useCanvasGesture({
     viewport,
-    frameSize: getCroppedSize(mediaSource, editStack.crop),
+    frameSize: getCroppedSize(sourceSize, editStack.crop),
     viewSize,
+    overlay: canvasOverlay,
     onViewportSettled: setSettledViewport,
     onHoldChange: setShowsOriginal,
+    onSwipe,
   });
 
+  function getLayout(crop: Crop, userViewport: Viewport): CanvasLayout {
+    'worklet';
+    return showsWholeSource
+      ? getWholeSourceLayout(crop, sourceSize, viewSize)
+      : { crop, viewport: userViewport, angle: 0 };
+  }
+
+  const geometry = useDerivedValue(() =>
+    getCanvasGeometry(getLayout(liveStack.get().crop, viewport.get()), sourceSize, viewSize),
+  );
   const picture = useDerivedValue(() => {
-    const shownStack = showsOriginal ? { ...NEUTRAL_EDIT_STACK, crop: liveStack.get().crop } : liveStack.get();
+    const { crop, ...view } = getLayout(liveStack.get().crop, viewport.get());
+    const shownStack = { ...(showsOriginal ? NEUTRAL_EDIT_STACK : liveStack.get()), crop };
     const frame = { source: preview, editStack: shownStack, resources, pinnedOperations: pinnedOperations.get() };
-    return recordPixelPicture(viewSize, (canvas) =>
-      drawViewport(canvas, { frame, detail, viewport: viewport.get(), pixelSize }),
-    );
+    return recordPixelPicture(viewSize, (canvas) => drawViewport(canvas, { ...view, frame, detail, pixelSize }));
   });
 
   return (
     <GestureDetector gesture={gesture}>
-      <View
-        accessible
-        role="img"
-        aria-label={t('editor.canvas')}
-        accessibilityHint={t('editor.canvasHint')}
-        style={layout.fill}
-      >
-        <PixelCanvas picture={picture} />
-        {showsOriginal && (
-          <Text variant="label" style={styles.originalLabel}>
-            {t('editor.original')}
-          </Text>
+      <View collapsable={false} style={layout.fill}>
+        <View
+          accessible
+          role="img"
+          aria-label={t('editor.canvas')}
+          accessibilityHint={t('editor.canvasHint')}
+          style={layout.fill}
+        >
+          <PixelCanvas picture={picture} />
+          {showsOriginal && <CanvasLabel text={t('editor.original')} />}
+        </View>
+        {canvasOverlay && (
+          <View style={StyleSheet.absoluteFill}>{canvasOverlay.renderContent({ geometry, viewSize })}</View>
         )}
       </View>
     </GestureDetector>
   );
 }
-
-const styles = StyleSheet.create({
-  originalLabel: {
-    alignSelf: 'center',
-    marginTop: spacing.md,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.xs,
-    borderRadius: radii.control,
-    backgroundColor: colors.scrim,
-  },
-});

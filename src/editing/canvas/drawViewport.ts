@@ -10,13 +10,16 @@ interface ViewportContent {
   frame: Omit<Frame, 'size'>;
   detail: DetailRegion | null;
   viewport: Viewport;
+  /** A clockwise rotation about the center of the view, in degrees. */
+  angle?: number;
   /** The view in device pixels. */
   pixelSize: Size;
 }
 
 /** Draws a frame as zoomed and panned by `viewport`, with the full-resolution `detail` over it. */
-export function drawViewport(canvas: SkCanvas, { frame, detail, viewport, pixelSize }: ViewportContent): void {
+export function drawViewport(canvas: SkCanvas, { frame, detail, viewport, angle, pixelSize }: ViewportContent): void {
   'worklet';
+  if (angle) canvas.rotate(angle, pixelSize.width / 2, pixelSize.height / 2);
   const frameRect = getFrameRect(viewport, getCroppedSize(frame.source.sourceSize, frame.editStack.crop), pixelSize);
   const origin = { x: Math.round(frameRect.x), y: Math.round(frameRect.y) };
   const size = scaleSize(frameRect, 1);

@@ -1,21 +1,34 @@
-import { useEffect, useMemo, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 import type { OperationName } from '../../render/frame';
+import type { CanvasOverlay } from '../canvas/CanvasOverlay';
+import { useRenderResources } from '../canvas/useRenderResources';
 import { EditSessionContext, type EditSession } from './EditSession';
 
-interface EditSessionProviderProps extends Omit<EditSession, 'liveStack' | 'pinnedOperations'> {
+interface EditSessionProviderProps extends Pick<EditSession, 'editStack' | 'thumbnailSource' | 'applyChanges'> {
   children: ReactNode;
 }
 
 export function EditSessionProvider({ editStack, thumbnailSource, applyChanges, children }: EditSessionProviderProps) {
   const liveStack = useSharedValue(editStack);
   const pinnedOperations = useSharedValue<readonly OperationName[]>([]);
+  const resources = useRenderResources(editStack);
+  const [canvasOverlay, setCanvasOverlay] = useState<CanvasOverlay | null>(null);
 
   useEffect(() => liveStack.set(editStack), [liveStack, editStack]);
 
   const session = useMemo(
-    () => ({ editStack, liveStack, pinnedOperations, thumbnailSource, applyChanges }),
-    [editStack, liveStack, pinnedOperations, thumbnailSource, applyChanges],
+    () => ({
+      editStack,
+      liveStack,
+      pinnedOperations,
+      resources,
+      thumbnailSource,
+      canvasOverlay,
+      setCanvasOverlay,
+      applyChanges,
+    }),
+    [editStack, liveStack, pinnedOperations, resources, thumbnailSource, canvasOverlay, applyChanges],
   );
   return <EditSessionContext value={session}>{children}</EditSessionContext>;
 }

@@ -3,7 +3,10 @@ import type { ComponentType } from 'react';
 import type { EditStack } from '../../domain/editStack/editStack';
 import type { IconGlyph } from '../../ui/Icon';
 
-/** An entry of the tool rail. Its panel reads and changes the edit through `useEditSession`. */
+/**
+ * An entry of the tool rail. Its panel reads and changes the edit through `useEditSession`, and puts controls on the
+ * canvas with `useCanvasOverlay`.
+ */
 export interface Tool {
   labelKey: ParseKeys;
   icon: IconGlyph;

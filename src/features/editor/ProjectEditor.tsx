@@ -1,6 +1,6 @@
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useRootNavigation } from '../../context/routes';
 import { useServices } from '../../context/services';
 import { NEUTRAL_EDIT_STACK, type EditStack } from '../../domain/editStack/editStack';
@@ -9,24 +9,28 @@ import { EditorCanvas } from '../../editing/canvas/EditorCanvas';
 import { EditSessionProvider } from '../../editing/session/EditSessionProvider';
 import { HistoryButtons } from '../../editing/session/HistoryButtons';
 import { useAutosavedHistory } from '../../editing/session/useAutosavedHistory';
-import { ToolRail } from '../../editing/tools/ToolRail';
+import { Workspace, type ToolSelection } from '../../editing/workspace/Workspace';
 import type { OpenedProject } from '../../jobs/openProject';
 import { saveEditHistory } from '../../storage/projectRepository';
 import { Button } from '../../ui/Button';
-import { MeasuredView } from '../../ui/MeasuredView';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { Text } from '../../ui/Text';
-import { colors, spacing } from '../../ui/theme';
+import { spacing } from '../../ui/theme';
+import { EditorMenuButton } from './EditorMenuButton';
 import { EDITOR_TOOLS } from './editorTools';
+import type { ProjectStepper } from './useProjectStepper';
 
-/** Every tool gets the same height, so the image does not move when the tool changes. */
-const PANEL_HEIGHT = 198;
+interface ProjectEditorProps extends ToolSelection {
+  opened: OpenedProject;
+  stepper: ProjectStepper;
+}
 
-export function ProjectEditor({ project, history: storedHistory, preview, thumbnailSource }: OpenedProject) {
+/** Connects a workspace to a project: its header, its undo history and its saving. */
+export function ProjectEditor({ opened, stepper, ...toolSelection }: ProjectEditorProps) {
+  const { project, history: storedHistory, preview, thumbnailSource } = opened;
   const { t } = useTranslation();
   const services = useServices();
   const navigation = useRootNavigation();
-  const [tool, setTool] = useState(EDITOR_TOOLS[0]);
   const saveHistory = useCallback(
     (history: History<EditStack>) => saveEditHistory(services, project.id, history),
     [services, project.id],
@@ -42,6 +46,7 @@ export function ProjectEditor({ project, history: storedHistory, preview, thumbn
     >
       <ScreenHeader title={project.name} onBack={() => navigation.goBack()}>
         <HistoryButtons controls={controls} />
+        <EditorMenuButton project={project} isReadOnly={isReadOnly} stepper={stepper} />
         <Button
           isCompact
           variant="primary"
@@ -51,28 +56,24 @@ export function ProjectEditor({ project, history: storedHistory, preview, thumbn
           onPress={() => navigation.navigate('Export', { projectId: project.id })}
         />
       </ScreenHeader>
-      <MeasuredView style={styles.canvas}>
-        {(viewSize) => <EditorCanvas mediaSource={project} preview={preview} viewSize={viewSize} />}
-      </MeasuredView>
-      {isReadOnly ? (
-        <Text role="alert" style={styles.notice}>
-          {t('errors.editStackTooNew')}
-        </Text>
-      ) : (
-        <>
-          <View style={styles.panel}>
-            <tool.Panel />
-          </View>
-          <ToolRail tools={EDITOR_TOOLS} selectedTool={tool} onSelect={setTool} />
-        </>
-      )}
+      <Workspace
+        {...toolSelection}
+        tools={isReadOnly ? [] : EDITOR_TOOLS}
+        renderCanvas={(viewSize) => (
+          <EditorCanvas mediaSource={project} preview={preview} viewSize={viewSize} onSwipe={stepper.stepToProject} />
+        )}
+      >
+        {isReadOnly && (
+          <Text role="alert" style={styles.notice}>
+            {t('errors.editStackTooNew')}
+          </Text>
+        )}
+      </Workspace>
     </EditSessionProvider>
   );
 }
 
 const styles = StyleSheet.create({
   exportButton: { marginHorizontal: spacing.sm },
-  canvas: { flex: 1, backgroundColor: colors.canvas },
-  panel: { height: PANEL_HEIGHT },
   notice: { padding: spacing.xl, textAlign: 'center' },
 });

@@ -1,10 +1,15 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import Box from 'lucide-react-native/icons/box';
 import Camera from 'lucide-react-native/icons/camera';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Images from 'lucide-react-native/icons/images';
+import ListFilter from 'lucide-react-native/icons/list-filter';
 import Plus from 'lucide-react-native/icons/plus';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRootNavigation } from '../../context/routes';
+import { useRootNavigation, type TabRoutes } from '../../context/routes';
 import { useServices } from '../../context/services';
+import type { ProjectFilter } from '../../domain/project';
 import { useFileImport } from '../../editing/importing/useFileImport';
 import { useMediaSources } from '../../editing/importing/useMediaSources';
 import { importMedia } from '../../jobs/importMedia';
@@ -15,19 +20,32 @@ import { IconButton } from '../../ui/IconButton';
 import { PendingState } from '../../ui/PendingState';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
+import { BatchEditBar } from './BatchEditBar';
+import { FilterBar } from './FilterBar';
 import { ProjectGrid } from './ProjectGrid';
+import { SelectionBar } from './SelectionBar';
+import { SelectionHeader } from './SelectionHeader';
 import { useLibraryRows } from './useLibraryRows';
+import { useProjectActions } from './useProjectActions';
+import { useSelection } from './useSelection';
 
-export function LibraryScreen() {
+export function LibraryScreen({ route, navigation: tabNavigation }: BottomTabScreenProps<TabRoutes, 'Library'>) {
   const { t } = useTranslation();
   const services = useServices();
   const navigation = useRootNavigation();
   const { showMenu } = useDialogs();
-  const rows = useLibraryRows();
-  const { runImport, progressBar } = useFileImport((file) => importMedia(services, file));
+  const [requestedFilter, setFilter] = useState<ProjectFilter>({});
+  const { folders, filter, ...rows } = useLibraryRows(requestedFilter);
+  const selection = useSelection();
+  const { selectedIds, endSelection } = selection;
+  const actions = useProjectActions(folders, endSelection);
+  const { runImport, progressBar } = useFileImport((file) => importMedia(services, file, filter.folderId));
   const mediaSources = useMediaSources(runImport);
 
-  const isEmpty = rows.value?.length === 0;
+  const batchEdit = route.params?.batchEdit;
+  useEffect(endSelection, [endSelection, batchEdit]);
+
+  const isEmpty = rows.value?.length === 0 && !filter.type;
   const importAction = {
     label: t('importing.title'),
     icon: Plus,
@@ -35,14 +53,10 @@ export function LibraryScreen() {
     onPress: () => showMenu(t('importing.title'), mediaSources),
   };
 
-  return (
-    <Screen hasTabBar>
-      <ScreenHeader title={t('tabs.library')}>
-        <IconButton label={t('luts.title')} icon={Box} onPress={() => navigation.navigate('LutManager')} />
-        {rows.value && !isEmpty && <IconButton color="accent" {...importAction} />}
-      </ScreenHeader>
-      {!rows.value && <PendingState result={rows} />}
-      {isEmpty && (
+  function renderContent() {
+    if (!rows.value) return <PendingState result={rows} />;
+    if (isEmpty) {
+      return (
         <EmptyState icon={Images} title={t('library.emptyTitle')} message={t('library.emptyMessage')}>
           <Button variant="primary" {...importAction} />
           <Button
@@ -51,9 +65,47 @@ export function LibraryScreen() {
             onPress={() => navigation.navigate('Tabs', { screen: 'Camera' })}
           />
         </EmptyState>
+      );
+    }
+    if (rows.value.length === 0) {
+      return (
+        <EmptyState icon={ListFilter} title={t('organize.noMatchTitle')} message={t('organize.noMatchMessage')}>
+          <Button label={t('organize.showAll')} onPress={() => setFilter({})} />
+        </EmptyState>
+      );
+    }
+    return (
+      <ProjectGrid
+        key={JSON.stringify(filter)}
+        rows={rows.value}
+        selection={selection}
+        actions={actions}
+        onOpenProject={({ id }) => navigation.navigate('Editor', { projectId: id, filter })}
+        onEndReached={rows.loadNextPage}
+      />
+    );
+  }
+
+  return (
+    <Screen hasTabBar>
+      {selectedIds ? (
+        <SelectionHeader selection={selection} filter={filter} />
+      ) : (
+        <ScreenHeader title={t('tabs.library')}>
+          {rows.value && !isEmpty && (
+            <IconButton label={t('organize.select')} icon={CircleCheck} onPress={() => selection.selectProjects([])} />
+          )}
+          <IconButton label={t('luts.title')} icon={Box} onPress={() => navigation.navigate('LutManager')} />
+          {rows.value && !isEmpty && <IconButton color="accent" {...importAction} />}
+        </ScreenHeader>
       )}
-      {rows.value && !isEmpty && <ProjectGrid rows={rows.value} onEndReached={rows.loadNextPage} />}
+      {rows.value && !isEmpty && <FilterBar folders={folders} filter={filter} onChange={setFilter} />}
+      {renderContent()}
       {progressBar}
+      {selectedIds && <SelectionBar actions={actions} projectIds={[...selectedIds]} />}
+      {batchEdit && !selectedIds && (
+        <BatchEditBar batchEdit={batchEdit} onClose={() => tabNavigation.setParams({ batchEdit: undefined })} />
+      )}
     </Screen>
   );
 }

@@ -1,34 +1,28 @@
 import { FlashList } from '@shopify/flash-list';
-import { useTranslation } from 'react-i18next';
+import { useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { useRootNavigation } from '../../context/routes';
-import { useServices } from '../../context/services';
 import type { Project } from '../../domain/project';
-import { deleteProjects } from '../../storage/projectRepository';
-import { useDialogs } from '../../ui/dialogs/useDialogs';
-import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme';
+import { FolderHeading } from './FolderHeading';
 import type { LibraryRow } from './groupByFolder';
 import { ProjectTile } from './ProjectTile';
+import type { ProjectAction } from './useProjectActions';
+import type { Selection } from './useSelection';
 
 const MIN_TILE_WIDTH = 115;
 
-export function ProjectGrid({ rows, onEndReached }: { rows: LibraryRow[]; onEndReached: () => void }) {
-  const { t } = useTranslation();
-  const services = useServices();
-  const navigation = useRootNavigation();
-  const { requestConfirmation, showError } = useDialogs();
-  const columnCount = Math.floor(useWindowDimensions().width / MIN_TILE_WIDTH);
+interface ProjectGridProps {
+  rows: LibraryRow[];
+  selection: Selection;
+  actions: ProjectAction[];
+  onOpenProject: (project: Project) => void;
+  onEndReached: () => void;
+}
 
-  async function confirmDeletion(project: Project) {
-    const isConfirmed = await requestConfirmation({
-      title: t('library.deleteTitle', { name: project.name }),
-      message: t('library.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) await deleteProjects(services, [project.id]);
-  }
+export function ProjectGrid({ rows, selection, actions, onOpenProject, onEndReached }: ProjectGridProps) {
+  const columnCount = Math.floor(useWindowDimensions().width / MIN_TILE_WIDTH);
+  const [visibleIds, setVisibleIds] = useState<string[]>([]);
+  const { selectedIds, toggleProject } = selection;
 
   return (
     <FlashList
@@ -40,18 +34,19 @@ export function ProjectGrid({ rows, onEndReached }: { rows: LibraryRow[]; onEndR
         itemLayout.span = row.kind === 'folder' ? columnCount : 1;
       }}
       maintainVisibleContentPosition={{ disabled: true }}
+      onViewableItemsChanged={({ viewableItems }) => setVisibleIds(viewableItems.map(({ key }) => key))}
       onEndReached={onEndReached}
       contentContainerStyle={styles.grid}
       renderItem={({ item: row }) =>
         row.kind === 'folder' ? (
-          <Text role="heading" variant="title" style={styles.folderName}>
-            {row.folder.name}
-          </Text>
+          <FolderHeading folder={row.folder} isEmpty={row.isEmpty} actions={actions} />
         ) : (
           <ProjectTile
             project={row.project}
-            onPress={() => navigation.navigate('Editor', { projectId: row.id })}
-            onLongPress={() => void confirmDeletion(row.project).catch(showError)}
+            isVisible={visibleIds.includes(row.id)}
+            isSelected={selectedIds?.has(row.id)}
+            onPress={() => (selectedIds ? toggleProject(row.id) : onOpenProject(row.project))}
+            onLongPress={() => toggleProject(row.id)}
           />
         )
       }
@@ -59,7 +54,4 @@ export function ProjectGrid({ rows, onEndReached }: { rows: LibraryRow[]; onEndR
   );
 }
 
-const styles = StyleSheet.create({
-  grid: { paddingHorizontal: spacing.md, paddingBottom: spacing.lg },
-  folderName: { padding: spacing.xs, paddingTop: spacing.lg },
-});
+const styles = StyleSheet.create({ grid: { paddingHorizontal: spacing.md, paddingBottom: spacing.lg } });

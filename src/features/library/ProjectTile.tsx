@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import Check from 'lucide-react-native/icons/check';
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import ImageIcon from 'lucide-react-native/icons/image';
 import LayoutTemplate from 'lucide-react-native/icons/layout-template';
@@ -17,45 +18,61 @@ import { Text } from '../../ui/Text';
 import { colors, layout, radii, spacing } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 
-const TYPE_ICONS = { photo: ImageIcon, video: Video, timeline: Clapperboard, template: LayoutTemplate };
+export const TYPE_ICONS = { photo: ImageIcon, video: Video, timeline: Clapperboard, template: LayoutTemplate };
 
-function ProjectThumbnail({ project }: { project: Project }) {
+interface ProjectThumbnailProps {
+  project: Project;
+  /** The list also mounts tiles just off screen. Their thumbnails wait for the visible ones. */
+  isVisible: boolean;
+}
+
+function ProjectThumbnail({ project, isVisible }: ProjectThumbnailProps) {
   const services = useServices();
   // While the Editor covers the Library, its edits must not each render a thumbnail.
   const isFocused = useIsFocused();
   const [shownProject, setShownProject] = useState(project);
   if (isFocused && shownProject.updatedAt !== project.updatedAt) setShownProject(project);
 
+  const priority = isVisible ? 'thumbnail' : 'background';
   const loadUri = useCallback(
     async (signal: AbortSignal) =>
-      services.fileSystem.getDisplayUri(await getProjectThumbnail(services, shownProject, signal)),
-    [services, shownProject],
+      services.fileSystem.getDisplayUri(await getProjectThumbnail(services, shownProject, signal, priority)),
+    [services, shownProject, priority],
   );
   const { value: uri, error } = useAsync(loadUri);
   if (error) return <Icon glyph={TriangleAlert} color="textMuted" />;
   return uri !== undefined && <Image source={{ uri }} style={StyleSheet.absoluteFill} />;
 }
 
-interface ProjectTileProps {
-  project: Project;
+interface ProjectTileProps extends ProjectThumbnailProps {
+  /** Undefined outside selection mode. */
+  isSelected: boolean | undefined;
   onPress: () => void;
   onLongPress: () => void;
 }
 
-export function ProjectTile({ project, onPress, onLongPress }: ProjectTileProps) {
+export function ProjectTile({ project, isVisible, isSelected, onPress, onLongPress }: ProjectTileProps) {
   const { t } = useTranslation();
   const type = t(`library.types.${project.type}`);
   const date = t('library.editDate', { date: new Date(project.updatedAt) });
   return (
     <Touchable
+      role={isSelected === undefined ? 'button' : 'checkbox'}
+      aria-checked={isSelected}
       aria-label={t('library.tileLabel', { name: project.name, type, date })}
       style={styles.tile}
       onPress={onPress}
       onLongPress={onLongPress}
     >
       <View style={[layout.centered, styles.thumbnail]}>
-        <ProjectThumbnail key={project.id} project={project} />
+        <ProjectThumbnail key={project.id} project={project} isVisible={isVisible} />
         <Badge icon={TYPE_ICONS[project.type]} label={type} style={styles.badge} />
+        {isSelected && <View style={[StyleSheet.absoluteFill, styles.selectedOutline]} />}
+        {isSelected !== undefined && (
+          <View style={[layout.centered, styles.checkbox, isSelected && styles.checkedBox]}>
+            {isSelected && <Icon glyph={Check} color="onAccent" size={16} />}
+          </View>
+        )}
       </View>
       <Text variant="caption" color="textMuted" numberOfLines={1}>
         {date}
@@ -68,4 +85,17 @@ const styles = StyleSheet.create({
   tile: { gap: spacing.xs, padding: spacing.xs, paddingBottom: spacing.sm },
   thumbnail: { aspectRatio: 1, overflow: 'hidden', borderRadius: radii.image, backgroundColor: colors.surface },
   badge: { position: 'absolute', left: spacing.xs, bottom: spacing.xs },
+  selectedOutline: { borderWidth: 2, borderColor: colors.accent },
+  checkbox: {
+    position: 'absolute',
+    top: 6,
+    right: 6,
+    width: 22,
+    height: 22,
+    borderRadius: 11,
+    borderWidth: 1.5,
+    borderColor: colors.text,
+    backgroundColor: colors.scrim,
+  },
+  checkedBox: { borderColor: colors.accent, backgroundColor: colors.accent },
 });

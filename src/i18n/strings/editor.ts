@@ -7,6 +7,9 @@ export const editor = defineStrings({
     original: 'Original',
     undo: 'Undo',
     redo: 'Redo',
+    more: 'More',
+    previousProject: 'Previous project',
+    nextProject: 'Next project',
     hasChanges: 'Has changes',
   },
   es: {
@@ -15,6 +18,9 @@ export const editor = defineStrings({
     original: 'Original',
     undo: 'Deshacer',
     redo: 'Rehacer',
+    more: 'Más',
+    previousProject: 'Proyecto anterior',
+    nextProject: 'Proyecto siguiente',
     hasChanges: 'Tiene cambios',
   },
   de: {
@@ -23,6 +29,9 @@ export const editor = defineStrings({
     original: 'Original',
     undo: 'Widerrufen',
     redo: 'Wiederholen',
+    more: 'Mehr',
+    previousProject: 'Vorheriges Projekt',
+    nextProject: 'Nächstes Projekt',
     hasChanges: 'Enthält Änderungen',
   },
   ja: {
@@ -31,6 +40,9 @@ export const editor = defineStrings({
     original: 'オリジナル',
     undo: '取り消す',
     redo: 'やり直す',
+    more: 'その他',
+    previousProject: '前のプロジェクト',
+    nextProject: '次のプロジェクト',
     hasChanges: '変更あり',
   },
 });

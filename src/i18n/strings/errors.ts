@@ -14,6 +14,7 @@ export const errors = defineStrings({
     imageTooLarge: 'This image has {{megapixels}} megapixels. The limit is {{maxMegapixels}} megapixels.',
     lutUnreadable: 'This LUT file could not be read. {{cause}}.',
     nameInvalid: 'Enter a name of 1 to {{maxLength}} characters.',
+    tooDarkToBalance: 'This is too dark to measure. Pick a brighter gray or white area.',
     unexpected: 'That did not work: {{cause}}',
   },
   es: {
@@ -29,6 +30,7 @@ export const errors = defineStrings({
     imageTooLarge: 'Esta imagen tiene {{megapixels}} megapíxeles. El límite es de {{maxMegapixels}}.',
     lutUnreadable: 'No se pudo leer este archivo LUT. {{cause}}.',
     nameInvalid: 'Escribe un nombre de 1 a {{maxLength}} caracteres.',
+    tooDarkToBalance: 'Es demasiado oscuro para medirlo. Elige una zona gris o blanca más clara.',
     unexpected: 'No se pudo completar: {{cause}}',
   },
   de: {
@@ -45,6 +47,7 @@ export const errors = defineStrings({
     imageTooLarge: 'Dieses Bild hat {{megapixels}} Megapixel. Das Limit liegt bei {{maxMegapixels}}.',
     lutUnreadable: 'Diese LUT-Datei konnte nicht gelesen werden. {{cause}}.',
     nameInvalid: 'Gib einen Namen mit 1 bis {{maxLength}} Zeichen ein.',
+    tooDarkToBalance: 'Das ist zu dunkel zum Messen. Wähle eine hellere graue oder weiße Stelle.',
     unexpected: 'Das hat nicht geklappt: {{cause}}',
   },
   ja: {
@@ -60,6 +63,7 @@ export const errors = defineStrings({
     imageTooLarge: 'この画像は{{megapixels}}メガピクセルです。上限は{{maxMegapixels}}メガピクセルです。',
     lutUnreadable: 'このLUTファイルを読み込めませんでした。{{cause}}',
     nameInvalid: '1〜{{maxLength}}文字の名前を入力してください。',
+    tooDarkToBalance: '暗すぎて測定できません。もっと明るいグレーか白の部分を選んでください。',
     unexpected: '処理を完了できませんでした: {{cause}}',
   },
 });

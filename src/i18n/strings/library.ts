@@ -12,7 +12,8 @@ export const library = defineStrings({
       timeline: 'Timeline',
       template: 'Template',
     },
-    deleteTitle: 'Delete “{{name}}”?',
+    deleteTitle_one: 'Delete this project?',
+    deleteTitle_other: 'Delete {{count}} projects?',
     deleteMessage: 'The edits and the app’s copy are removed for good. Your photo library is not changed.',
   },
   es: {
@@ -26,7 +27,8 @@ export const library = defineStrings({
       timeline: 'Línea de tiempo',
       template: 'Plantilla',
     },
-    deleteTitle: '¿Eliminar «{{name}}»?',
+    deleteTitle_one: '¿Eliminar este proyecto?',
+    deleteTitle_other: '¿Eliminar {{count}} proyectos?',
     deleteMessage: 'Los ajustes y la copia de la app se eliminan para siempre. Tu fototeca no cambia.',
   },
   de: {
@@ -40,7 +42,8 @@ export const library = defineStrings({
       timeline: 'Timeline',
       template: 'Vorlage',
     },
-    deleteTitle: '„{{name}}“ löschen?',
+    deleteTitle_one: 'Dieses Projekt löschen?',
+    deleteTitle_other: '{{count}} Projekte löschen?',
     deleteMessage:
       'Die Bearbeitung und die Kopie in der App werden endgültig gelöscht. Deine Fotomediathek bleibt unverändert.',
   },
@@ -55,7 +58,8 @@ export const library = defineStrings({
       timeline: 'タイムライン',
       template: 'テンプレート',
     },
-    deleteTitle: '「{{name}}」を削除しますか?',
+    deleteTitle_one: 'このプロジェクトを削除しますか?',
+    deleteTitle_other: '{{count}}件のプロジェクトを削除しますか?',
     deleteMessage: '編集内容とアプリ内のコピーは完全に削除されます。写真ライブラリは変更されません。',
   },
 });

@@ -21,6 +21,12 @@ export class ProjectModel extends Model {
   @field('created_at') createdAt!: number;
   @field('edited_at') editedAt!: number;
 
+  prepareMove(folderId: string | null): this {
+    return this.prepareUpdate(() => {
+      this.folderId = folderId;
+    });
+  }
+
   toProject(): Project {
     return {
       id: this.id,

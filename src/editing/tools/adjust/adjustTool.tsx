@@ -1,45 +1,26 @@
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ChipRow } from '../../../ui/ChipRow';
+import type { AdjustmentName } from '../../../domain/editStack/adjustments';
+import type { EditChanges, EditStack } from '../../../domain/editStack/editStack';
 import { useEditSession } from '../../session/EditSession';
-import { EditSlider } from '../../session/EditSlider';
-import { usePinnedOperations } from '../../session/usePinnedOperations';
-import { SliderList } from '../SliderList';
 import type { Tool } from '../Tool';
 import { ADJUSTMENT_GROUPS } from './adjustmentGroups';
+import { AdjustmentSliders } from './AdjustmentSliders';
+import { WhiteBalanceButtons } from './WhiteBalanceButtons';
+
+function getAdjustmentChanges({ adjustments }: EditStack, name: AdjustmentName, value: number): EditChanges {
+  'worklet';
+  return { adjustments: { ...adjustments, [name]: value } };
+}
 
 function AdjustPanel() {
-  const { t } = useTranslation();
   const { adjustments } = useEditSession().editStack;
-  const [groupIndex, setGroupIndex] = useState(0);
-  const group = ADJUSTMENT_GROUPS[groupIndex];
-  usePinnedOperations(group.operations);
-
-  const groupOptions = ADJUSTMENT_GROUPS.map(({ name, controls }, index) => ({
-    value: index,
-    label: t(`adjust.groups.${name}`),
-    hasChanges: controls.some((control) => adjustments[control.name] !== 0),
-  }));
-
   return (
-    <>
-      <ChipRow options={groupOptions} selectedValue={groupIndex} onSelect={setGroupIndex} />
-      <SliderList key={group.name}>
-        {group.controls.map(({ name, ...control }) => (
-          <EditSlider
-            key={name}
-            {...control}
-            label={t(`adjust.${name}`)}
-            value={adjustments[name]}
-            getChanges={(editStack, value) => {
-              'worklet';
-              return { adjustments: { ...editStack.adjustments, [name]: value } };
-            }}
-          />
-        ))}
-      </SliderList>
-    </>
+    <AdjustmentSliders
+      groups={ADJUSTMENT_GROUPS}
+      adjustments={adjustments}
+      getChanges={getAdjustmentChanges}
+      groupHeaders={{ color: <WhiteBalanceButtons /> }}
+    />
   );
 }
 

@@ -1,6 +1,6 @@
 import { MAX_EXPOSURE_EV, type AdjustmentName } from '../../../domain/editStack/adjustments';
 import type { OperationName } from '../../../render/frame';
-import { SIGNED_PERCENT_RANGE, type SliderRange } from '../../../ui/slider/sliderRange';
+import { PERCENT_RANGE, SIGNED_PERCENT_RANGE, type SliderRange } from '../../../ui/slider/sliderRange';
 
 interface AdjustmentControl {
   name: AdjustmentName;
@@ -8,8 +8,8 @@ interface AdjustmentControl {
   gradientColors?: readonly string[];
 }
 
-interface AdjustmentGroup {
-  name: 'light' | 'color';
+export interface AdjustmentGroup {
+  name: 'light' | 'color' | 'effects' | 'detail';
   operations: readonly OperationName[];
   controls: readonly AdjustmentControl[];
 }
@@ -19,7 +19,7 @@ const EXPOSURE_RANGE: SliderRange = { min: -MAX_EXPOSURE_EV, max: MAX_EXPOSURE_E
 export const ADJUSTMENT_GROUPS: readonly AdjustmentGroup[] = [
   {
     name: 'light',
-    operations: ['exposure', 'tone'],
+    operations: ['exposure', 'localTone', 'tone'],
     controls: [
       { name: 'exposure', range: EXPOSURE_RANGE },
       { name: 'contrast', range: SIGNED_PERCENT_RANGE },
@@ -37,6 +37,24 @@ export const ADJUSTMENT_GROUPS: readonly AdjustmentGroup[] = [
       { name: 'tint', range: SIGNED_PERCENT_RANGE, gradientColors: ['#4cc95f', '#bdbdbd', '#e35bd8'] },
       { name: 'vibrance', range: SIGNED_PERCENT_RANGE },
       { name: 'saturation', range: SIGNED_PERCENT_RANGE },
+    ],
+  },
+  {
+    name: 'effects',
+    operations: ['dehaze', 'localTone', 'vignette', 'fade'],
+    controls: [
+      { name: 'clarity', range: SIGNED_PERCENT_RANGE },
+      { name: 'dehaze', range: SIGNED_PERCENT_RANGE },
+      { name: 'fade', range: PERCENT_RANGE },
+      { name: 'vignette', range: SIGNED_PERCENT_RANGE },
+    ],
+  },
+  {
+    name: 'detail',
+    operations: ['detail'],
+    controls: [
+      { name: 'sharpening', range: PERCENT_RANGE },
+      { name: 'noiseReduction', range: PERCENT_RANGE },
     ],
   },
 ];

@@ -12,7 +12,7 @@ import type { Tool } from '../Tool';
 
 const LOOK_OPERATIONS: readonly OperationName[] = ['look'];
 const FULL_STRENGTH = 100;
-const STRENGTH_RANGE = { ...PERCENT_RANGE, resetValue: FULL_STRENGTH };
+export const STRENGTH_RANGE = { ...PERCENT_RANGE, resetValue: FULL_STRENGTH };
 
 function LooksPanel() {
   const { t } = useTranslation();

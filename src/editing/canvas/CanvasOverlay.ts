@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+import type { DerivedValue } from 'react-native-reanimated';
+import type { Size } from '../../domain/geometry';
+import type { CanvasGeometry } from './canvasGeometry';
+
+export interface CanvasOverlayProps {
+  /** Follows the zoom and the live crop on the UI thread. */
+  geometry: DerivedValue<CanvasGeometry>;
+  viewSize: Size;
+}
+
+/** Controls that cover the canvas. They receive one-finger gestures, while two fingers still zoom and pan. */
+export interface CanvasOverlay {
+  renderContent: (props: CanvasOverlayProps) => ReactNode;
+  /** Shows the uncropped source, without zoom, in place of the frame. */
+  showsWholeSource?: boolean;
+}

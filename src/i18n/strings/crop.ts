@@ -1,0 +1,48 @@
+import { defineStrings } from '../defineStrings';
+
+export const crop = defineStrings({
+  en: {
+    title: 'Crop',
+    frame: 'Crop frame',
+    free: 'Free',
+    original: 'Original',
+    straighten: 'Straighten',
+    rotate: 'Rotate right',
+    flipHorizontal: 'Flip horizontally',
+    flipVertical: 'Flip vertically',
+    reset: 'Reset',
+  },
+  es: {
+    title: 'Recortar',
+    frame: 'Marco de recorte',
+    free: 'Libre',
+    original: 'Original',
+    straighten: 'Enderezar',
+    rotate: 'Girar a la derecha',
+    flipHorizontal: 'Voltear en horizontal',
+    flipVertical: 'Voltear en vertical',
+    reset: 'Restablecer',
+  },
+  de: {
+    title: 'Zuschnitt',
+    frame: 'Zuschnittrahmen',
+    free: 'Frei',
+    original: 'Original',
+    straighten: 'Begradigen',
+    rotate: 'Nach rechts drehen',
+    flipHorizontal: 'Horizontal spiegeln',
+    flipVertical: 'Vertikal spiegeln',
+    reset: 'Zurücksetzen',
+  },
+  ja: {
+    title: '切り抜き',
+    frame: '切り抜き枠',
+    free: 'フリー',
+    original: 'オリジナル',
+    straighten: '傾き補正',
+    rotate: '右に回転',
+    flipHorizontal: '左右反転',
+    flipVertical: '上下反転',
+    reset: 'リセット',
+  },
+});
