@@ -5,7 +5,9 @@ import {
   type NavigatorScreenParams,
 } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ProjectFilter } from '../domain/project';
 import type { PremiumItem } from '../domain/tier';
+import type { BatchEdit } from '../jobs/applyLook';
 
 /** Why the Paywall opened: a limit of the free tier, or the premium items of the export on the route `routeKey`. */
 export type PaywallReason =
@@ -17,14 +19,16 @@ export interface ExportGateParams {
 }
 
 export type TabRoutes = {
-  Library: undefined;
+  Library: { batchEdit?: BatchEdit } | undefined;
   Camera: undefined;
   Templates: undefined;
 };
 
 export type RootRoutes = {
   Account: undefined;
-  Editor: { projectId: string };
+  ApplyLook: { projectIds: string[] };
+  /** `filter` selects the projects that the Editor can step through. */
+  Editor: { projectId: string; filter?: ProjectFilter };
   Export: { projectId: string } & ExportGateParams;
   Licenses: undefined;
   LutManager: undefined;

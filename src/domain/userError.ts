@@ -13,6 +13,7 @@ export type UserErrorCode =
   | 'imageTooLarge'
   | 'lutUnreadable'
   | 'nameInvalid'
+  | 'tooDarkToBalance'
   | 'galleryPermissionDenied'
   | 'databaseTooNew'
   | 'editStackTooNew';

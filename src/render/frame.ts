@@ -41,15 +41,39 @@ export interface RenderResources {
 
 export const NO_RENDER_RESOURCES: RenderResources = { look: null };
 
-export type OperationName = 'whiteBalance' | 'exposure' | 'tone' | 'saturation' | 'look';
+export type OperationName =
+  | 'detail'
+  | 'whiteBalance'
+  | 'exposure'
+  | 'dehaze'
+  | 'localTone'
+  | 'tone'
+  | 'saturation'
+  | 'vignette'
+  | 'fade'
+  | 'curves'
+  | 'hsl'
+  | 'look'
+  | 'splitTone';
+
+export interface FrameTime {
+  /** The position in the untrimmed source, so that preview and export animate alike. */
+  sourceTimeMs: number;
+  sourceDurationMs: number;
+  frameRate: number;
+}
 
 /** Everything that `drawFrame` needs. It is plain data and raster images, so it can be sent to any runtime. */
 export interface Frame {
   /** The size, in output pixels, of the whole cropped frame. */
   size: Size;
   source: SourceImage;
+  /** The whole source, for low-resolution passes, if `source` is only a region of it. Tiles that share it have no seams. */
+  overview?: SourceImage;
   editStack: EditStack;
   resources: RenderResources;
+  /** Absent for a still image. */
+  time?: FrameTime;
   /** Operations that stay in the shader at their neutral values, so that dragging their sliders compiles nothing. */
   pinnedOperations?: readonly OperationName[];
 }
