@@ -15,8 +15,6 @@ export function createDownloader(nativeFs: typeof NativeFs): Downloader {
         connectionTimeout: NATIVE_TIMEOUT_MS,
         readTimeout: NATIVE_TIMEOUT_MS,
         progressInterval: PROGRESS_INTERVAL_MS,
-        // iOS reports progress only if there is also a `begin` callback.
-        begin: () => onProgress(0),
         progress: ({ bytesWritten }) => onProgress(bytesWritten),
       });
       signal.addEventListener('abort', () => nativeFs.stopDownload(jobId));
