@@ -1,5 +1,7 @@
 // Each export is the first segment of its keys: `t('library.title')`.
+export { account } from './account';
 export { adjust } from './adjust';
+export { assets } from './assets';
 export { common } from './common';
 export { copyLook } from './copyLook';
 export { crop } from './crop';
@@ -14,4 +16,7 @@ export { looks } from './looks';
 export { luts } from './luts';
 export { organize } from './organize';
 export { splitTone } from './splitTone';
+export { paywall } from './paywall';
+export { serverErrors } from './serverErrors';
+export { settings } from './settings';
 export { tabs } from './tabs';
