@@ -14,6 +14,8 @@ const PHONE_ONLY_PACKAGES = [
   '@dr.pogodin/react-native-fs',
   '@react-native-camera-roll/camera-roll',
   '@react-native-documents/picker',
+  '@sayem314/react-native-keep-awake',
+  'react-native-audio-api',
   'react-native-haptic-feedback',
   'react-native-iap',
   'react-native-keychain',

@@ -1,13 +1,17 @@
 // The browser side of the render command. It only connects the app's own jobs to file inputs and a download.
 import { ASSET_CATALOG } from '../../src/domain/asset';
-import { parseEditStack } from '../../src/domain/editStack/editStack';
+import { parseEditStack, type EditStack } from '../../src/domain/editStack/editStack';
 import { getUserLookId } from '../../src/domain/look';
 import { DEFAULT_PHOTO_EXPORT_SETTINGS, PHOTO_FORMATS, type PhotoFormat } from '../../src/domain/photoExport';
+import type { Project } from '../../src/domain/project';
 import { getErrorMessage, UserError } from '../../src/domain/userError';
+import { DEFAULT_VIDEO_EXPORT_SETTINGS } from '../../src/domain/video/videoExport';
 import { createI18n } from '../../src/i18n/createI18n';
 import { describeError } from '../../src/i18n/describeError';
 import { openAppServices, type AppServices } from '../../src/jobs/AppServices';
+import type { ExportTask } from '../../src/jobs/exportFile';
 import { createPhotoExportTask } from '../../src/jobs/exportPhoto';
+import { createVideoExportTask } from '../../src/jobs/exportVideo';
 import { importLut } from '../../src/jobs/importLut';
 import { importMedia } from '../../src/jobs/importMedia';
 import { deleteTemporaryFiles } from '../../src/storage/files';
@@ -30,14 +34,37 @@ function getOutputFormat({ imageCodec }: AppServices, outputPath: string): Photo
   return format;
 }
 
+/** A clip becomes a video, or its first frame if `outputPath` names an image. */
+function createExportTask(
+  services: AppServices,
+  { outputPath, tier }: RenderJob,
+  project: Project,
+  editStack: EditStack,
+): ExportTask {
+  if (project.video && outputPath.toLowerCase().endsWith('.mp4')) {
+    const composition = createVideoComposition(project, editStack);
+    return createVideoExportTask(services, {
+      name: project.name,
+      composition,
+      settings: DEFAULT_VIDEO_EXPORT_SETTINGS,
+      tier,
+    });
+  }
+  const settings = { ...DEFAULT_PHOTO_EXPORT_SETTINGS, format: getOutputFormat(services, outputPath) };
+  return createPhotoExportTask(services, { project, editStack, settings, tier });
+}
+
 async function renderJob(services: AppServices, job: RenderJob): Promise<void> {
   await deleteTemporaryFiles(services.fileSystem);
-  const look = job.lutPath === undefined ? {} : { lookId: getUserLookId((await importLut(services, getLutFile())).id) };
+  const look =
+    job.lutPath === undefined
+      ? {}
+      : { lookId: getUserLookId((await importLut(services, getLutFile())).id, job.lutInputEncoding) };
   const editStack = parseEditStack({ ...job.editStack, ...look });
   const project = await importMedia(services, getInputFile());
   try {
-    const settings = { ...DEFAULT_PHOTO_EXPORT_SETTINGS, format: getOutputFormat(services, job.outputPath) };
-    const file = await createPhotoExportTask(services, { project, editStack, settings, tier: job.tier }).renderFile({});
+    const source = { ...project, sourceEncoding: job.sourceEncoding ?? project.sourceEncoding };
+    const file = await createExportTask(services, job, source, editStack).renderFile({});
     await downloadFile(file.path);
   } finally {
     await deleteProjects(services, [project.id]);

@@ -2,6 +2,7 @@ import LokiJSAdapter from '@nozbe/watermelondb/adapters/lokijs';
 import { urls } from '../../app.json';
 import { yieldToEventLoop } from '../../src/domain/async';
 import type { Services } from '../../src/services/Services';
+import { browserAudioOutput } from './audioOutput';
 import { createFetchDownloader } from './downloader';
 import { createFakeBilling } from './fakeBilling';
 import { browserFileSystem } from './fileSystem';
@@ -9,6 +10,7 @@ import { createBrowserGallery, downloadFile, pickFiles } from './fileTransfer';
 import { openReader } from './imageReader';
 import { createWriter } from './imageWriter';
 import { browserSecretStore } from './secretStore';
+import { browserVideoCodec } from './video/videoCodec';
 
 /** The address of the development server, which the preview's `/environment.js` defines. */
 declare const DEV_SERVER_URL: string;
@@ -17,6 +19,7 @@ const AUTOSAVE_INTERVAL_MS = 50;
 
 export function createBrowserServices(): Services {
   return {
+    audioOutput: browserAudioOutput,
     backgroundRuntime: { runWorklet: (worklet, ...args) => yieldToEventLoop().then(() => worklet(...args)) },
     createBilling: (server) => createFakeBilling(server, browserSecretStore),
     databaseDriver: {
@@ -43,5 +46,7 @@ export function createBrowserServices(): Services {
     secretStore: browserSecretStore,
     shareSheet: { shareFile: downloadFile },
     urls: { ...urls, server: new URLSearchParams(location.search).get('server') ?? DEV_SERVER_URL },
+    screenLock: { setKeepAwake: () => undefined },
+    videoCodec: browserVideoCodec,
   };
 }

@@ -12,7 +12,9 @@ import { createWorkletRuntime, runOnRuntimeAsync } from 'react-native-worklets';
 import { urls } from '../../app.json';
 import type { PlatformFiles } from '../../modules/image-codec/src/PlatformFiles.nitro';
 import type { PlatformImageCodec } from '../../modules/image-codec/src/PlatformImageCodec.nitro';
+import type { PlatformVideoCodec } from '../../modules/video-codec/src/PlatformVideoCodec.nitro';
 import type { Services } from '../services/Services';
+import { audioOutput } from './audioOutput';
 import { createStoreBilling } from './billing';
 import { createDatabaseDriver } from './databaseDriver';
 import { createDocumentPicker } from './documentPicker';
@@ -20,12 +22,15 @@ import { createDownloader } from './downloader';
 import { createFileSystem, toFileUri } from './fileSystem';
 import { createGallery } from './gallery';
 import { requestGalleryAccess } from './galleryAccess';
+import { screenLock } from './screenLock';
 import { createSecretStore } from './secretStore';
+import { createVideoCodec } from './videoCodec';
 
 export function createDeviceServices(): Services {
   const fileSystem = createFileSystem(nativeFs, NitroModules.createHybridObject<PlatformFiles>('PlatformFiles'));
   const workletRuntime = createWorkletRuntime({ name: 'background-render' });
   return {
+    audioOutput,
     backgroundRuntime: { runWorklet: (worklet, ...args) => runOnRuntimeAsync(workletRuntime, worklet, ...args) },
     createBilling: (server) => createStoreBilling(iap, Platform.OS === 'ios' ? 'apple' : 'google', server),
     databaseDriver: createDatabaseDriver(fileSystem.documentsDirectory),
@@ -43,5 +48,7 @@ export function createDeviceServices(): Services {
       },
     },
     urls,
+    screenLock,
+    videoCodec: createVideoCodec(NitroModules.createHybridObject<PlatformVideoCodec>('PlatformVideoCodec')),
   };
 }

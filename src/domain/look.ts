@@ -1,5 +1,8 @@
+import { CAMERA_ENCODING_IDS, type CameraEncodingId } from './color/cameraEncodings';
+import type { LutInputSuggestion } from './lut/suggestLutInput';
+
 export interface Look {
-  /** `<collection>/<slug>` for a built-in look, and `user/<UserLut id>` for an imported one. */
+  /** `<collection>/<slug>` for a built-in look, and `user/<UserLut id>[@<input encoding>]` for an imported one. */
   id: string;
   collection: string;
   name: string;
@@ -15,12 +18,23 @@ export interface UserLut {
   /** Points per axis of the 3D table, or entries of the 1D table in a file without one. */
   size: number;
   importedAt: number;
+  /** The log encoding that the LUT expects, or null for a display image. */
+  inputEncoding: CameraEncodingId | null;
+  /** Offered to the user until they choose an input. */
+  suggestedInput: LutInputSuggestion;
 }
 
 export const USER_COLLECTION = 'user';
 
-export function getUserLookId(userLutId: string): string {
-  return `${USER_COLLECTION}/${userLutId}`;
+const INPUT_SEPARATOR = '@';
+
+/** The id names the input encoding, so that changing a LUT's input later changes no existing edit. */
+export function getUserLookId(userLutId: string, inputEncoding?: CameraEncodingId | null): string {
+  return `${USER_COLLECTION}/${userLutId}${inputEncoding ? INPUT_SEPARATOR + inputEncoding : ''}`;
+}
+
+export function getLookInputEncoding(lookId: string): CameraEncodingId | undefined {
+  return CAMERA_ENCODING_IDS.find((encodingId) => lookId.endsWith(INPUT_SEPARATOR + encodingId));
 }
 
 export function isUserLookId(lookId: string): boolean {
@@ -29,9 +43,9 @@ export function isUserLookId(lookId: string): boolean {
 
 /** Returns the path of a look's LUT: under the documents directory for a user look, else under the assets. */
 export function getLutPath(lookId: string): string {
-  return `looks/${lookId}.lut`;
+  return `looks/${lookId.split(INPUT_SEPARATOR)[0]}.lut`;
 }
 
-export function toUserLook({ id, name }: UserLut): Look {
-  return { id: getUserLookId(id), collection: USER_COLLECTION, name, premium: false, source: 'user' };
+export function toUserLook({ id, name, inputEncoding }: UserLut): Look {
+  return { id: getUserLookId(id, inputEncoding), collection: USER_COLLECTION, name, premium: false, source: 'user' };
 }

@@ -36,6 +36,8 @@ export interface MediaSource extends Size {
   /** The camera's log or HDR encoding, if it has one. */
   sourceEncoding: CameraEncodingId | null;
   signalRange: SignalRange;
+  /** Absent for a still image. `frameRate` is the constant rate at which the clip is edited. */
+  video?: { frameRate: number; rotationDegrees: number; hasAudio: boolean };
 }
 
 export interface Project extends MediaSource {

@@ -1,6 +1,7 @@
 import { findAsset, type Asset } from './asset';
 import { getAssetIds, type EditChanges, type EditStack } from './editStack/editStack';
 import { UserError } from './userError';
+import type { VideoResolution } from './video/videoExport';
 
 export type Tier = 'free' | 'pro';
 
@@ -19,6 +20,10 @@ export function getTier(proExpiresAt: string | null, nowMs: number): Tier {
 /** Returns the longest edge, in pixels, of a photo that `tier` may export. */
 export function getMaxPhotoEdge(tier: Tier): number {
   return tier === 'pro' ? Infinity : FREE_PHOTO_MAX_EDGE;
+}
+
+export function getMaxVideoResolution(tier: Tier): VideoResolution {
+  return tier === 'pro' ? 2160 : 1080;
 }
 
 function isPremiumAsset(assetId: string | null): boolean {

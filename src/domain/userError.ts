@@ -1,4 +1,8 @@
 export type UserErrorCode =
+  | 'codecUnsupported'
+  | 'encoderUnsupported'
+  | 'videoTooLarge'
+  | 'videoTrackMissing'
   | 'assetFailed'
   | 'assetOffline'
   | 'premiumRequired'

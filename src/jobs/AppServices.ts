@@ -20,6 +20,8 @@ export interface AppServices extends Services, Storage {
   api: ApiClient;
   assetStore: AssetStore;
   lutCache: AsyncCache<Lut<LutTexture>>;
+  /** Renders one proxy at a time, since each holds a hardware decoder and encoder. */
+  proxyQueue: RenderQueue;
   renderQueue: RenderQueue;
   subscription: Subscription;
 }
@@ -43,6 +45,7 @@ export async function openAppServices(services: Services, catalog = ASSET_CATALO
     assetStore,
     database,
     lutCache: new AsyncCache(LUT_CACHE_CAPACITY),
+    proxyQueue: new RenderQueue(),
     renderQueue: new RenderQueue(),
     subscription,
   };

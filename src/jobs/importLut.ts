@@ -1,16 +1,19 @@
 import { createId } from '../domain/id';
 import { getLutPath, getUserLookId, type UserLut } from '../domain/look';
 import { CubeParseError } from '../domain/lut/cubeHeader';
-import type { Lut } from '../domain/lut/lut';
 import { encodeLutFile } from '../domain/lut/lutFile';
 import { MAX_CUBE_BYTE_COUNT, parseCube } from '../domain/lut/parseCube';
+import { suggestLutInput } from '../domain/lut/suggestLutInput';
 import { getNameFromFileName } from '../domain/name';
 import type { PickedFile } from '../services/PickedFile';
 import { runWithTemporaryPath, storeDocument } from '../storage/files';
 import { createUserLut } from '../storage/userLutRepository';
 import type { AppServices } from './AppServices';
 
-function readCubeFile({ fileSystem }: AppServices, file: PickedFile): Promise<Lut> {
+/** Enough characters for the title and the comments that describe a LUT. */
+const HEADER_LENGTH = 1000;
+
+function readCubeFile({ fileSystem }: AppServices, file: PickedFile): Promise<string> {
   return runWithTemporaryPath(fileSystem, async (temporaryPath) => {
     await file.copyTo(temporaryPath);
     const byteCount = await fileSystem.getFileByteCount(temporaryPath);
@@ -20,14 +23,15 @@ function readCubeFile({ fileSystem }: AppServices, file: PickedFile): Promise<Lu
         `The file has ${byteCount} bytes, above the limit of ${MAX_CUBE_BYTE_COUNT / 2 ** 20} MB`,
       );
     }
-    return parseCube(await fileSystem.readText(temporaryPath));
+    return fileSystem.readText(temporaryPath);
   });
 }
 
 /** Parses a .cube file and stores it as a user LUT. A failure leaves nothing behind. */
 export async function importLut(services: AppServices, file: PickedFile): Promise<UserLut> {
   const { fileSystem } = services;
-  const lut = await readCubeFile(services, file);
+  const text = await readCubeFile(services, file);
+  const lut = await parseCube(text);
   const id = createId();
   const userLut: UserLut = {
     id,
@@ -35,6 +39,8 @@ export async function importLut(services: AppServices, file: PickedFile): Promis
     fileUri: getLutPath(getUserLookId(id)),
     size: (lut.cube ?? lut.shaper)?.size ?? 0,
     importedAt: Date.now(),
+    inputEncoding: null,
+    suggestedInput: suggestLutInput(lut, [file.name, text.slice(0, HEADER_LENGTH)]),
   };
   await runWithTemporaryPath(fileSystem, async (temporaryPath) => {
     await fileSystem.writeBytes(temporaryPath, await encodeLutFile(lut));

@@ -1,5 +1,5 @@
 import type { EditStack } from '../domain/editStack/editStack';
-import { getLutPath, isUserLookId } from '../domain/look';
+import { getLookInputEncoding, getLutPath, isUserLookId } from '../domain/look';
 import type { RenderResources } from '../render/frame';
 import { createLutTextures } from '../render/operations/look/lutTextures';
 import { getDocumentPath } from '../storage/files';
@@ -11,8 +11,11 @@ function readLutFile({ assetStore, fileSystem }: AppServices, lookId: string): P
     : assetStore.readBytes(lookId);
 }
 
-function loadLook(services: AppServices, lookId: string): Promise<RenderResources['look']> {
-  return services.lutCache.getOrLoad(lookId, async () => createLutTextures(await readLutFile(services, lookId)));
+async function loadLook(services: AppServices, lookId: string): Promise<RenderResources['look']> {
+  const textures = await services.lutCache.getOrLoad(lookId, async () =>
+    createLutTextures(await readLutFile(services, lookId)),
+  );
+  return { ...textures, inputEncoding: getLookInputEncoding(lookId) };
 }
 
 /** Does the I/O that `drawFrame` needs for `editStack`. The results are shared, so callers must not dispose them. */

@@ -1,3 +1,4 @@
+import type { AudioOutput } from './AudioOutput';
 import type { Billing, EntitlementServer } from './Billing';
 import type { DatabaseDriver } from './DatabaseDriver';
 import type { Downloader } from './Downloader';
@@ -5,7 +6,9 @@ import type { FileSystem } from './FileSystem';
 import type { Gallery } from './Gallery';
 import type { ImageCodec } from './ImageCodec';
 import type { PickedFile } from './PickedFile';
+import type { ScreenLock } from './ScreenLock';
 import type { SecretStore } from './SecretStore';
+import type { VideoCodec } from './VideoCodec';
 
 export interface DocumentPicker {
   /** Opens the system's file picker. Returns no files if the user cancels. */
@@ -37,6 +40,7 @@ export type PublisherUrls = Record<'server' | 'terms' | 'privacy', string>;
 
 /** Everything that the app needs from the phone. An entry point passes it to `createApp`. */
 export interface Services {
+  audioOutput: AudioOutput;
   backgroundRuntime: BackgroundRuntime;
   createBilling: (server: EntitlementServer) => Billing;
   databaseDriver: DatabaseDriver;
@@ -50,4 +54,6 @@ export interface Services {
   secretStore: SecretStore;
   shareSheet: ShareSheet;
   urls: PublisherUrls;
+  screenLock: ScreenLock;
+  videoCodec: VideoCodec;
 }

@@ -26,6 +26,7 @@ export const schema = appSchema({
         { name: 'color_space', type: 'string' },
         { name: 'source_encoding', type: 'string', isOptional: true },
         { name: 'signal_range', type: 'string' },
+        { name: 'video_json', type: 'string', isOptional: true },
         { name: 'metadata_json', type: 'string' },
         { name: 'edit_stack_id', type: 'string' },
         { name: 'created_at', type: 'number', isIndexed: true },
@@ -47,6 +48,8 @@ export const schema = appSchema({
         { name: 'file_uri', type: 'string' },
         { name: 'size', type: 'number' },
         { name: 'imported_at', type: 'number' },
+        { name: 'input_encoding', type: 'string', isOptional: true },
+        { name: 'suggested_input', type: 'string', isOptional: true },
       ],
     }),
     tableSchema({

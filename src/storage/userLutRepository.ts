@@ -26,14 +26,23 @@ export function observeUserLuts(storage: Storage): LiveQuery<UserLut[]> {
   return createLiveQuery(query.observeWithColumns(['name']), (records) => records.map((record) => record.toUserLut()));
 }
 
-export async function renameUserLut(storage: Storage, userLutId: string, text: string): Promise<void> {
-  const name = parseName(text);
-  await storage.database.write(async () => {
+function updateUserLut(storage: Storage, userLutId: string, fields: Partial<UserLut>): Promise<void> {
+  return storage.database.write(async () => {
     const userLut = await getUserLuts(storage).find(userLutId);
-    await userLut.update((record) => {
-      record.name = name;
-    });
+    await userLut.update((record) => Object.assign(record, fields));
   });
+}
+
+export async function renameUserLut(storage: Storage, userLutId: string, text: string): Promise<void> {
+  await updateUserLut(storage, userLutId, { name: parseName(text) });
+}
+
+export function setUserLutInput(
+  storage: Storage,
+  userLutId: string,
+  inputEncoding: UserLut['inputEncoding'],
+): Promise<void> {
+  return updateUserLut(storage, userLutId, { inputEncoding, suggestedInput: null });
 }
 
 /** Removes the LUT from the lists. Its file stays for as long as a project uses it. */

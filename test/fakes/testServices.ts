@@ -1,4 +1,4 @@
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -13,6 +13,7 @@ import type { Services } from '../../src/services/Services';
 import { openDatabase } from '../../src/storage/openDatabase';
 import { createCubeText, invertColor } from '../support/cubeText';
 import { createSolidPng } from '../support/images';
+import { createFakeVideoCodec, fakeAudioOutput } from './fakeVideoCodec';
 import { createMemorySecretStore } from './memorySecretStore';
 import { createNodeFileSystem } from './nodeFileSystem';
 import { sharpImageCodec } from './sharpImageCodec';
@@ -32,6 +33,7 @@ export function createTestServices(overrides = {}, rootDirectory = createStorage
   const secretStore = createMemorySecretStore();
   const databasePath = `${rootDirectory}/library.db`;
   return {
+    audioOutput: fakeAudioOutput,
     backgroundRuntime: { runWorklet: async (worklet, ...args) => worklet(...args) },
     createBilling: (server) => createFakeBilling(server, secretStore),
     databaseDriver: {
@@ -57,6 +59,8 @@ export function createTestServices(overrides = {}, rootDirectory = createStorage
     shareSheet: { shareFile: jest.fn(async () => {}) },
     // Nothing listens on port 0, so the app is offline.
     urls: { server: 'http://127.0.0.1:0', terms: '', privacy: '' },
+    screenLock: { setKeepAwake: jest.fn() },
+    videoCodec: createFakeVideoCodec(),
     ...overrides,
   };
 }
@@ -76,6 +80,10 @@ export function createPickedFile(name, content) {
 
 export async function importTestPhoto(services, name = 'photo.png') {
   return importMedia(services, createPickedFile(name, await createSolidPng([200, 100, 50])));
+}
+
+export function importTestClip(services, fixtureName = 'counter.mp4') {
+  return importMedia(services, createPickedFile('clip.mp4', readFileSync(`test/fixtures/video/${fixtureName}`)));
 }
 
 export function importInvertingLut(services) {

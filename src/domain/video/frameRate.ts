@@ -41,10 +41,17 @@ export function getEarlyFrameMs(frameRate: number): number {
   return Math.min(1000 / frameRate / 3, MAX_EARLY_FRAME_MS);
 }
 
+/** Formats `durationMs` as minutes and seconds: `1:05`. */
+export function formatDuration(durationMs: number): string {
+  'worklet';
+  const seconds = Math.round(durationMs / 1000);
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+}
+
 /** Formats `timeMs` as minutes, seconds and frames: `1:05.12`. */
 export function formatTimecode(timeMs: number, frameRate: number): string {
   'worklet';
   const seconds = Math.floor(timeMs / 1000 + FRAME_EPSILON);
   const frameIndex = Math.max(0, getFrameIndex(timeMs - seconds * 1000, frameRate));
-  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}.${String(frameIndex).padStart(2, '0')}`;
+  return `${formatDuration(seconds * 1000)}.${String(frameIndex).padStart(2, '0')}`;
 }

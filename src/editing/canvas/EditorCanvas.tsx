@@ -2,12 +2,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { useDerivedValue, useSharedValue } from 'react-native-reanimated';
+import { useDerivedValue, useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { getCroppedSize, type Crop } from '../../domain/editStack/crop';
 import { NEUTRAL_EDIT_STACK } from '../../domain/editStack/editStack';
 import { scaleSize, type Size } from '../../domain/geometry';
 import type { MediaSource } from '../../domain/project';
 import type { SourceImage } from '../../render/frame';
+import { runInFrameScope } from '../../render/renderContext';
+import type { Scene } from '../../render/scene';
+import { resolveSource } from '../../render/videoSource';
 import { layout } from '../../ui/theme';
 import { useEditSession } from '../session/EditSession';
 import { getCanvasGeometry, getWholeSourceLayout, type CanvasLayout } from './canvasGeometry';
@@ -18,17 +21,19 @@ import { useCanvasGesture } from './useCanvasGesture';
 import { useDetailRegion } from './useDetailRegion';
 import { FITTED_VIEWPORT, type Viewport } from './viewport';
 
-interface EditorCanvasProps {
+export interface EditorCanvasProps {
   mediaSource: MediaSource;
   /** The whole source at about screen resolution. */
   preview: SourceImage;
+  /** For a clip, the player's current scene, whose frame replaces `preview`. */
+  scene?: SharedValue<Scene>;
   viewSize: Size;
   /** Called when the unzoomed image is swiped: with 1 toward the next item, and -1 toward the previous one. */
   onSwipe?: (offset: number) => void;
 }
 
 /** Shows the session's live edit, zoomable to real pixels, under the open tool's overlay. Holding it shows the original. */
-export function EditorCanvas({ mediaSource, preview, viewSize, onSwipe }: EditorCanvasProps) {
+export function EditorCanvas({ mediaSource, preview, scene, viewSize, onSwipe }: EditorCanvasProps) {
   const { t } = useTranslation();
   const { editStack, liveStack, pinnedOperations, resources, canvasOverlay } = useEditSession();
   const viewport = useSharedValue(FITTED_VIEWPORT);
@@ -62,8 +67,20 @@ export function EditorCanvas({ mediaSource, preview, viewSize, onSwipe }: Editor
   const picture = useDerivedValue(() => {
     const { crop, ...view } = getLayout(liveStack.get().crop, viewport.get());
     const shownStack = { ...(showsOriginal ? NEUTRAL_EDIT_STACK : liveStack.get()), crop };
-    const frame = { source: preview, editStack: shownStack, resources, pinnedOperations: pinnedOperations.get() };
-    return recordPixelPicture(viewSize, (canvas) => drawViewport(canvas, { ...view, frame, detail, pixelSize }));
+    const clip = scene?.get().clips.at(0);
+    return recordPixelPicture(viewSize, (canvas) =>
+      runInFrameScope(() => {
+        const source = (clip && resolveSource(clip.source)) ?? preview;
+        const frame = {
+          source,
+          time: clip?.time,
+          editStack: shownStack,
+          resources,
+          pinnedOperations: pinnedOperations.get(),
+        };
+        drawViewport(canvas, { ...view, frame, detail, pixelSize });
+      }),
+    );
   });
 
   return (

@@ -54,7 +54,8 @@ export function useDetailRegion({
   pixelSize,
 }: DetailOptions): DetailRegion | null {
   const services = useServices();
-  const request = getDetailRequest(mediaSource, editStack, viewport, pixelSize);
+  // A paused clip is already drawn from its original.
+  const request = mediaSource.video ? null : getDetailRequest(mediaSource, editStack, viewport, pixelSize);
   const needsDetail = request !== null && request.sourceRegion.scaledSize.width > preview.image.width();
   // Serialized, so that an edit that needs the same region decodes nothing.
   const requestJson = needsDetail ? JSON.stringify(request) : null;

@@ -5,11 +5,11 @@ import { useRootNavigation } from '../../context/routes';
 import { useServices } from '../../context/services';
 import { NEUTRAL_EDIT_STACK, type EditStack } from '../../domain/editStack/editStack';
 import { createHistory, type History } from '../../domain/history';
-import { EditorCanvas } from '../../editing/canvas/EditorCanvas';
 import { EditSessionProvider } from '../../editing/session/EditSessionProvider';
 import { HistoryButtons } from '../../editing/session/HistoryButtons';
 import { useAutosavedHistory } from '../../editing/session/useAutosavedHistory';
-import { Workspace, type ToolSelection } from '../../editing/workspace/Workspace';
+import { MediaWorkspace } from '../../editing/workspace/MediaWorkspace';
+import type { ToolSelection } from '../../editing/workspace/Workspace';
 import type { OpenedProject } from '../../jobs/openProject';
 import { saveEditHistory } from '../../storage/projectRepository';
 import { Button } from '../../ui/Button';
@@ -56,19 +56,17 @@ export function ProjectEditor({ opened, stepper, ...toolSelection }: ProjectEdit
           onPress={() => navigation.navigate('Export', { projectId: project.id })}
         />
       </ScreenHeader>
-      <Workspace
+      <MediaWorkspace
         {...toolSelection}
         tools={isReadOnly ? [] : EDITOR_TOOLS}
-        renderCanvas={(viewSize) => (
-          <EditorCanvas mediaSource={project} preview={preview} viewSize={viewSize} onSwipe={stepper.stepToProject} />
-        )}
+        canvas={{ mediaSource: project, preview, onSwipe: stepper.stepToProject }}
       >
         {isReadOnly && (
           <Text role="alert" style={styles.notice}>
             {t('errors.editStackTooNew')}
           </Text>
         )}
-      </Workspace>
+      </MediaWorkspace>
     </EditSessionProvider>
   );
 }

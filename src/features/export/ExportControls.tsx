@@ -9,10 +9,10 @@ import { describeError } from '../../i18n/describeError';
 import { formatByteCount } from '../../i18n/formatByteCount';
 import type { ExportTask } from '../../jobs/exportFile';
 import { Button } from '../../ui/Button';
-import { Progress } from '../../ui/Progress';
 import { Text } from '../../ui/Text';
 import { layout } from '../../ui/theme';
 import { createExportMachine, getRequiredByteCount, type ExportDestination } from './exportMachine';
+import { ExportProgress } from './ExportProgress';
 
 /** The Save and Share buttons for `task`, replaced by its progress or its low-space warning while it runs. */
 export function ExportControls({ task }: { task: ExportTask }) {
@@ -23,8 +23,7 @@ export function ExportControls({ task }: { task: ExportTask }) {
   const startExport = (destination: ExportDestination) => send({ type: 'start', task, destination });
   const cancelExport = () => send({ type: 'cancel' });
 
-  if (state.hasTag('running'))
-    return <Progress label={t('exporting.rendering')} progress={progress} onCancel={cancelExport} />;
+  if (state.hasTag('running')) return <ExportProgress progress={progress} onCancel={cancelExport} />;
 
   if (state.matches('lowSpace')) {
     return (

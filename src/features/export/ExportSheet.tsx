@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../context/routes';
 import { useServices } from '../../context/services';
 import { useAsync } from '../../context/useAsync';
+import { createVideoComposition } from '../../domain/composition';
 import { getPremiumItems } from '../../domain/tier';
 import { UserError } from '../../domain/userError';
 import { ExportGate } from '../../editing/premium/ExportGate';
@@ -10,6 +11,7 @@ import { getStoredProject } from '../../storage/projectRepository';
 import { PendingState } from '../../ui/PendingState';
 import { Sheet } from '../../ui/Sheet';
 import { PhotoExportForm } from './PhotoExportForm';
+import { VideoExportForm } from './VideoExportForm';
 
 export function ExportSheet({ route, navigation }: ScreenProps<'Export'>) {
   const { t } = useTranslation();
@@ -26,9 +28,16 @@ export function ExportSheet({ route, navigation }: ScreenProps<'Export'>) {
     <Sheet title={t('exporting.title')} onClose={() => navigation.goBack()}>
       {edit ? (
         <ExportGate items={getPremiumItems([edit.editStack])}>
-          {(getExportedStack) => (
-            <PhotoExportForm project={edit.project} editStack={getExportedStack(edit.editStack)} />
-          )}
+          {(getExportedStack) =>
+            edit.project.video ? (
+              <VideoExportForm
+                name={edit.project.name}
+                composition={createVideoComposition(edit.project, getExportedStack(edit.editStack))}
+              />
+            ) : (
+              <PhotoExportForm project={edit.project} editStack={getExportedStack(edit.editStack)} />
+            )
+          }
         </ExportGate>
       ) : (
         <PendingState result={pendingResult} />

@@ -1,5 +1,6 @@
 import { assign, fromPromise, setup } from 'xstate';
 import type { ExportedFile, ExportTask } from '../../jobs/exportFile';
+import { runWhileAwake } from '../../jobs/runWhileAwake';
 import type { Services } from '../../services/Services';
 
 export type ExportDestination = 'gallery' | 'share';
@@ -37,14 +38,16 @@ function requireValue<Value>(value: Value | null): Value {
 export function createExportMachine({
   fileSystem,
   gallery,
+  screenLock,
   shareSheet,
-}: Pick<Services, 'fileSystem' | 'gallery' | 'shareSheet'>) {
+}: Pick<Services, 'fileSystem' | 'gallery' | 'screenLock' | 'shareSheet'>) {
   const machineSetup = setup({
     types: { context: {} as ExportContext, events: {} as ExportEvent },
     actors: {
       getFreeByteCount: fromPromise(() => fileSystem.getFreeByteCount()),
       renderFile: fromPromise<ExportedFile, { task: ExportTask; onProgress: (progress: number) => void }>(
-        ({ input, signal }) => input.task.renderFile({ signal, onProgress: input.onProgress }),
+        ({ input, signal }) =>
+          runWhileAwake(screenLock, () => input.task.renderFile({ signal, onProgress: input.onProgress })),
       ),
       deliverFile: fromPromise(
         ({ input: { file, destination } }: { input: { file: ExportedFile; destination: ExportDestination } }) =>

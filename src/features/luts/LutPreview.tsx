@@ -7,6 +7,7 @@ import { GradedImage } from '../../editing/looks/GradedImage';
 import type { SourceImage } from '../../render/frame';
 import { Text } from '../../ui/Text';
 import { layout, spacing } from '../../ui/theme';
+import { LutInputControls } from './LutInputControls';
 
 const PREVIEW_MAX_EDGE = 1200;
 
@@ -33,6 +34,7 @@ export function LutPreview({ source, userLut }: { source: SourceImage; userLut: 
           {t('luts.sampleCredit')}
         </Text>
       </View>
+      <LutInputControls userLut={userLut} />
     </View>
   );
 }

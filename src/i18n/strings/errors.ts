@@ -2,6 +2,12 @@ import { defineStrings } from '../defineStrings';
 
 export const errors = defineStrings({
   en: {
+    codecUnsupported:
+      'This phone cannot decode {{codec}}. Convert the clip to H.264 with AAC sound and import it again.',
+    encoderUnsupported:
+      'This phone cannot encode {{width}} × {{height}} video in this format. Choose another format or resolution.',
+    videoTooLarge: 'This video is {{edge}} px on its long edge. The limit is {{maxEdge}} px.',
+    videoTrackMissing: 'This file contains no video.',
     assetFailed: '“{{name}}” could not be downloaded. {{cause}}.',
     assetOffline: 'Connect to the internet to download “{{name}}”. After that it works offline.',
     premiumRequired: 'Exporting with {{names}} needs Pro.',
@@ -25,6 +31,12 @@ export const errors = defineStrings({
     unexpected: 'That did not work: {{cause}}',
   },
   es: {
+    codecUnsupported:
+      'Este teléfono no puede decodificar {{codec}}. Convierte el clip a H.264 con sonido AAC y vuelve a importarlo.',
+    encoderUnsupported:
+      'Este teléfono no puede codificar vídeo de {{width}} × {{height}} en este formato. Elige otro formato o resolución.',
+    videoTooLarge: 'Este vídeo mide {{edge}} px en su lado largo. El límite es de {{maxEdge}} px.',
+    videoTrackMissing: 'Este archivo no contiene vídeo.',
     assetFailed: 'No se pudo descargar «{{name}}». {{cause}}.',
     assetOffline: 'Conéctate a internet para descargar «{{name}}». Después funciona sin conexión.',
     premiumRequired: 'Exportar con {{names}} requiere Pro.',
@@ -48,6 +60,12 @@ export const errors = defineStrings({
     unexpected: 'No se pudo completar: {{cause}}',
   },
   de: {
+    codecUnsupported:
+      'Dieses Gerät kann {{codec}} nicht dekodieren. Wandle den Clip in H.264 mit AAC-Ton um und importiere ihn erneut.',
+    encoderUnsupported:
+      'Dieses Gerät kann {{width}} × {{height}} nicht in diesem Format kodieren. Wähle ein anderes Format oder eine andere Auflösung.',
+    videoTooLarge: 'Dieses Video hat {{edge}} px an der langen Kante. Das Limit liegt bei {{maxEdge}} px.',
+    videoTrackMissing: 'Diese Datei enthält kein Video.',
     assetFailed: '„{{name}}“ konnte nicht geladen werden. {{cause}}.',
     assetOffline: 'Verbinde dich mit dem Internet, um „{{name}}“ zu laden. Danach geht es auch offline.',
     premiumRequired: 'Für den Export mit {{names}} brauchst du Pro.',
@@ -72,6 +90,11 @@ export const errors = defineStrings({
     unexpected: 'Das hat nicht geklappt: {{cause}}',
   },
   ja: {
+    codecUnsupported: 'この端末では{{codec}}を再生できません。H.264とAAC音声に変換してから読み込んでください。',
+    encoderUnsupported:
+      'この端末では{{width}} × {{height}}の動画をこの形式で書き出せません。形式か解像度を変更してください。',
+    videoTooLarge: 'この動画の長辺は{{edge}} pxです。上限は{{maxEdge}} pxです。',
+    videoTrackMissing: 'このファイルには映像が含まれていません。',
     assetFailed: '「{{name}}」をダウンロードできませんでした。{{cause}}',
     assetOffline: '「{{name}}」のダウンロードには接続が必要です。その後はオフラインでも使えます。',
     premiumRequired: '{{names}}を使った書き出しにはProが必要です。',

@@ -20,3 +20,4 @@ export { paywall } from './paywall';
 export { serverErrors } from './serverErrors';
 export { settings } from './settings';
 export { tabs } from './tabs';
+export { video } from './video';

@@ -16,6 +16,7 @@ export class ProjectModel extends Model {
   @field('color_space') colorSpace!: ColorSpace;
   @field('source_encoding') sourceEncoding!: Project['sourceEncoding'];
   @field('signal_range') signalRange!: SignalRange;
+  @json('video_json', (video: Project['video']) => video) video!: Project['video'];
   @json('metadata_json', (metadata: CaptureMetadata) => metadata) metadata!: CaptureMetadata;
   @field('edit_stack_id') editStackId!: string;
   @field('created_at') createdAt!: number;
@@ -41,6 +42,7 @@ export class ProjectModel extends Model {
       colorSpace: this.colorSpace,
       sourceEncoding: this.sourceEncoding,
       signalRange: this.signalRange,
+      video: this.video,
       metadata: this.metadata,
       editStackId: this.editStackId,
       createdAt: this.createdAt,

@@ -9,8 +9,18 @@ export class UserLutModel extends Model {
   @field('file_uri') fileUri!: string;
   @field('size') size!: number;
   @field('imported_at') importedAt!: number;
+  @field('input_encoding') inputEncoding!: UserLut['inputEncoding'];
+  @field('suggested_input') suggestedInput!: UserLut['suggestedInput'];
 
   toUserLut(): UserLut {
-    return { id: this.id, name: this.name, fileUri: this.fileUri, size: this.size, importedAt: this.importedAt };
+    return {
+      id: this.id,
+      name: this.name,
+      fileUri: this.fileUri,
+      size: this.size,
+      importedAt: this.importedAt,
+      inputEncoding: this.inputEncoding,
+      suggestedInput: this.suggestedInput,
+    };
   }
 }
