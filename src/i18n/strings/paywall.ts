@@ -6,6 +6,7 @@ export const paywall = defineStrings({
     listSeparator: ', ',
     limits: {
       photoSize: 'Free exports are up to {{limit}} px on the long edge.',
+      videoSize: 'Free video exports are up to {{limit}}p.',
     },
     fx: {
       halation: 'Halation',
@@ -48,6 +49,7 @@ export const paywall = defineStrings({
     listSeparator: ', ',
     limits: {
       photoSize: 'Las exportaciones gratuitas llegan a {{limit}} px en el lado largo.',
+      videoSize: 'Las exportaciones de vídeo gratuitas llegan a {{limit}}p.',
     },
     fx: {
       halation: 'Halación',
@@ -90,6 +92,7 @@ export const paywall = defineStrings({
     listSeparator: ', ',
     limits: {
       photoSize: 'Kostenlose Exporte haben bis zu {{limit}} px an der langen Kante.',
+      videoSize: 'Kostenlose Videoexporte haben bis zu {{limit}}p.',
     },
     fx: {
       halation: 'Halation',
@@ -132,6 +135,7 @@ export const paywall = defineStrings({
     listSeparator: '、',
     limits: {
       photoSize: '無料版の書き出しは長辺{{limit}} pxまでです。',
+      videoSize: '無料版の動画の書き出しは{{limit}}pまでです。',
     },
     fx: {
       halation: 'ハレーション',
