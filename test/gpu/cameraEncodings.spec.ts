@@ -4,8 +4,11 @@ import { CAMERA_ENCODINGS } from '../../src/domain/color/cameraEncodings';
 import { parseEditStack } from '../../src/domain/editStack/editStack';
 import { NO_RENDER_RESOURCES } from '../../src/render/frame';
 import { getDecodeStage } from '../../src/render/operations/source/decodeSource';
+import { SCENE_RENDERING_SKSL } from '../../src/render/operations/toneMapping/sceneRendering';
 import { CAMERA_CURVE_SKSL } from '../../src/render/sksl/cameraCurves';
+import { CHANNELS_SKSL, SRGB_SKSL } from '../../src/render/sksl/color';
 import { encodings } from '../fixtures/color/reference_vectors.json';
+import { getMeanCiede2000 } from '../support/images';
 
 let page;
 
@@ -31,6 +34,14 @@ async function getMaxError(stage, colorPairs) {
   );
 }
 
+function createDecodeStage(encoding) {
+  return getDecodeStage({
+    source: { encoding },
+    editStack: parseEditStack({ logTo709: true }),
+    resources: NO_RENDER_RESOURCES,
+  });
+}
+
 function toGray(value) {
   return [value, value, value];
 }
@@ -44,11 +55,7 @@ for (const [encoding, vectors] of Object.entries(encodings)) {
   };
 
   test(`${encoding} decodes a ramp and the color checker to the reference Rec.709 values`, async () => {
-    const stage = getDecodeStage({
-      source: { encoding },
-      editStack: parseEditStack({ logTo709: true }),
-      resources: NO_RENDER_RESOURCES,
-    });
+    const stage = createDecodeStage(encoding);
     const rampPairs = vectors.decode_samples.map((sample) => [
       toGray(sample.encoded),
       toSceneLight(toGray(sample.expected_linear)),
@@ -70,3 +77,23 @@ for (const [encoding, vectors] of Object.entries(encodings)) {
     expect(await getMaxError(stage, pairs)).toBeLessThan(tolerance);
   });
 }
+
+test('a 10-bit color checker renders within mean CIEDE2000 1 in any two log encodings', async () => {
+  const charts = [];
+  for (const [encoding, vectors] of Object.entries(encodings).filter(([id]) => !id.startsWith('bt2100'))) {
+    const decode = createDecodeStage(encoding);
+    const stage = {
+      ...decode,
+      definitions: [...decode.definitions, SRGB_SKSL, CHANNELS_SKSL, SCENE_RENDERING_SKSL],
+      statement: `${decode.statement} color = 255.0 * encodeSrgb(renderScene(color));`,
+    };
+    const colors = vectors.color_checker.map((patch) =>
+      patch.encoded_rgb.map((signal) => Math.round(signal * 1023) / 1023),
+    );
+    const outputs = await page.evaluate((args) => globalThis.evaluateColors(...args), [stage, colors]);
+    charts.push({ data: outputs.flat(), width: outputs.length, height: 1 });
+  }
+  expect(Math.max(...charts.flatMap((first) => charts.map((second) => getMeanCiede2000(first, second))))).toBeLessThan(
+    1,
+  );
+});

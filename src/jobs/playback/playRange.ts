@@ -22,7 +22,7 @@ async function followClock(
   { composition, range, showFrame, controller: { signal } }: Playback,
 ): Promise<void> {
   const { frameRate } = composition.motion;
-  let shownIndex = -1;
+  let shownIndex = getFrameIndex(range.inMs, frameRate);
   for (let timeMs = clock.getTimeMs(); timeMs < range.outMs && !signal.aborted; timeMs = clock.getTimeMs()) {
     if (getFrameIndex(timeMs, frameRate) > shownIndex) {
       shownIndex = getFrameIndex(timeMs, frameRate);
