@@ -69,6 +69,10 @@ export const browserFileSystem: FileSystem = {
   },
   hasPath,
   getFileByteCount: async (path) => (await readFile(path)).size,
+  async getFileHash(path) {
+    const digest = await crypto.subtle.digest('SHA-256', await (await readFile(path)).arrayBuffer());
+    return Array.from(new Uint8Array(digest), (byte) => byte.toString(16).padStart(2, '0')).join('');
+  },
   async getFreeByteCount() {
     const { quota = 0, usage = 0 } = await navigator.storage.estimate();
     return quota - usage;

@@ -3,6 +3,7 @@ import { createNativeStackNavigator, type NativeStackNavigationOptions } from '@
 import type { RootRoutes } from '../context/routes';
 import { EditorScreen } from '../features/editor/EditorScreen';
 import { ExportSheet } from '../features/export/ExportSheet';
+import { InfoSheet } from '../features/info/InfoSheet';
 import { LutManagerScreen } from '../features/luts/LutManagerScreen';
 import { colors } from '../ui/theme';
 import { TabNavigator } from './TabNavigator';
@@ -38,6 +39,7 @@ export function RootNavigator() {
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Editor" component={EditorScreen} options={WORKSPACE_OPTIONS} />
         <Stack.Screen name="Export" component={ExportSheet} options={SHEET_OPTIONS} />
+        <Stack.Screen name="Info" component={InfoSheet} options={SHEET_OPTIONS} />
         <Stack.Screen name="LutManager" component={LutManagerScreen} />
       </Stack.Navigator>
     </NavigationContainer>

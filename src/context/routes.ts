@@ -10,6 +10,7 @@ export type TabRoutes = {
 export type RootRoutes = {
   Editor: { projectId: string };
   Export: { projectId: string };
+  Info: { projectId: string };
   LutManager: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
 };

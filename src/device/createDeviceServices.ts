@@ -1,6 +1,7 @@
 import { CameraRoll } from '@react-native-camera-roll/camera-roll';
 import * as documents from '@react-native-documents/picker';
 import * as nativeFs from '@dr.pogodin/react-native-fs';
+import { Platform } from 'react-native';
 import HapticFeedback from 'react-native-haptic-feedback';
 import { getLocales } from 'react-native-localize';
 import { NitroModules } from 'react-native-nitro-modules';
@@ -8,12 +9,16 @@ import Share from 'react-native-share';
 import { createWorkletRuntime, runOnRuntimeAsync } from 'react-native-worklets';
 import type { PlatformFiles } from '../../modules/image-codec/src/PlatformFiles.nitro';
 import type { PlatformImageCodec } from '../../modules/image-codec/src/PlatformImageCodec.nitro';
+import type { PlatformCameraBrowser } from '../../modules/raw-import/src/PlatformCameraBrowser.nitro';
+import type { PlatformRawDecoder } from '../../modules/raw-import/src/PlatformRawDecoder.nitro';
 import type { Services } from '../services/Services';
 import { createDatabaseDriver } from './databaseDriver';
 import { createDocumentPicker } from './documentPicker';
+import { createCameraBrowser, createSystemCameraPicker } from './externalCamera';
 import { createFileSystem, toFileUri } from './fileSystem';
 import { createGallery } from './gallery';
 import { requestGalleryAccess } from './galleryAccess';
+import { retainLatestReader } from './retainLatestReader';
 
 export function createDeviceServices(): Services {
   const fileSystem = createFileSystem(nativeFs, NitroModules.createHybridObject<PlatformFiles>('PlatformFiles'));
@@ -22,11 +27,19 @@ export function createDeviceServices(): Services {
     backgroundRuntime: { runWorklet: (worklet, ...args) => runOnRuntimeAsync(workletRuntime, worklet, ...args) },
     databaseDriver: createDatabaseDriver(fileSystem.documentsDirectory),
     documentPicker: createDocumentPicker(documents, fileSystem),
+    externalCamera:
+      Platform.OS === 'ios'
+        ? createCameraBrowser(
+            NitroModules.createHybridObject<PlatformCameraBrowser>('PlatformCameraBrowser'),
+            fileSystem,
+          )
+        : createSystemCameraPicker(createDocumentPicker(documents, fileSystem), fileSystem),
     fileSystem,
     gallery: createGallery(CameraRoll, requestGalleryAccess, fileSystem),
     haptics: { playTick: () => HapticFeedback.trigger('selection') },
     imageCodec: NitroModules.createHybridObject<PlatformImageCodec>('PlatformImageCodec'),
     localization: { getPreferredLanguages: () => getLocales().map((locale) => locale.languageCode) },
+    rawDecoder: retainLatestReader(NitroModules.createHybridObject<PlatformRawDecoder>('PlatformRawDecoder')),
     shareSheet: {
       async shareFile(path, mimeType) {
         await Share.open({ url: toFileUri(path), type: mimeType, failOnCancel: false });

@@ -6,10 +6,11 @@ import type { DocumentPicker } from '../services/Services';
 import { toReadablePath } from './fileSystem';
 
 export function createDocumentPicker(documents: typeof Documents, fileSystem: FileSystem): DocumentPicker {
-  function toPickedFile({ uri, name }: Documents.DocumentPickerResponse): PickedFile {
+  function toPickedFile({ uri, name, size }: Documents.DocumentPickerResponse): PickedFile {
     const path = toReadablePath(uri);
     return {
       name: name ?? path.slice(path.lastIndexOf('/') + 1),
+      byteCount: size ?? undefined,
       // iOS has already made a copy that belongs to the app.
       copyTo: (destinationPath) =>
         Platform.OS === 'ios' ? fileSystem.moveFile(path, destinationPath) : fileSystem.copyFile(path, destinationPath),

@@ -22,3 +22,8 @@ export function getNameFromFileName(fileName: string): string {
 export function toFileName(name: string, extension: string): string {
   return `${name.replace(/[\p{Cc}/\\:*?"<>|%#]|^\./gu, '_')}.${extension}`;
 }
+
+/** Returns the extension of `path` in capitals, such as "NEF", or an empty string if it has none. */
+export function getFormatName(path: string): string {
+  return /\.(\w+)$/.exec(path)?.[1].toUpperCase() ?? '';
+}

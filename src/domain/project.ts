@@ -1,5 +1,6 @@
 import type { CameraEncodingId } from './color/cameraEncodings';
 import type { Size } from './geometry';
+import type { RawSource } from './raw/rawSource';
 
 export type ProjectType = 'photo' | 'video' | 'timeline' | 'template';
 
@@ -16,6 +17,12 @@ export interface CaptureMetadata {
   cameraMake?: string;
   cameraModel?: string;
   lensModel?: string;
+  focalLengthMm?: number;
+  fNumber?: number;
+  exposureSeconds?: number;
+  iso?: number;
+  /** For a preview that was extracted from an unreadable RAW file, the name of that RAW variant. */
+  embeddedIn?: string;
   artist?: string;
   copyright?: string;
   /** Decimal degrees, positive to the north and east. */
@@ -26,8 +33,10 @@ export interface CaptureMetadata {
 export interface MediaSource extends Size {
   /** Relative to the documents directory. */
   sourceUri: string;
-  /** The RAW file of the same exposure, relative to the documents directory. */
+  /** The RAW file of the same exposure, relative to the documents directory. Equals `sourceUri` without a JPEG. */
   rawUri: string | null;
+  /** Present together with `rawUri`. */
+  raw?: RawSource;
   /** Null for a still image. */
   durationMs: number | null;
   colorSpace: ColorSpace;

@@ -4,6 +4,8 @@ export type UserErrorCode =
   | 'fileUnsupported'
   | 'fileUnreadable'
   | 'imageTooLarge'
+  | 'rawUnsupported'
+  | 'cameraTransferFailed'
   | 'lutUnreadable'
   | 'nameInvalid'
   | 'galleryPermissionDenied'

@@ -6,24 +6,32 @@ import { getErrorMessage, UserError } from '../domain/userError';
 import type { AppServices } from './AppServices';
 
 const MAX_MEGAPIXELS = 250;
-const TRIAL_DECODE_EDGE = 64;
+/** The long edge of the small decode that proves that a file is readable. */
+export const SAMPLE_EDGE = 64;
 
 function throwUnreadable(error: unknown): never {
   throw new UserError('fileUnreadable', { cause: getErrorMessage(error) });
 }
 
-/** Returns the upright size, after checking it against the limit and proving that the pixels decode. */
-async function getDecodableSize({ imageCodec }: AppServices, path: string): Promise<Size> {
+export function checkImageSize({ width, height }: Size, maxMegapixels: number): void {
+  const megapixels = (width * height) / 1e6;
+  if (megapixels > maxMegapixels) {
+    throw new UserError('imageTooLarge', { megapixels: Math.ceil(megapixels), maxMegapixels });
+  }
+}
+
+/** Returns the upright size of the photo at `path`, and its pixels at a long edge of `SAMPLE_EDGE`. */
+export async function decodePhotoSample(
+  { imageCodec }: AppServices,
+  path: string,
+): Promise<{ size: Size; pixels: ArrayBuffer }> {
   const reader = await imageCodec.openReader(path).catch(throwUnreadable);
   try {
     const size = { width: reader.width, height: reader.height };
-    const megapixels = (size.width * size.height) / 1e6;
-    if (megapixels > MAX_MEGAPIXELS) {
-      throw new UserError('imageTooLarge', { megapixels: Math.ceil(megapixels), maxMegapixels: MAX_MEGAPIXELS });
-    }
-    const trialSize = limitLongEdge(size, TRIAL_DECODE_EDGE);
-    await reader.decodeRegion(trialSize, { x: 0, y: 0, ...trialSize }).catch(throwUnreadable);
-    return size;
+    checkImageSize(size, MAX_MEGAPIXELS);
+    const sampleSize = limitLongEdge(size, SAMPLE_EDGE);
+    const pixels = await reader.decodeRegion(sampleSize, { x: 0, y: 0, ...sampleSize }).catch(throwUnreadable);
+    return { size, pixels };
   } finally {
     reader.close();
   }
@@ -37,5 +45,5 @@ export async function inspectPhoto(
 ): Promise<Size & { metadata: CaptureMetadata }> {
   const bytes = await services.fileSystem.readBytes(path);
   if (!isImageComplete(container, bytes)) throw new UserError('fileTruncated');
-  return { ...(await getDecodableSize(services, path)), metadata: readCaptureMetadata(bytes) };
+  return { ...(await decodePhotoSample(services, path)).size, metadata: readCaptureMetadata(bytes) };
 }

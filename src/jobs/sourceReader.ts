@@ -5,6 +5,7 @@ import { createRasterImage } from '../render/image';
 import type { SourceRegion } from '../render/sourceRegion';
 import { getDocumentPath } from '../storage/files';
 import type { AppServices } from './AppServices';
+import { createRawSourceReader } from './raw/rawSourceReader';
 
 /** Decodes regions of one source into images for `drawFrame`. */
 export interface SourceReader {
@@ -12,10 +13,10 @@ export interface SourceReader {
   close(): void;
 }
 
-export async function openSourceReader(
-  { fileSystem, imageCodec }: AppServices,
-  source: MediaSource,
-): Promise<SourceReader> {
+export async function openSourceReader(services: AppServices, source: MediaSource): Promise<SourceReader> {
+  if (source.rawUri !== null && source.raw?.isSelected)
+    return createRawSourceReader(services, source.rawUri, source.raw);
+  const { fileSystem, imageCodec } = services;
   const reader = await imageCodec.openReader(getDocumentPath(fileSystem, source.sourceUri));
   return {
     readRegion: async ({ scaledSize, region }) => ({

@@ -24,6 +24,8 @@ export interface FileSystem {
   deletePath(path: string): Promise<void>;
   hasPath(path: string): Promise<boolean>;
   getFileByteCount(path: string): Promise<number>;
+  /** Returns the SHA-256 digest of the file's content in hexadecimal. */
+  getFileHash(path: string): Promise<string>;
   getFreeByteCount(): Promise<number>;
   /** Returns a URI from which `<Image>` can load the file. */
   getDisplayUri(path: string): Promise<string>;

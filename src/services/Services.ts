@@ -1,8 +1,10 @@
 import type { DatabaseDriver } from './DatabaseDriver';
+import type { ExternalCamera } from './ExternalCamera';
 import type { FileSystem } from './FileSystem';
 import type { Gallery } from './Gallery';
 import type { ImageCodec } from './ImageCodec';
 import type { PickedFile } from './PickedFile';
+import type { RawDecoder } from './RawDecoder';
 
 export interface DocumentPicker {
   /** Opens the system's file picker. Returns no files if the user cancels. */
@@ -34,10 +36,12 @@ export interface Services {
   backgroundRuntime: BackgroundRuntime;
   databaseDriver: DatabaseDriver;
   documentPicker: DocumentPicker;
+  externalCamera: ExternalCamera;
   fileSystem: FileSystem;
   gallery: Gallery;
   haptics: Haptics;
   imageCodec: ImageCodec;
   localization: Localization;
+  rawDecoder: RawDecoder;
   shareSheet: ShareSheet;
 }

@@ -1,5 +1,5 @@
 import { Q, type Model } from '@nozbe/watermelondb';
-import { getDocumentPath } from './files';
+import { getDocumentPath, getFileCacheDirectory } from './files';
 import { FileReferenceModel } from './models/FileReferenceModel';
 import type { Storage } from './Storage';
 
@@ -14,7 +14,10 @@ async function deleteUnreferencedFiles(storage: Storage, candidatePaths: string[
     .query(Q.where('path', Q.oneOf([...unreferencedPaths])))
     .fetch();
   for (const { path } of references) unreferencedPaths.delete(path);
-  for (const path of unreferencedPaths) await storage.fileSystem.deletePath(getDocumentPath(storage.fileSystem, path));
+  for (const path of unreferencedPaths) {
+    await storage.fileSystem.deletePath(getDocumentPath(storage.fileSystem, path));
+    await storage.fileSystem.deletePath(getFileCacheDirectory(storage.fileSystem, path));
+  }
 }
 
 /**

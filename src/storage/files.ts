@@ -15,6 +15,11 @@ export function getProjectCacheDirectory(fileSystem: FileSystem, projectId: stri
   return `${fileSystem.cacheDirectory}/projects/${projectId}`;
 }
 
+/** Returns the directory of the data that is derived from the document at `relativePath` and deleted with it. */
+export function getFileCacheDirectory(fileSystem: FileSystem, relativePath: string): string {
+  return `${fileSystem.cacheDirectory}/derived/${getBaseName(relativePath)}`;
+}
+
 function getTemporaryRoot(fileSystem: FileSystem): string {
   return `${fileSystem.cacheDirectory}/temporary`;
 }

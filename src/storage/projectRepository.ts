@@ -14,7 +14,8 @@ import { EditStackModel } from './models/EditStackModel';
 import { ProjectModel } from './models/ProjectModel';
 import { createLiveQuery, type LiveQuery, type Storage } from './Storage';
 
-export type NewProject = Omit<Project, 'id' | 'editStackId' | 'createdAt' | 'updatedAt'>;
+export type NewProject = Omit<Project, 'id' | 'editStackId' | 'createdAt' | 'updatedAt'> &
+  Partial<Pick<ProjectModel, 'contentHash' | 'exposureKey'>>;
 
 export interface StoredProject {
   project: Project;

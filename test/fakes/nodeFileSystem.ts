@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import fs from 'node:fs/promises';
 import path from 'node:path';
@@ -26,6 +27,10 @@ export function createNodeFileSystem(rootDirectory): FileSystem {
     deletePath: (filePath) => fs.rm(filePath, { recursive: true, force: true }),
     hasPath: async (filePath) => existsSync(filePath),
     getFileByteCount: async (filePath) => (await fs.stat(filePath)).size,
+    getFileHash: async (filePath) =>
+      createHash('sha256')
+        .update(await fs.readFile(filePath))
+        .digest('hex'),
     getFreeByteCount: async () => 10e9,
     getDisplayUri: async (filePath) => `file://${filePath}`,
   };

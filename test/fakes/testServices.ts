@@ -11,6 +11,7 @@ import type { Services } from '../../src/services/Services';
 import { openDatabase } from '../../src/storage/openDatabase';
 import { createCubeText, invertColor } from '../support/cubeText';
 import { createSolidPng } from '../support/images';
+import { grayRawDecoder } from './grayRawDecoder';
 import { createNodeFileSystem } from './nodeFileSystem';
 import { sharpImageCodec } from './sharpImageCodec';
 
@@ -38,6 +39,7 @@ export function createTestServices(overrides = {}, rootDirectory = createStorage
       },
     },
     documentPicker: { pickFiles: async () => [] },
+    externalCamera: { kind: 'systemPicker', pickFiles: async () => [] },
     fileSystem,
     gallery: {
       requestReadAccess: async () => 'granted',
@@ -47,6 +49,7 @@ export function createTestServices(overrides = {}, rootDirectory = createStorage
     haptics: { playTick: jest.fn() },
     imageCodec: sharpImageCodec,
     localization: { getPreferredLanguages: () => ['en'] },
+    rawDecoder: grayRawDecoder,
     shareSheet: { shareFile: jest.fn(async () => {}) },
     ...overrides,
   };

@@ -30,6 +30,7 @@ const CONE_TO_LUMINANCE = invertMatrix(XYZ_TO_CONE)[1];
 const D65: Chromaticity = { u: 0.19783, v: 0.3122133 };
 const D65_MIREDS = 1e6 / 6504;
 const MIREDS_PER_TEMP_UNIT = 1.1;
+const MIN_MIREDS = 1e6 / 50_000;
 /** The offset of one tint unit: a distance of 0.0003 along the normal of the Planckian locus at D65, toward green. */
 const TINT_UNIT_OFFSET: Chromaticity = { u: -0.000243, v: 0.000176 };
 
@@ -70,4 +71,10 @@ export function getWhiteBalanceMatrix(temp: number, tint: number): Matrix3 {
   const whiteLuminance = getDotProduct(CONE_TO_LUMINANCE, adaptedWhite);
   const scaling = createDiagonalMatrix(mapVector(gains, (gain) => gain / whiteLuminance));
   return multiplyMatrices(CONE_TO_REC709, multiplyMatrices(scaling, REC709_TO_CONE));
+}
+
+/** Returns the temperature of the illuminant that `temp` renders neutral in an image balanced for `asShotKelvin`. */
+export function getAdjustedKelvin(asShotKelvin: number, temp: number): number {
+  'worklet';
+  return 1e6 / Math.max(MIN_MIREDS, 1e6 / asShotKelvin - temp * MIREDS_PER_TEMP_UNIT);
 }

@@ -13,7 +13,7 @@ const RIFF_HEADER_BYTE_COUNT = 8;
 const BOX_HEADER_BYTE_COUNT = 8;
 const LARGE_BOX_HEADER_BYTE_COUNT = 16;
 
-function readLatin1(bytes: ArrayBuffer, offset: number, length: number): string {
+export function readLatin1(bytes: ArrayBuffer, offset: number, length: number): string {
   return String.fromCharCode(...new Uint8Array(bytes.slice(offset, offset + length)));
 }
 
@@ -64,7 +64,7 @@ function isRiffComplete(bytes: ArrayBuffer): boolean {
 }
 
 /** Checks that the top-level boxes up to the media data fit in the file (ISO/IEC 14496-12, 4.2). */
-function isHeifComplete(bytes: ArrayBuffer): boolean {
+export function isIsoMediaComplete(bytes: ArrayBuffer): boolean {
   const view = new DataView(bytes);
   let offset = 0;
   while (offset + LARGE_BOX_HEADER_BYTE_COUNT <= bytes.byteLength) {
@@ -76,7 +76,12 @@ function isHeifComplete(bytes: ArrayBuffer): boolean {
   return false;
 }
 
-const COMPLETENESS_CHECKS = { jpeg: isJpegComplete, png: isPngComplete, webp: isRiffComplete, heic: isHeifComplete };
+const COMPLETENESS_CHECKS = {
+  jpeg: isJpegComplete,
+  png: isPngComplete,
+  webp: isRiffComplete,
+  heic: isIsoMediaComplete,
+};
 
 /** Returns false for a truncated file, whose missing rows the platform decoders would fill in without an error. */
 export function isImageComplete(container: ImageContainer, bytes: ArrayBuffer): boolean {

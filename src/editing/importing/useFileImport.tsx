@@ -6,7 +6,7 @@ import type { PickedFile } from '../../services/PickedFile';
 import { useDialogs } from '../../ui/dialogs/useDialogs';
 import { Progress } from '../../ui/Progress';
 import { layout, spacing } from '../../ui/theme';
-import { ImportFailuresSheet } from './ImportFailuresSheet';
+import { ImportReportSheet } from './ImportReportSheet';
 
 interface RunningImport {
   fileCount: number;
@@ -30,12 +30,16 @@ export function useFileImport<Item>(importFile: (file: PickedFile) => Promise<It
     const controller = new AbortController();
     const onProgress = (progress: number) => setRunning({ fileCount: files.length, progress, controller });
     onProgress(0);
-    const { items, failures } = await importFiles(files, importFile, { signal: controller.signal, onProgress });
+    const result = await importFiles(files, importFile, { signal: controller.signal, onProgress });
     setRunning(null);
-    if (failures.length > 0) {
-      void showDialog<null>((close) => <ImportFailuresSheet failures={failures} onClose={() => close(null)} />);
+    if (result.failures.length > 0 || result.duplicateCount > 0) {
+      void showDialog<PickedFile[]>((close) => <ImportReportSheet result={result} onClose={close} />).then(
+        async (fallbackFiles) => {
+          if (fallbackFiles?.length) await runImport(fallbackFiles);
+        },
+      );
     }
-    return items;
+    return result.items;
   }
 
   const progressBar = running && (

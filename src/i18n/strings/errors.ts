@@ -9,7 +9,10 @@ export const errors = defineStrings({
     fileEmpty: 'This file is empty. If it is stored in the cloud, download it first.',
     fileTruncated: 'This file is incomplete: its end is missing. Copy or download it again.',
     fileUnreadable: 'This file is damaged, or this phone cannot read it. {{cause}}',
-    fileUnsupported: 'This is not a JPEG, PNG, WebP or HEIC image.',
+    fileUnsupported: 'This is not a JPEG, PNG, WebP, HEIC or RAW image.',
+    rawUnsupported: 'This phone cannot develop this kind of RAW file ({{variant}}), or the file is damaged.',
+    cameraTransferFailed:
+      'The transfer from the camera stopped. Check the cable and import again: finished files are kept. {{cause}}',
     galleryPermissionDenied: 'Allow access to your photos in Settings to import from and save to your photo library.',
     imageTooLarge: 'This image has {{megapixels}} megapixels. The limit is {{maxMegapixels}} megapixels.',
     lutUnreadable: 'This LUT file could not be read. {{cause}}.',
@@ -24,7 +27,10 @@ export const errors = defineStrings({
     fileEmpty: 'Este archivo está vacío. Si está en la nube, descárgalo primero.',
     fileTruncated: 'Este archivo está incompleto: le falta el final. Vuelve a copiarlo o descargarlo.',
     fileUnreadable: 'Este archivo está dañado o este teléfono no puede leerlo. {{cause}}',
-    fileUnsupported: 'No es una imagen JPEG, PNG, WebP ni HEIC.',
+    fileUnsupported: 'No es una imagen JPEG, PNG, WebP, HEIC ni RAW.',
+    rawUnsupported: 'Este teléfono no puede revelar este tipo de RAW ({{variant}}) o el archivo está dañado.',
+    cameraTransferFailed:
+      'La transferencia desde la cámara se interrumpió. Revisa el cable y vuelve a importar: los archivos completos se conservan. {{cause}}',
     galleryPermissionDenied: 'Permite el acceso a tus fotos en Ajustes para importar y guardar en tu fototeca.',
     imageTooLarge: 'Esta imagen tiene {{megapixels}} megapíxeles. El límite es de {{maxMegapixels}}.',
     lutUnreadable: 'No se pudo leer este archivo LUT. {{cause}}.',
@@ -39,7 +45,11 @@ export const errors = defineStrings({
     fileEmpty: 'Diese Datei ist leer. Falls sie in der Cloud liegt, lade sie zuerst herunter.',
     fileTruncated: 'Diese Datei ist unvollständig: Das Ende fehlt. Kopiere oder lade sie erneut.',
     fileUnreadable: 'Diese Datei ist beschädigt oder auf diesem Gerät nicht lesbar. {{cause}}',
-    fileUnsupported: 'Das ist kein JPEG-, PNG-, WebP- oder HEIC-Bild.',
+    fileUnsupported: 'Das ist kein JPEG-, PNG-, WebP-, HEIC- oder RAW-Bild.',
+    rawUnsupported:
+      'Dieses Gerät kann diese RAW-Variante ({{variant}}) nicht entwickeln, oder die Datei ist beschädigt.',
+    cameraTransferFailed:
+      'Die Übertragung von der Kamera wurde unterbrochen. Prüfe das Kabel und importiere erneut: Fertige Dateien bleiben erhalten. {{cause}}',
     galleryPermissionDenied:
       'Erlaube in den Einstellungen den Zugriff auf deine Fotos, um zu importieren und zu sichern.',
     imageTooLarge: 'Dieses Bild hat {{megapixels}} Megapixel. Das Limit liegt bei {{maxMegapixels}}.',
@@ -55,7 +65,10 @@ export const errors = defineStrings({
     fileEmpty: 'このファイルは空です。クラウド上にある場合は先にダウンロードしてください。',
     fileTruncated: 'このファイルは途中で切れています。もう一度コピーまたはダウンロードしてください。',
     fileUnreadable: 'ファイルが破損しているか、この端末では読み込めません。{{cause}}',
-    fileUnsupported: 'JPEG、PNG、WebP、HEICの画像ではありません。',
+    fileUnsupported: 'JPEG、PNG、WebP、HEIC、RAWの画像ではありません。',
+    rawUnsupported: 'この種類のRAW（{{variant}}）はこの端末で現像できないか、ファイルが破損しています。',
+    cameraTransferFailed:
+      'カメラからの転送が中断されました。ケーブルを確認して、もう一度読み込んでください。完了したファイルは保存されています。{{cause}}',
     galleryPermissionDenied: '写真の読み込みと保存を行うには、設定で写真へのアクセスを許可してください。',
     imageTooLarge: 'この画像は{{megapixels}}メガピクセルです。上限は{{maxMegapixels}}メガピクセルです。',
     lutUnreadable: 'このLUTファイルを読み込めませんでした。{{cause}}',

@@ -1,6 +1,7 @@
 import { Model } from '@nozbe/watermelondb';
 import { field, json } from '@nozbe/watermelondb/decorators';
 import type { CaptureMetadata, ColorSpace, Project, ProjectType, SignalRange } from '../../domain/project';
+import type { RawSource } from '../../domain/raw/rawSource';
 
 export class ProjectModel extends Model {
   static table = 'projects';
@@ -10,6 +11,13 @@ export class ProjectModel extends Model {
   @field('name') name!: string;
   @field('source_uri') sourceUri!: string;
   @field('raw_uri') rawUri!: string | null;
+  @json('raw_json', (raw: RawSource | null) => raw ?? undefined) raw!: RawSource | undefined;
+  /** Of the imported file. */
+  @field('content_hash') contentHash!: string | null;
+  /** Of the file that completed a RAW+JPEG pair. */
+  @field('paired_content_hash') pairedContentHash!: string | null;
+  /** Equal for the RAW and the JPEG of one exposure. */
+  @field('exposure_key') exposureKey!: string | null;
   @field('width') width!: number;
   @field('height') height!: number;
   @field('duration_ms') durationMs!: number | null;
@@ -29,6 +37,7 @@ export class ProjectModel extends Model {
       name: this.name,
       sourceUri: this.sourceUri,
       rawUri: this.rawUri,
+      raw: this.raw,
       width: this.width,
       height: this.height,
       durationMs: this.durationMs,

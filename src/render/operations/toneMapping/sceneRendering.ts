@@ -1,10 +1,12 @@
+import { SCENE_CONTRAST, SCENE_MIDDLE_GRAY } from '../../../domain/color/sceneTone';
+
 /**
  * The rendering of scene-linear Rec.709 for a display, and its exact inverse. Both act on the smallest and the largest
  * channel only, which keeps the hue. They need `CHANNELS_SKSL`.
  */
 export const SCENE_RENDERING_SKSL = `
-const float SCENE_MIDDLE_GRAY = 0.18;
-const float SCENE_CONTRAST = 1.45;
+const float SCENE_MIDDLE_GRAY = ${SCENE_MIDDLE_GRAY};
+const float SCENE_CONTRAST = ${SCENE_CONTRAST};
 // Saturation is 1 - min / max. Above this value it is compressed so that it approaches 1, the gamut boundary.
 const float GAMUT_KNEE = 0.85;
 // Limits the inverse, which is unbounded at 1.
