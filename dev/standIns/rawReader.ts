@@ -1,4 +1,3 @@
-import { setFloat16 } from '@petamoriken/float16';
 import { mapVector, transformVector, type Matrix3, type Vector3 } from '../../src/domain/color/matrix';
 import { REC709_TO_XYZ } from '../../src/domain/color/srgb';
 import type { Rect, Size } from '../../src/domain/geometry';
@@ -49,14 +48,13 @@ function getMeanValue({ data, width, height }: LinearImage, size: Size, x: numbe
 }
 
 function toHalfFloatRegion(image: LinearImage, scaledSize: Size, region: Rect, scale: number): ArrayBuffer {
-  const output = new DataView(new ArrayBuffer(region.width * region.height * 8));
+  const output = new Float16Array(region.width * region.height * 4).fill(1);
   for (let index = 0; index < region.width * region.height; index++) {
     const x = region.x + (index % region.width);
     const y = region.y + Math.floor(index / region.width);
     for (let channel = 0; channel < 3; channel++) {
-      setFloat16(output, index * 8 + channel * 2, getMeanValue(image, scaledSize, x, y, channel) * scale, true);
+      output[index * 4 + channel] = getMeanValue(image, scaledSize, x, y, channel) * scale;
     }
-    setFloat16(output, index * 8 + 6, 1, true);
   }
   return output.buffer;
 }

@@ -13,6 +13,11 @@ export interface RawSource {
   asShotKelvin: number;
 }
 
+/** Returns undefined unless the file being edited is RAW. */
+export function getAsShotKelvin({ raw }: { raw?: RawSource }): number | undefined {
+  return raw?.isSelected ? raw.asShotKelvin : undefined;
+}
+
 /** Returns the part of `fileName` that a camera gives to both the RAW and the JPEG of one exposure. */
 export function getExposureName(fileName: string): string {
   return fileName.replace(/\.[^.]*$/, '').toLowerCase();

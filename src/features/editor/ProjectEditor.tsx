@@ -1,3 +1,4 @@
+import Info from 'lucide-react-native/icons/info';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,6 +7,7 @@ import { useServices } from '../../context/services';
 import { NEUTRAL_EDIT_STACK, type EditStack } from '../../domain/editStack/editStack';
 import { createHistory, type History } from '../../domain/history';
 import { EditorCanvas } from '../../editing/canvas/EditorCanvas';
+import { RawSwitch } from '../../editing/raw/RawSwitch';
 import { EditSessionProvider } from '../../editing/session/EditSessionProvider';
 import { HistoryButtons } from '../../editing/session/HistoryButtons';
 import { useAutosavedHistory } from '../../editing/session/useAutosavedHistory';
@@ -13,6 +15,7 @@ import { ToolRail } from '../../editing/tools/ToolRail';
 import type { OpenedProject } from '../../jobs/openProject';
 import { saveEditHistory } from '../../storage/projectRepository';
 import { Button } from '../../ui/Button';
+import { IconButton } from '../../ui/IconButton';
 import { MeasuredView } from '../../ui/MeasuredView';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { Text } from '../../ui/Text';
@@ -22,7 +25,17 @@ import { EDITOR_TOOLS } from './editorTools';
 /** Every tool gets the same height, so the image does not move when the tool changes. */
 const PANEL_HEIGHT = 198;
 
-export function ProjectEditor({ project, history: storedHistory, preview, thumbnailSource }: OpenedProject) {
+interface ProjectEditorProps extends OpenedProject {
+  onSourceChange: () => void;
+}
+
+export function ProjectEditor({
+  project,
+  history: storedHistory,
+  preview,
+  thumbnailSource,
+  onSourceChange,
+}: ProjectEditorProps) {
   const { t } = useTranslation();
   const services = useServices();
   const navigation = useRootNavigation();
@@ -42,6 +55,11 @@ export function ProjectEditor({ project, history: storedHistory, preview, thumbn
     >
       <ScreenHeader title={project.name} onBack={() => navigation.goBack()}>
         <HistoryButtons controls={controls} />
+        <IconButton
+          label={t('info.title')}
+          icon={Info}
+          onPress={() => navigation.navigate('Info', { projectId: project.id })}
+        />
         <Button
           isCompact
           variant="primary"
@@ -52,7 +70,12 @@ export function ProjectEditor({ project, history: storedHistory, preview, thumbn
         />
       </ScreenHeader>
       <MeasuredView style={styles.canvas}>
-        {(viewSize) => <EditorCanvas mediaSource={project} preview={preview} viewSize={viewSize} />}
+        {(viewSize) => (
+          <>
+            <EditorCanvas mediaSource={project} preview={preview} viewSize={viewSize} />
+            <RawSwitch project={project} onSwitch={onSourceChange} />
+          </>
+        )}
       </MeasuredView>
       {isReadOnly ? (
         <Text role="alert" style={styles.notice}>

@@ -18,14 +18,24 @@ export interface SliderProps extends SliderHandlers {
   range: SliderRange;
   /** Colors the track from minimum to maximum, in place of the fill. */
   gradientColors?: readonly string[];
+  /** A worklet that returns the readout, in place of the plain number. */
+  formatValue?: (value: number, range: SliderRange) => string;
 }
 
-export function Slider({ label, value, range, gradientColors, onDrag, onCommit }: SliderProps) {
+export function Slider({
+  label,
+  value,
+  range,
+  gradientColors,
+  formatValue = formatSliderValue,
+  onDrag,
+  onCommit,
+}: SliderProps) {
   const liveValue = useSharedValue(value);
   const trackWidth = useSharedValue(0);
-  const liveText = useDerivedValue(() => formatSliderValue(liveValue.get(), range));
+  const liveText = useDerivedValue(() => formatValue(liveValue.get(), range));
   const gesture = useSliderGesture({ range, liveValue, trackWidth, onDrag, onCommit });
-  const valueText = formatSliderValue(value, range);
+  const valueText = formatValue(value, range);
 
   useEffect(() => liveValue.set(value), [liveValue, value]);
 

@@ -2,6 +2,7 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChipRow } from '../../../ui/ChipRow';
+import { useKelvinFormat } from '../../raw/useKelvinFormat';
 import { useEditSession } from '../../session/EditSession';
 import { EditSlider } from '../../session/EditSlider';
 import { usePinnedOperations } from '../../session/usePinnedOperations';
@@ -12,6 +13,7 @@ import { ADJUSTMENT_GROUPS } from './adjustmentGroups';
 function AdjustPanel() {
   const { t } = useTranslation();
   const { adjustments } = useEditSession().editStack;
+  const formatKelvin = useKelvinFormat();
   const [groupIndex, setGroupIndex] = useState(0);
   const group = ADJUSTMENT_GROUPS[groupIndex];
   usePinnedOperations(group.operations);
@@ -32,6 +34,7 @@ function AdjustPanel() {
             {...control}
             label={t(`adjust.${name}`)}
             value={adjustments[name]}
+            formatValue={name === 'temp' ? formatKelvin : undefined}
             getChanges={(editStack, value) => {
               'worklet';
               return { adjustments: { ...editStack.adjustments, [name]: value } };
