@@ -49,7 +49,6 @@ test("the default rendering is close to the camera's JPEG", async ({ renderFile 
   const cameraJpeg = sharp(runProgram('exiftool', ['-b', '-PreviewImage', CANON_JOB.inputPath])).rotate(270);
   const rendering = sharp(await renderFile(CANON_JOB));
   const difference = getMeanCiede2000(await readThumbnail(rendering), await readThumbnail(cameraJpeg));
-  console.log('DBG', difference);
   expect(difference).toBeLessThan(3);
 });
 
@@ -58,13 +57,11 @@ test('at -2 EV the clouds have detail that the same edit of the 8-bit export lac
   const exportEditPath = await renderFile({ inputPath: await renderFile(CANON_JOB), editStack: TWO_STOPS_DOWN });
   const [, rawGreen] = await getRegionStats(rawEditPath, CLOUD_REGION);
   const [, exportGreen] = await getRegionStats(exportEditPath, CLOUD_REGION);
-  console.log('DBG', rawGreen.stdev, exportGreen.stdev);
   expect(rawGreen.stdev).toBeGreaterThan(2 * exportGreen.stdev);
 });
 
 test('at -2 EV the sun stays neutral', async ({ renderFile }) => {
   const channels = await getRegionStats(await renderFile({ ...CANON_JOB, editStack: TWO_STOPS_DOWN }), SUN_REGION);
   const means = channels.map(({ mean }) => mean);
-  console.log('DBG', means);
   expect(Math.max(...means) - Math.min(...means)).toBeLessThan(3);
 });

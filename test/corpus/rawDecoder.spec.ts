@@ -42,7 +42,6 @@ for (const fileName of DECODABLE_RAW_NAMES) {
       (max, expected, index) => Math.max(max, Math.abs(values[index] * scale - expected) / Math.max(expected, 1)),
       0,
     );
-    console.log('DBG', maxError);
     expect(maxError).toBeLessThan(0.01);
   });
 }

@@ -6,6 +6,8 @@ const MARKER_PREFIX = 0xff;
 const START_OF_IMAGE = 0xd8;
 const END_OF_IMAGE = 0xd9;
 const START_OF_SCAN = 0xda;
+/** APP0 and APP1, which hold JFIF, EXIF and XMP data. */
+const METADATA_MARKERS = [0xe0, 0xe1];
 /** Baseline, extended and progressive frames. Sensor data uses the lossless one. */
 const LOSSY_FRAME_MARKERS = [0xc0, 0xc1, 0xc2];
 const FRAME_HEADER_BYTE_COUNT = 10;
@@ -41,6 +43,13 @@ function locateJpeg(bytes: Uint8Array, offset: number): JpegLocation | null {
   return null;
 }
 
+function skipMetadataSegments(segments: Uint8Array): Uint8Array {
+  let offset = 0;
+  while (METADATA_MARKERS.includes(segments[offset + 1]))
+    offset += 2 + segments[offset + 2] * 256 + segments[offset + 3];
+  return segments.subarray(offset);
+}
+
 /** Returns the start marker of a JPEG and an EXIF segment that holds only `orientation`. */
 function createOrientedHeader(orientation: number): number[] {
   const segment = `\xff\xe1\0\x22Exif\0\0MM\0*\0\0\0\x08\0\x01\x01\x12\0\x03\0\0\0\x01\0`;
@@ -71,7 +80,7 @@ export function extractEmbeddedJpeg(
   if (!largest) return null;
 
   const header = createOrientedHeader(orientation);
-  const segments = bytes.subarray(largest.offset + 2, largest.offset + largest.byteCount);
+  const segments = skipMetadataSegments(bytes.subarray(largest.offset + 2, largest.offset + largest.byteCount));
   const jpeg = new Uint8Array(header.length + segments.length);
   jpeg.set(header);
   jpeg.set(segments, header.length);

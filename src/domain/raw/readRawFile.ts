@@ -5,8 +5,9 @@ import { extractEmbeddedJpeg } from './embeddedJpeg';
 import { readRawContainer, type RawContainer } from './rawContainer';
 import type { RawFormat } from './rawSource';
 
-/** The EXIF data of CR3, ORF and RW2 lies within this many leading bytes. */
-const HEADER_BYTE_COUNT = 32768;
+// The EXIF data lies within this many leading bytes.
+const CR3_HEADER_BYTE_COUNT = 4096;
+const TIFF_HEADER_BYTE_COUNT = 65536;
 const TIFF_MAGIC_NUMBER = 42;
 const RAF_JPEG_RANGE_OFFSET = 84;
 
@@ -17,7 +18,7 @@ export interface RawFile extends RawContainer {
 
 /** A CR3 holds the primary and the EXIF directory in two boxes, each as a TIFF file. */
 function getCr3ExifFiles(bytes: ArrayBuffer): ArrayBuffer[] {
-  const header = readLatin1(bytes, 0, HEADER_BYTE_COUNT);
+  const header = readLatin1(bytes, 0, CR3_HEADER_BYTE_COUNT);
   return ['CMT1', 'CMT2']
     .map((boxType) => header.indexOf(boxType) - 4)
     .filter((boxOffset) => boxOffset >= 0)
@@ -32,7 +33,7 @@ function getExifFiles(bytes: ArrayBuffer, format: RawFormat): ArrayBuffer[] {
     return [bytes.slice(view.getUint32(0), view.getUint32(0) + view.getUint32(4))];
   }
   if (format === 'orf' || format === 'rw2') {
-    const header = bytes.slice(0, HEADER_BYTE_COUNT);
+    const header = bytes.slice(0, TIFF_HEADER_BYTE_COUNT);
     new DataView(header).setUint16(2, TIFF_MAGIC_NUMBER, readLatin1(header, 0, 2) === 'II');
     return [header];
   }

@@ -19,7 +19,7 @@ import { IconButton } from '../../ui/IconButton';
 import { MeasuredView } from '../../ui/MeasuredView';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { Text } from '../../ui/Text';
-import { colors, spacing } from '../../ui/theme';
+import { colors, layout, spacing } from '../../ui/theme';
 import { EDITOR_TOOLS } from './editorTools';
 
 /** Every tool gets the same height, so the image does not move when the tool changes. */
@@ -69,14 +69,12 @@ export function ProjectEditor({
           onPress={() => navigation.navigate('Export', { projectId: project.id })}
         />
       </ScreenHeader>
-      <MeasuredView style={styles.canvas}>
-        {(viewSize) => (
-          <>
-            <EditorCanvas mediaSource={project} preview={preview} viewSize={viewSize} />
-            <RawSwitch project={project} onSwitch={onSourceChange} />
-          </>
-        )}
-      </MeasuredView>
+      <View style={layout.fill}>
+        <MeasuredView style={styles.canvas}>
+          {(viewSize) => <EditorCanvas mediaSource={project} preview={preview} viewSize={viewSize} />}
+        </MeasuredView>
+        <RawSwitch project={project} onSwitch={onSourceChange} />
+      </View>
       {isReadOnly ? (
         <Text role="alert" style={styles.notice}>
           {t('errors.editStackTooNew')}

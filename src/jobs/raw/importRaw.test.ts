@@ -90,6 +90,12 @@ test('a RAW that is one stop darker than its embedded JPEG gets a gain of 2', as
   expect(raw.gain).toBeCloseTo(2, 1);
 });
 
+test('a RAW with a damaged preview is imported', async () => {
+  const imageCodec = { openReader: () => Promise.reject(new Error('Corrupt JPEG data')) };
+  const file = createPickedFile('IMG_1.DNG', createDng({ embeddedJpeg: await createCameraJpeg() }));
+  expect(await importMedia({ ...services, imageCodec }, file)).toMatchObject(DNG_SIZE);
+});
+
 test('a truncated RAW is refused and leaves nothing behind', async () => {
   const file = createPickedFile('IMG_1.DNG', createDng().subarray(0, 5000));
   await expect(importMedia(services, file)).rejects.toMatchObject({ code: 'fileTruncated' });

@@ -4,7 +4,7 @@ import type { CaptureMetadata } from '../../domain/project';
 import { estimateRawGain } from '../../domain/raw/estimateRawGain';
 import type { RawFormat, RawSource } from '../../domain/raw/rawSource';
 import { readRawFile, type RawFile } from '../../domain/raw/readRawFile';
-import { getErrorMessage } from '../../domain/userError';
+import { getErrorMessage, UserError } from '../../domain/userError';
 import type { PickedFile } from '../../services/PickedFile';
 import { createTemporaryDirectory, runWithTemporaryPath } from '../../storage/files';
 import type { AppServices } from '../AppServices';
@@ -22,10 +22,16 @@ interface InspectedRaw {
   raw: RawSource;
 }
 
-function decodeJpegSample(services: AppServices, jpeg: ArrayBuffer): Promise<ArrayBuffer> {
+/** Returns null for a damaged preview, which does not prevent editing the sensor data. */
+function decodeJpegSample(services: AppServices, jpeg: ArrayBuffer): Promise<ArrayBuffer | null> {
   return runWithTemporaryPath(services.fileSystem, async (path) => {
     await services.fileSystem.writeBytes(path, jpeg);
-    return (await decodePhotoSample(services, path)).pixels;
+    try {
+      return (await decodePhotoSample(services, path)).pixels;
+    } catch (error) {
+      if (error instanceof UserError) return null;
+      throw error;
+    }
   });
 }
 
