@@ -1,18 +1,26 @@
 import LokiJSAdapter from '@nozbe/watermelondb/adapters/lokijs';
+import { urls } from '../../app.json';
 import { yieldToEventLoop } from '../../src/domain/async';
 import type { Services } from '../../src/services/Services';
+import { createFetchDownloader } from './downloader';
 import { createSampleCamera } from './externalCamera';
+import { createFakeBilling } from './fakeBilling';
 import { browserFileSystem } from './fileSystem';
 import { createBrowserGallery, downloadFile, pickFiles } from './fileTransfer';
 import { openReader } from './imageReader';
 import { createWriter } from './imageWriter';
 import { openRawReader } from './rawReader';
+import { browserSecretStore } from './secretStore';
+
+/** The address of the development server, which the preview's `/environment.js` defines. */
+declare const DEV_SERVER_URL: string;
 
 const AUTOSAVE_INTERVAL_MS = 50;
 
 export function createBrowserServices(): Services {
   return {
     backgroundRuntime: { runWorklet: (worklet, ...args) => yieldToEventLoop().then(() => worklet(...args)) },
+    createBilling: (server) => createFakeBilling(server, browserSecretStore),
     databaseDriver: {
       filePaths: [],
       openAdapter: (schema, migrations) =>
@@ -28,6 +36,7 @@ export function createBrowserServices(): Services {
         ),
     },
     documentPicker: { pickFiles },
+    downloader: createFetchDownloader(browserFileSystem),
     externalCamera: createSampleCamera(createBrowserGallery()),
     fileSystem: browserFileSystem,
     gallery: createBrowserGallery(),
@@ -35,6 +44,8 @@ export function createBrowserServices(): Services {
     imageCodec: { openReader, createWriter, getEncodableFormats: () => ['jpeg', 'png'] },
     localization: { getPreferredLanguages: () => navigator.languages.map((tag) => new Intl.Locale(tag).language) },
     rawDecoder: { openReader: openRawReader },
+    secretStore: browserSecretStore,
     shareSheet: { shareFile: downloadFile },
+    urls: { ...urls, server: new URLSearchParams(location.search).get('server') ?? DEV_SERVER_URL },
   };
 }

@@ -1,17 +1,40 @@
-import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
+import {
+  CommonActions,
+  useNavigation,
+  type NavigationAction,
+  type NavigatorScreenParams,
+} from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ProjectFilter } from '../domain/project';
+import type { BatchEdit } from '../jobs/applyLook';
+import type { PremiumItem } from '../domain/tier';
+
+/** Why the Paywall opened: a limit of the free tier, or the premium items of the export on the route `routeKey`. */
+export type PaywallReason =
+  { kind: 'photoSize'; limit: number } | { kind: 'premiumItems'; items: PremiumItem[]; routeKey: string };
+
+/** The parameters of a route that renders an `ExportGate`. */
+export interface ExportGateParams {
+  omitsPremiumItems?: boolean;
+}
 
 export type TabRoutes = {
-  Library: undefined;
+  Library: { batchEdit?: BatchEdit } | undefined;
   Camera: undefined;
   Templates: undefined;
 };
 
 export type RootRoutes = {
-  Editor: { projectId: string };
-  Export: { projectId: string };
+  ApplyLook: { projectIds: string[] };
+  /** `filter` selects the projects that the Editor can step through. */
+  Editor: { projectId: string; filter?: ProjectFilter };
+  Account: undefined;
+  Export: { projectId: string } & ExportGateParams;
   Info: { projectId: string };
+  Licenses: undefined;
   LutManager: undefined;
+  Paywall: { reason: PaywallReason } | undefined;
+  Settings: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
 };
 
@@ -19,4 +42,9 @@ export type ScreenProps<Route extends keyof RootRoutes> = NativeStackScreenProps
 
 export function useRootNavigation(): NativeStackNavigationProp<RootRoutes> {
   return useNavigation<NativeStackNavigationProp<RootRoutes>>();
+}
+
+/** Returns the action that makes the `ExportGate` on the route `routeKey` continue without its premium items. */
+export function omitPremiumItems(routeKey: string): NavigationAction {
+  return { ...CommonActions.setParams({ omitsPremiumItems: true } satisfies ExportGateParams), source: routeKey };
 }

@@ -2,7 +2,9 @@ import type { CameraEncodingId } from './color/cameraEncodings';
 import type { Size } from './geometry';
 import type { RawSource } from './raw/rawSource';
 
-export type ProjectType = 'photo' | 'video' | 'timeline' | 'template';
+export const PROJECT_TYPES = ['photo', 'video', 'timeline', 'template'] as const;
+
+export type ProjectType = (typeof PROJECT_TYPES)[number];
 
 export type ColorSpace = 'srgb' | 'log' | 'rec709';
 
@@ -61,4 +63,10 @@ export interface Folder {
   id: string;
   name: string;
   createdAt: number;
+}
+
+/** An omitted field matches every project. */
+export interface ProjectFilter {
+  folderId?: string;
+  type?: ProjectType;
 }

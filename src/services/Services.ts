@@ -1,10 +1,13 @@
+import type { Billing, EntitlementServer } from './Billing';
 import type { DatabaseDriver } from './DatabaseDriver';
+import type { Downloader } from './Downloader';
 import type { ExternalCamera } from './ExternalCamera';
 import type { FileSystem } from './FileSystem';
 import type { Gallery } from './Gallery';
 import type { ImageCodec } from './ImageCodec';
 import type { PickedFile } from './PickedFile';
 import type { RawDecoder } from './RawDecoder';
+import type { SecretStore } from './SecretStore';
 
 export interface DocumentPicker {
   /** Opens the system's file picker. Returns no files if the user cancels. */
@@ -31,11 +34,16 @@ export interface Localization {
   getPreferredLanguages(): string[];
 }
 
+/** The publisher's addresses, from app.json. `server` has no trailing slash, and an empty page address hides its link. */
+export type PublisherUrls = Record<'server' | 'terms' | 'privacy', string>;
+
 /** Everything that the app needs from the phone. An entry point passes it to `createApp`. */
 export interface Services {
   backgroundRuntime: BackgroundRuntime;
+  createBilling: (server: EntitlementServer) => Billing;
   databaseDriver: DatabaseDriver;
   documentPicker: DocumentPicker;
+  downloader: Downloader;
   externalCamera: ExternalCamera;
   fileSystem: FileSystem;
   gallery: Gallery;
@@ -43,5 +51,7 @@ export interface Services {
   imageCodec: ImageCodec;
   localization: Localization;
   rawDecoder: RawDecoder;
+  secretStore: SecretStore;
   shareSheet: ShareSheet;
+  urls: PublisherUrls;
 }

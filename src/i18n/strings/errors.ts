@@ -2,6 +2,13 @@ import { defineStrings } from '../defineStrings';
 
 export const errors = defineStrings({
   en: {
+    assetFailed: '“{{name}}” could not be downloaded. {{cause}}.',
+    assetOffline: 'Connect to the internet to download “{{name}}”. After that it works offline.',
+    premiumRequired: 'Exporting with {{names}} needs Pro.',
+    purchasePending: 'Your purchase is waiting for approval or payment. Pro unlocks once it completes.',
+    serverTimeout: 'The server took too long to answer. Try again.',
+    serverUnavailable: 'The server cannot be reached. Check your connection and try again.',
+    storeUnavailable: 'The store could not complete the request. {{cause}}',
     databaseTooNew:
       'Your projects were saved by a newer version of the app. Update the app to open them. Nothing was changed.',
     editStackTooNew:
@@ -17,9 +24,17 @@ export const errors = defineStrings({
     imageTooLarge: 'This image has {{megapixels}} megapixels. The limit is {{maxMegapixels}} megapixels.',
     lutUnreadable: 'This LUT file could not be read. {{cause}}.',
     nameInvalid: 'Enter a name of 1 to {{maxLength}} characters.',
+    tooDarkToBalance: 'This is too dark to measure. Pick a brighter gray or white area.',
     unexpected: 'That did not work: {{cause}}',
   },
   es: {
+    assetFailed: 'No se pudo descargar «{{name}}». {{cause}}.',
+    assetOffline: 'Conéctate a internet para descargar «{{name}}». Después funciona sin conexión.',
+    premiumRequired: 'Exportar con {{names}} requiere Pro.',
+    purchasePending: 'Tu compra está pendiente de aprobación o de pago. Pro se activará cuando se complete.',
+    serverTimeout: 'El servidor tardó demasiado en responder. Vuelve a intentarlo.',
+    serverUnavailable: 'No se puede conectar con el servidor. Revisa tu conexión y vuelve a intentarlo.',
+    storeUnavailable: 'La tienda no pudo completar la solicitud. {{cause}}',
     databaseTooNew:
       'Tus proyectos se guardaron con una versión más reciente. Actualiza la app para abrirlos. No se ha cambiado nada.',
     editStackTooNew:
@@ -35,9 +50,17 @@ export const errors = defineStrings({
     imageTooLarge: 'Esta imagen tiene {{megapixels}} megapíxeles. El límite es de {{maxMegapixels}}.',
     lutUnreadable: 'No se pudo leer este archivo LUT. {{cause}}.',
     nameInvalid: 'Escribe un nombre de 1 a {{maxLength}} caracteres.',
+    tooDarkToBalance: 'Es demasiado oscuro para medirlo. Elige una zona gris o blanca más clara.',
     unexpected: 'No se pudo completar: {{cause}}',
   },
   de: {
+    assetFailed: '„{{name}}“ konnte nicht geladen werden. {{cause}}.',
+    assetOffline: 'Verbinde dich mit dem Internet, um „{{name}}“ zu laden. Danach geht es auch offline.',
+    premiumRequired: 'Für den Export mit {{names}} brauchst du Pro.',
+    purchasePending: 'Dein Kauf wartet auf Freigabe oder Zahlung. Danach wird Pro freigeschaltet.',
+    serverTimeout: 'Der Server hat zu lange gebraucht. Versuche es erneut.',
+    serverUnavailable: 'Der Server ist nicht erreichbar. Prüfe deine Verbindung und versuche es erneut.',
+    storeUnavailable: 'Der Store konnte die Anfrage nicht abschließen. {{cause}}',
     databaseTooNew:
       'Deine Projekte stammen aus einer neueren Version. Aktualisiere die App, um sie zu öffnen. Es wurde nichts geändert.',
     editStackTooNew:
@@ -55,9 +78,17 @@ export const errors = defineStrings({
     imageTooLarge: 'Dieses Bild hat {{megapixels}} Megapixel. Das Limit liegt bei {{maxMegapixels}}.',
     lutUnreadable: 'Diese LUT-Datei konnte nicht gelesen werden. {{cause}}.',
     nameInvalid: 'Gib einen Namen mit 1 bis {{maxLength}} Zeichen ein.',
+    tooDarkToBalance: 'Das ist zu dunkel zum Messen. Wähle eine hellere graue oder weiße Stelle.',
     unexpected: 'Das hat nicht geklappt: {{cause}}',
   },
   ja: {
+    assetFailed: '「{{name}}」をダウンロードできませんでした。{{cause}}',
+    assetOffline: '「{{name}}」のダウンロードには接続が必要です。その後はオフラインでも使えます。',
+    premiumRequired: '{{names}}を使った書き出しにはProが必要です。',
+    purchasePending: '購入は承認または支払い待ちです。完了するとProが有効になります。',
+    serverTimeout: 'サーバーが時間内に応答しませんでした。再試行してください。',
+    serverUnavailable: 'サーバーに接続できません。接続を確認して再試行してください。',
+    storeUnavailable: 'ストアでリクエストを完了できませんでした。{{cause}}',
     databaseTooNew:
       'プロジェクトは新しいバージョンで保存されています。アプリを更新してください。データは変更されていません。',
     editStackTooNew:
@@ -73,6 +104,7 @@ export const errors = defineStrings({
     imageTooLarge: 'この画像は{{megapixels}}メガピクセルです。上限は{{maxMegapixels}}メガピクセルです。',
     lutUnreadable: 'このLUTファイルを読み込めませんでした。{{cause}}',
     nameInvalid: '1〜{{maxLength}}文字の名前を入力してください。',
+    tooDarkToBalance: '暗すぎて測定できません。もっと明るいグレーか白の部分を選んでください。',
     unexpected: '処理を完了できませんでした: {{cause}}',
   },
 });

@@ -1,14 +1,25 @@
 // Each export is the first segment of its keys: `t('library.title')`.
+export { account } from './account';
 export { adjust } from './adjust';
+export { assets } from './assets';
 export { common } from './common';
+export { copyLook } from './copyLook';
+export { crop } from './crop';
+export { curves } from './curves';
 export { editor } from './editor';
 export { errors } from './errors';
 export { exporting } from './exporting';
+export { hsl } from './hsl';
 export { importing } from './importing';
 export { info } from './info';
 export { library } from './library';
 export { looks } from './looks';
 export { luts } from './luts';
+export { organize } from './organize';
+export { paywall } from './paywall';
 export { raw } from './raw';
+export { serverErrors } from './serverErrors';
+export { settings } from './settings';
+export { splitTone } from './splitTone';
 export { tabs } from './tabs';
 export { usbCamera } from './usbCamera';
