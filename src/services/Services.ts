@@ -1,3 +1,4 @@
+import type { AudioOutput } from './AudioOutput';
 import type { Billing, EntitlementServer } from './Billing';
 import type { DatabaseDriver } from './DatabaseDriver';
 import type { Downloader } from './Downloader';
@@ -7,7 +8,9 @@ import type { Gallery } from './Gallery';
 import type { ImageCodec } from './ImageCodec';
 import type { PickedFile } from './PickedFile';
 import type { RawDecoder } from './RawDecoder';
+import type { ScreenLock } from './ScreenLock';
 import type { SecretStore } from './SecretStore';
+import type { VideoCodec } from './VideoCodec';
 
 export interface DocumentPicker {
   /** Opens the system's file picker. Returns no files if the user cancels. */
@@ -39,6 +42,7 @@ export type PublisherUrls = Record<'server' | 'terms' | 'privacy', string>;
 
 /** Everything that the app needs from the phone. An entry point passes it to `createApp`. */
 export interface Services {
+  audioOutput: AudioOutput;
   backgroundRuntime: BackgroundRuntime;
   createBilling: (server: EntitlementServer) => Billing;
   databaseDriver: DatabaseDriver;
@@ -54,4 +58,6 @@ export interface Services {
   secretStore: SecretStore;
   shareSheet: ShareSheet;
   urls: PublisherUrls;
+  screenLock: ScreenLock;
+  videoCodec: VideoCodec;
 }

@@ -23,3 +23,4 @@ export { settings } from './settings';
 export { splitTone } from './splitTone';
 export { tabs } from './tabs';
 export { usbCamera } from './usbCamera';
+export { video } from './video';
