@@ -4,11 +4,13 @@ import { yieldToEventLoop } from '../../src/domain/async';
 import type { Services } from '../../src/services/Services';
 import { browserAudioOutput } from './audioOutput';
 import { createFetchDownloader } from './downloader';
+import { createSampleCamera } from './externalCamera';
 import { createFakeBilling } from './fakeBilling';
 import { browserFileSystem } from './fileSystem';
 import { createBrowserGallery, downloadFile, pickFiles } from './fileTransfer';
 import { openReader } from './imageReader';
 import { createWriter } from './imageWriter';
+import { openRawReader } from './rawReader';
 import { browserSecretStore } from './secretStore';
 import { browserVideoCodec } from './video/videoCodec';
 
@@ -38,11 +40,13 @@ export function createBrowserServices(): Services {
     },
     documentPicker: { pickFiles },
     downloader: createFetchDownloader(browserFileSystem),
+    externalCamera: createSampleCamera(createBrowserGallery()),
     fileSystem: browserFileSystem,
     gallery: createBrowserGallery(),
     haptics: { playTick: () => undefined },
     imageCodec: { openReader, createWriter, getEncodableFormats: () => ['jpeg', 'png'] },
     localization: { getPreferredLanguages: () => navigator.languages.map((tag) => new Intl.Locale(tag).language) },
+    rawDecoder: { openReader: openRawReader },
     secretStore: browserSecretStore,
     shareSheet: { shareFile: downloadFile },
     urls: { ...urls, server: new URLSearchParams(location.search).get('server') ?? DEV_SERVER_URL },

@@ -4,6 +4,7 @@ import type { RootRoutes } from '../context/routes';
 import { AccountScreen } from '../features/account/AccountScreen';
 import { EditorScreen } from '../features/editor/EditorScreen';
 import { ExportSheet } from '../features/export/ExportSheet';
+import { InfoSheet } from '../features/info/InfoSheet';
 import { ApplyLookSheet } from '../features/library/ApplyLookSheet';
 import { LutManagerScreen } from '../features/luts/LutManagerScreen';
 import { PaywallScreen } from '../features/paywall/PaywallScreen';
@@ -47,6 +48,7 @@ export function RootNavigator() {
         <Stack.Screen name="ApplyLook" component={ApplyLookSheet} options={SHEET_OPTIONS} />
         <Stack.Screen name="Editor" component={EditorScreen} options={WORKSPACE_OPTIONS} />
         <Stack.Screen name="Export" component={ExportSheet} options={SHEET_OPTIONS} />
+        <Stack.Screen name="Info" component={InfoSheet} options={SHEET_OPTIONS} />
         <Stack.Screen name="LutManager" component={LutManagerScreen} />
         <Stack.Screen name="Paywall" component={PaywallScreen} options={MODAL_OPTIONS} />
         <Stack.Screen name="Settings" component={SettingsScreen} />

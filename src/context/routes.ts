@@ -30,6 +30,7 @@ export type RootRoutes = {
   Editor: { projectId: string; filter?: ProjectFilter };
   Account: undefined;
   Export: { projectId: string } & ExportGateParams;
+  Info: { projectId: string };
   Licenses: undefined;
   LutManager: undefined;
   Paywall: { reason: PaywallReason } | undefined;

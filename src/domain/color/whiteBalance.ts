@@ -31,6 +31,7 @@ const CONE_TO_LUMINANCE = invertMatrix(XYZ_TO_CONE)[1];
 const D65: Chromaticity = { u: 0.19783, v: 0.3122133 };
 const D65_MIREDS = 1e6 / 6504;
 const MIREDS_PER_TEMP_UNIT = 1.1;
+const MIN_MIREDS = 1e6 / 50_000;
 /** The offset of one tint unit: a distance of 0.0003 along the normal of the Planckian locus at D65, toward green. */
 const TINT_UNIT_OFFSET: Chromaticity = { u: -0.000243, v: 0.000176 };
 
@@ -55,6 +56,12 @@ function getLocusPoint(temp: number): Chromaticity {
   const reference = getPlanckianChromaticity(D65_MIREDS);
   const shifted = getPlanckianChromaticity(D65_MIREDS - temp * MIREDS_PER_TEMP_UNIT);
   return { u: D65.u + shifted.u - reference.u, v: D65.v + shifted.v - reference.v };
+}
+
+/** Returns the temperature of the illuminant that `temp` renders neutral in an image balanced for `asShotKelvin`. */
+export function getAdjustedKelvin(asShotKelvin: number, temp: number): number {
+  'worklet';
+  return 1e6 / Math.max(MIN_MIREDS, 1e6 / asShotKelvin - temp * MIREDS_PER_TEMP_UNIT);
 }
 
 /** Returns the XYZ color of the illuminant that `temp` and `tint` render neutral. Zero for both gives D65. */
