@@ -23,6 +23,7 @@ export function createGallery(
   function toGalleryItem({ node: { id, image } }: PhotoIdentifier): GalleryItem {
     return {
       uri: image.uri,
+      durationMs: image.playableDuration > 0 ? image.playableDuration * 1000 : undefined,
       name: image.filename ?? id,
       copyTo: async (destinationPath) =>
         fileSystem.copyFile(toReadablePath(await getOriginalUri(image.uri)), destinationPath),
@@ -35,8 +36,8 @@ export function createGallery(
       const page = await cameraRoll.getPhotos({
         first: PAGE_SIZE,
         after: cursor,
-        assetType: 'Photos',
-        include: ['filename'],
+        assetType: 'All',
+        include: ['filename', 'playableDuration'],
       });
       return {
         items: page.edges.map(toGalleryItem),

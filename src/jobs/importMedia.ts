@@ -6,6 +6,7 @@ import type { CaptureMetadata, Project } from '../domain/project';
 import { hasRawSignature } from '../domain/raw/rawContainer';
 import { getExposureName } from '../domain/raw/rawSource';
 import { UserError } from '../domain/userError';
+import { detectMovieExtension } from '../domain/video/mp4Boxes';
 import type { PickedFile } from '../services/PickedFile';
 import { runWithTemporaryPath, storeDocument } from '../storage/files';
 import { completeRawPair, hasImportedContent } from '../storage/originalRepository';
@@ -14,6 +15,7 @@ import type { AppServices } from './AppServices';
 import { DuplicateFileError } from './importFiles';
 import { inspectPhoto } from './inspectPhoto';
 import { inspectRaw } from './raw/inspectRaw';
+import { inspectVideo } from './video/inspectVideo';
 
 const PHOTO_FIELDS = {
   type: 'photo',
@@ -42,6 +44,20 @@ async function inspectMedia(services: AppServices, path: string, file: PickedFil
   if (container) {
     const photo = await inspectPhoto(services, path, container);
     return { ...PHOTO_FIELDS, ...photo, path, sourceUri: createOriginalUri(container) };
+  }
+  const extension = detectMovieExtension(signature);
+  if (extension) {
+    const moviePath = `${path}.${extension}`;
+    await services.fileSystem.moveFile(path, moviePath);
+    const video = await inspectVideo(services, moviePath);
+    return {
+      ...video,
+      type: 'video',
+      rawUri: null,
+      metadata: {},
+      path: moviePath,
+      sourceUri: createOriginalUri(extension),
+    };
   }
   throw new UserError('fileUnsupported');
 }

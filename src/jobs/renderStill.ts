@@ -34,7 +34,7 @@ async function openClipReader(
   const { editStack } = clip;
   const { x, y, ...frameSize } = getClipFrameRect(composition, clip, size);
   const resources = await loadRenderResources(services, editStack);
-  const reader = await openSourceReader(services, clip.source);
+  const reader = await openSourceReader(services, clip.source, editStack.trim.inMs);
   const overviewRegion = getOverviewRegion(clip.source, editStack);
   let overview: SourceImage | undefined;
   return {

@@ -5,7 +5,10 @@ import { createRasterImage } from '../render/image';
 import type { SourceRegion } from '../render/sourceRegion';
 import { getDocumentPath } from '../storage/files';
 import type { AppServices } from './AppServices';
+import { describeSource } from './describeSource';
 import { createRawSourceReader } from './raw/rawSourceReader';
+import { readVideoStill } from './video/readVideoStill';
+import { getOriginalVideoFile, openVideoTrack } from './video/videoTrack';
 
 /** Decodes regions of one source into images for `drawFrame`. */
 export interface SourceReader {
@@ -13,7 +16,15 @@ export interface SourceReader {
   close(): void;
 }
 
-export async function openSourceReader(services: AppServices, source: MediaSource): Promise<SourceReader> {
+/** Of a video, the reader decodes the frame at `timeMs`. */
+export async function openSourceReader(services: AppServices, source: MediaSource, timeMs = 0): Promise<SourceReader> {
+  if (source.video) {
+    const track = await openVideoTrack(services, source, getOriginalVideoFile(services, source));
+    return {
+      readRegion: (sourceRegion) => readVideoStill(services, track, timeMs, sourceRegion),
+      close: () => track.close(),
+    };
+  }
   if (source.rawUri !== null && source.raw?.isSelected)
     return createRawSourceReader(services, source.rawUri, source.raw);
   const { fileSystem, imageCodec } = services;
@@ -22,7 +33,7 @@ export async function openSourceReader(services: AppServices, source: MediaSourc
     readRegion: async ({ scaledSize, region }) => ({
       image: createRasterImage(await reader.decodeRegion(scaledSize, region), region, 'rgba8'),
       bounds: toFractionRect(region, scaledSize),
-      sourceSize: { width: source.width, height: source.height },
+      ...describeSource(source),
     }),
     close: () => reader.close(),
   };

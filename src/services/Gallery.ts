@@ -3,6 +3,8 @@ import type { PickedFile } from './PickedFile';
 export interface GalleryItem extends PickedFile {
   /** Identifies the item, and loads its thumbnail in `<Image>`. */
   uri: string;
+  /** Absent for a photo. */
+  durationMs?: number;
 }
 
 export interface GalleryPage {

@@ -3,6 +3,7 @@ import Images from 'lucide-react-native/icons/images';
 import { useTranslation } from 'react-i18next';
 import { Image } from 'react-native';
 import type { GalleryItem } from '../../services/Gallery';
+import { DurationBadge } from '../../ui/DurationBadge';
 import { EmptyState } from '../../ui/EmptyState';
 import { PendingState } from '../../ui/PendingState';
 import { layout } from '../../ui/theme';
@@ -31,6 +32,7 @@ export function GalleryGrid({ selectedItems, onToggle }: GalleryGridProps) {
       renderItem={({ item }) => (
         <PickerCell label={item.name} selectionIndex={selectedItems.indexOf(item)} onToggle={() => onToggle(item)}>
           <Image source={{ uri: item.uri }} resizeMethod="resize" style={layout.fill} />
+          {item.durationMs !== undefined && <DurationBadge durationMs={item.durationMs} />}
         </PickerCell>
       )}
     />

@@ -13,6 +13,7 @@ import { useAsync } from '../../context/useAsync';
 import type { Project } from '../../domain/project';
 import { getProjectThumbnail } from '../../jobs/projectThumbnail';
 import { Badge } from '../../ui/Badge';
+import { DurationBadge } from '../../ui/DurationBadge';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { colors, layout, radii, spacing } from '../../ui/theme';
@@ -67,6 +68,7 @@ export function ProjectTile({ project, isVisible, isSelected, onPress, onLongPre
       <View style={[layout.centered, styles.thumbnail]}>
         <ProjectThumbnail key={project.id} project={project} isVisible={isVisible} />
         <Badge icon={TYPE_ICONS[project.type]} label={type} style={styles.badge} />
+        {project.durationMs !== null && <DurationBadge durationMs={project.durationMs} />}
         {isSelected && <View style={[StyleSheet.absoluteFill, styles.selectedOutline]} />}
         {isSelected !== undefined && (
           <View style={[layout.centered, styles.checkbox, isSelected && styles.checkedBox]}>

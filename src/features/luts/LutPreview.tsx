@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { NEUTRAL_EDIT_STACK } from '../../domain/editStack/editStack';
-import { getUserLookId, type UserLut } from '../../domain/look';
+import { toUserLook, type UserLut } from '../../domain/look';
 import { GradedImage } from '../../editing/looks/GradedImage';
 import type { SourceImage } from '../../render/frame';
 import { Text } from '../../ui/Text';
@@ -15,7 +15,7 @@ const PREVIEW_MAX_EDGE = 1200;
 export function LutPreview({ source, userLut }: { source: SourceImage; userLut: UserLut }) {
   const { t } = useTranslation();
   const [isHeld, setIsHeld] = useState(false);
-  const editStack = { ...NEUTRAL_EDIT_STACK, lookId: isHeld ? null : getUserLookId(userLut.id) };
+  const editStack = { ...NEUTRAL_EDIT_STACK, lookId: isHeld ? null : toUserLook(userLut).id };
   return (
     <View style={styles.preview}>
       <Pressable

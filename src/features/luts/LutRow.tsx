@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../context/services';
 import { NEUTRAL_EDIT_STACK } from '../../domain/editStack/editStack';
-import { getUserLookId, type UserLut } from '../../domain/look';
+import { toUserLook, type UserLut } from '../../domain/look';
 import { GradedImage } from '../../editing/looks/GradedImage';
 import type { SourceImage } from '../../render/frame';
 import { deleteUserLut, renameUserLut } from '../../storage/userLutRepository';
@@ -66,7 +66,7 @@ export function LutRow({ userLut, source, isSelected, onSelect }: LutRowProps) {
       >
         <GradedImage
           source={source}
-          editStack={{ ...NEUTRAL_EDIT_STACK, lookId: getUserLookId(id) }}
+          editStack={{ ...NEUTRAL_EDIT_STACK, lookId: toUserLook(userLut).id }}
           maxEdge={THUMBNAIL_MAX_EDGE}
           style={styles.thumbnail}
         />

@@ -22,7 +22,7 @@ export const errors = defineStrings({
     fileEmpty: 'This file is empty. If it is stored in the cloud, download it first.',
     fileTruncated: 'This file is incomplete: its end is missing. Copy or download it again.',
     fileUnreadable: 'This file is damaged, or this phone cannot read it. {{cause}}',
-    fileUnsupported: 'This is not a JPEG, PNG, WebP, HEIC or RAW image.',
+    fileUnsupported: 'This is not a JPEG, PNG, WebP, HEIC or RAW image, or an MP4 or MOV video.',
     rawUnsupported: 'This phone cannot develop this kind of RAW file ({{variant}}), or the file is damaged.',
     cameraTransferFailed:
       'The transfer from the camera stopped. Check the cable and import again: finished files are kept. {{cause}}',
@@ -54,7 +54,7 @@ export const errors = defineStrings({
     fileEmpty: 'Este archivo está vacío. Si está en la nube, descárgalo primero.',
     fileTruncated: 'Este archivo está incompleto: le falta el final. Vuelve a copiarlo o descargarlo.',
     fileUnreadable: 'Este archivo está dañado o este teléfono no puede leerlo. {{cause}}',
-    fileUnsupported: 'No es una imagen JPEG, PNG, WebP, HEIC ni RAW.',
+    fileUnsupported: 'No es una imagen JPEG, PNG, WebP, HEIC o RAW, ni un vídeo MP4 o MOV.',
     rawUnsupported: 'Este teléfono no puede revelar este tipo de RAW ({{variant}}) o el archivo está dañado.',
     cameraTransferFailed:
       'La transferencia desde la cámara se interrumpió. Revisa el cable y vuelve a importar: los archivos completos se conservan. {{cause}}',
@@ -86,7 +86,7 @@ export const errors = defineStrings({
     fileEmpty: 'Diese Datei ist leer. Falls sie in der Cloud liegt, lade sie zuerst herunter.',
     fileTruncated: 'Diese Datei ist unvollständig: Das Ende fehlt. Kopiere oder lade sie erneut.',
     fileUnreadable: 'Diese Datei ist beschädigt oder auf diesem Gerät nicht lesbar. {{cause}}',
-    fileUnsupported: 'Das ist kein JPEG-, PNG-, WebP-, HEIC- oder RAW-Bild.',
+    fileUnsupported: 'Das ist kein JPEG-, PNG-, WebP-, HEIC- oder RAW-Bild und kein MP4- oder MOV-Video.',
     rawUnsupported:
       'Dieses Gerät kann diese RAW-Variante ({{variant}}) nicht entwickeln, oder die Datei ist beschädigt.',
     cameraTransferFailed:
@@ -119,7 +119,7 @@ export const errors = defineStrings({
     fileEmpty: 'このファイルは空です。クラウド上にある場合は先にダウンロードしてください。',
     fileTruncated: 'このファイルは途中で切れています。もう一度コピーまたはダウンロードしてください。',
     fileUnreadable: 'ファイルが破損しているか、この端末では読み込めません。{{cause}}',
-    fileUnsupported: 'JPEG、PNG、WebP、HEIC、RAWの画像ではありません。',
+    fileUnsupported: 'JPEG、PNG、WebP、HEIC、RAWの画像、またはMP4、MOVの動画ではありません。',
     rawUnsupported: 'この種類のRAW（{{variant}}）はこの端末で現像できないか、ファイルが破損しています。',
     cameraTransferFailed:
       'カメラからの転送が中断されました。ケーブルを確認して、もう一度読み込んでください。完了したファイルは保存されています。{{cause}}',
