@@ -6,12 +6,12 @@ import {
 } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ProjectFilter } from '../domain/project';
-import type { PremiumItem } from '../domain/tier';
 import type { BatchEdit } from '../jobs/applyLook';
+import type { PremiumItem } from '../domain/tier';
 
 /** Why the Paywall opened: a limit of the free tier, or the premium items of the export on the route `routeKey`. */
 export type PaywallReason =
-  { kind: 'photoSize'; limit: number } | { kind: 'premiumItems'; items: PremiumItem[]; routeKey: string };
+  { kind: 'photoSize' | 'videoSize'; limit: number } | { kind: 'premiumItems'; items: PremiumItem[]; routeKey: string };
 
 /** The parameters of a route that renders an `ExportGate`. */
 export interface ExportGateParams {
@@ -25,11 +25,12 @@ export type TabRoutes = {
 };
 
 export type RootRoutes = {
-  Account: undefined;
   ApplyLook: { projectIds: string[] };
   /** `filter` selects the projects that the Editor can step through. */
   Editor: { projectId: string; filter?: ProjectFilter };
+  Account: undefined;
   Export: { projectId: string } & ExportGateParams;
+  Info: { projectId: string };
   Licenses: undefined;
   LutManager: undefined;
   Paywall: { reason: PaywallReason } | undefined;

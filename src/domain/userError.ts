@@ -1,4 +1,8 @@
 export type UserErrorCode =
+  | 'codecUnsupported'
+  | 'encoderUnsupported'
+  | 'videoTooLarge'
+  | 'videoTrackMissing'
   | 'assetFailed'
   | 'assetOffline'
   | 'premiumRequired'
@@ -11,6 +15,8 @@ export type UserErrorCode =
   | 'fileUnsupported'
   | 'fileUnreadable'
   | 'imageTooLarge'
+  | 'rawUnsupported'
+  | 'cameraTransferFailed'
   | 'lutUnreadable'
   | 'nameInvalid'
   | 'tooDarkToBalance'

@@ -1,6 +1,6 @@
 import { Q, type Model } from '@nozbe/watermelondb';
 import { commitBatch } from './commitBatch';
-import { getDocumentPath } from './files';
+import { getDocumentPath, getFileCacheDirectory } from './files';
 import { FileReferenceModel } from './models/FileReferenceModel';
 import type { Storage } from './Storage';
 
@@ -15,7 +15,10 @@ async function deleteUnreferencedFiles(storage: Storage, candidatePaths: string[
     .query(Q.where('path', Q.oneOf([...unreferencedPaths])))
     .fetch();
   for (const { path } of references) unreferencedPaths.delete(path);
-  for (const path of unreferencedPaths) await storage.fileSystem.deletePath(getDocumentPath(storage.fileSystem, path));
+  for (const path of unreferencedPaths) {
+    await storage.fileSystem.deletePath(getDocumentPath(storage.fileSystem, path));
+    await storage.fileSystem.deletePath(getFileCacheDirectory(storage.fileSystem, path));
+  }
 }
 
 /**

@@ -17,7 +17,8 @@ import {
 } from './projectRecords';
 import { createLiveQuery, type LiveQuery, type Storage } from './Storage';
 
-export type NewProject = Omit<Project, 'id' | 'editStackId' | 'createdAt' | 'updatedAt'>;
+export type NewProject = Omit<Project, 'id' | 'editStackId' | 'createdAt' | 'updatedAt'> &
+  Partial<Pick<ProjectModel, 'contentHash' | 'exposureKey'>>;
 
 export interface StoredProject {
   project: Project;

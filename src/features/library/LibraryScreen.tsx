@@ -96,6 +96,7 @@ export function LibraryScreen({ route, navigation: tabNavigation }: BottomTabScr
           {rows.value && !isEmpty && (
             <IconButton label={t('organize.select')} icon={CircleCheck} onPress={() => selection.selectProjects([])} />
           )}
+          <IconButton label={t('settings.title')} icon={Settings} onPress={() => navigation.navigate('Settings')} />
           <IconButton label={t('luts.title')} icon={Box} onPress={() => navigation.navigate('LutManager')} />
           <IconButton label={t('settings.title')} icon={Settings} onPress={() => navigation.navigate('Settings')} />
           {rows.value && !isEmpty && <IconButton color="accent" {...importAction} />}

@@ -2,6 +2,12 @@ import { defineStrings } from '../defineStrings';
 
 export const errors = defineStrings({
   en: {
+    codecUnsupported:
+      'This phone cannot decode {{codec}}. Convert the clip to H.264 with AAC sound and import it again.',
+    encoderUnsupported:
+      'This phone cannot encode {{width}} × {{height}} video in this format. Choose another format or resolution.',
+    videoTooLarge: 'This video is {{edge}} px on its long edge. The limit is {{maxEdge}} px.',
+    videoTrackMissing: 'This file contains no video.',
     assetFailed: '“{{name}}” could not be downloaded. {{cause}}.',
     assetOffline: 'Connect to the internet to download “{{name}}”. After that it works offline.',
     premiumRequired: 'Exporting with {{names}} needs Pro.',
@@ -16,7 +22,10 @@ export const errors = defineStrings({
     fileEmpty: 'This file is empty. If it is stored in the cloud, download it first.',
     fileTruncated: 'This file is incomplete: its end is missing. Copy or download it again.',
     fileUnreadable: 'This file is damaged, or this phone cannot read it. {{cause}}',
-    fileUnsupported: 'This is not a JPEG, PNG, WebP or HEIC image.',
+    fileUnsupported: 'This is not a JPEG, PNG, WebP, HEIC or RAW image, or an MP4 or MOV video.',
+    rawUnsupported: 'This phone cannot develop this kind of RAW file ({{variant}}), or the file is damaged.',
+    cameraTransferFailed:
+      'The transfer from the camera stopped. Check the cable and import again: finished files are kept. {{cause}}',
     galleryPermissionDenied: 'Allow access to your photos in Settings to import from and save to your photo library.',
     imageTooLarge: 'This image has {{megapixels}} megapixels. The limit is {{maxMegapixels}} megapixels.',
     lutUnreadable: 'This LUT file could not be read. {{cause}}.',
@@ -25,6 +34,12 @@ export const errors = defineStrings({
     unexpected: 'That did not work: {{cause}}',
   },
   es: {
+    codecUnsupported:
+      'Este teléfono no puede decodificar {{codec}}. Convierte el clip a H.264 con sonido AAC y vuelve a importarlo.',
+    encoderUnsupported:
+      'Este teléfono no puede codificar vídeo de {{width}} × {{height}} en este formato. Elige otro formato o resolución.',
+    videoTooLarge: 'Este vídeo mide {{edge}} px en su lado largo. El límite es de {{maxEdge}} px.',
+    videoTrackMissing: 'Este archivo no contiene vídeo.',
     assetFailed: 'No se pudo descargar «{{name}}». {{cause}}.',
     assetOffline: 'Conéctate a internet para descargar «{{name}}». Después funciona sin conexión.',
     premiumRequired: 'Exportar con {{names}} requiere Pro.',
@@ -39,7 +54,10 @@ export const errors = defineStrings({
     fileEmpty: 'Este archivo está vacío. Si está en la nube, descárgalo primero.',
     fileTruncated: 'Este archivo está incompleto: le falta el final. Vuelve a copiarlo o descargarlo.',
     fileUnreadable: 'Este archivo está dañado o este teléfono no puede leerlo. {{cause}}',
-    fileUnsupported: 'No es una imagen JPEG, PNG, WebP ni HEIC.',
+    fileUnsupported: 'No es una imagen JPEG, PNG, WebP, HEIC o RAW, ni un vídeo MP4 o MOV.',
+    rawUnsupported: 'Este teléfono no puede revelar este tipo de RAW ({{variant}}) o el archivo está dañado.',
+    cameraTransferFailed:
+      'La transferencia desde la cámara se interrumpió. Revisa el cable y vuelve a importar: los archivos completos se conservan. {{cause}}',
     galleryPermissionDenied: 'Permite el acceso a tus fotos en Ajustes para importar y guardar en tu fototeca.',
     imageTooLarge: 'Esta imagen tiene {{megapixels}} megapíxeles. El límite es de {{maxMegapixels}}.',
     lutUnreadable: 'No se pudo leer este archivo LUT. {{cause}}.',
@@ -48,6 +66,12 @@ export const errors = defineStrings({
     unexpected: 'No se pudo completar: {{cause}}',
   },
   de: {
+    codecUnsupported:
+      'Dieses Gerät kann {{codec}} nicht dekodieren. Wandle den Clip in H.264 mit AAC-Ton um und importiere ihn erneut.',
+    encoderUnsupported:
+      'Dieses Gerät kann {{width}} × {{height}} nicht in diesem Format kodieren. Wähle ein anderes Format oder eine andere Auflösung.',
+    videoTooLarge: 'Dieses Video hat {{edge}} px an der langen Kante. Das Limit liegt bei {{maxEdge}} px.',
+    videoTrackMissing: 'Diese Datei enthält kein Video.',
     assetFailed: '„{{name}}“ konnte nicht geladen werden. {{cause}}.',
     assetOffline: 'Verbinde dich mit dem Internet, um „{{name}}“ zu laden. Danach geht es auch offline.',
     premiumRequired: 'Für den Export mit {{names}} brauchst du Pro.',
@@ -62,7 +86,11 @@ export const errors = defineStrings({
     fileEmpty: 'Diese Datei ist leer. Falls sie in der Cloud liegt, lade sie zuerst herunter.',
     fileTruncated: 'Diese Datei ist unvollständig: Das Ende fehlt. Kopiere oder lade sie erneut.',
     fileUnreadable: 'Diese Datei ist beschädigt oder auf diesem Gerät nicht lesbar. {{cause}}',
-    fileUnsupported: 'Das ist kein JPEG-, PNG-, WebP- oder HEIC-Bild.',
+    fileUnsupported: 'Das ist kein JPEG-, PNG-, WebP-, HEIC- oder RAW-Bild und kein MP4- oder MOV-Video.',
+    rawUnsupported:
+      'Dieses Gerät kann diese RAW-Variante ({{variant}}) nicht entwickeln, oder die Datei ist beschädigt.',
+    cameraTransferFailed:
+      'Die Übertragung von der Kamera wurde unterbrochen. Prüfe das Kabel und importiere erneut: Fertige Dateien bleiben erhalten. {{cause}}',
     galleryPermissionDenied:
       'Erlaube in den Einstellungen den Zugriff auf deine Fotos, um zu importieren und zu sichern.',
     imageTooLarge: 'Dieses Bild hat {{megapixels}} Megapixel. Das Limit liegt bei {{maxMegapixels}}.',
@@ -72,6 +100,11 @@ export const errors = defineStrings({
     unexpected: 'Das hat nicht geklappt: {{cause}}',
   },
   ja: {
+    codecUnsupported: 'この端末では{{codec}}を再生できません。H.264とAAC音声に変換してから読み込んでください。',
+    encoderUnsupported:
+      'この端末では{{width}} × {{height}}の動画をこの形式で書き出せません。形式か解像度を変更してください。',
+    videoTooLarge: 'この動画の長辺は{{edge}} pxです。上限は{{maxEdge}} pxです。',
+    videoTrackMissing: 'このファイルには映像が含まれていません。',
     assetFailed: '「{{name}}」をダウンロードできませんでした。{{cause}}',
     assetOffline: '「{{name}}」のダウンロードには接続が必要です。その後はオフラインでも使えます。',
     premiumRequired: '{{names}}を使った書き出しにはProが必要です。',
@@ -86,7 +119,10 @@ export const errors = defineStrings({
     fileEmpty: 'このファイルは空です。クラウド上にある場合は先にダウンロードしてください。',
     fileTruncated: 'このファイルは途中で切れています。もう一度コピーまたはダウンロードしてください。',
     fileUnreadable: 'ファイルが破損しているか、この端末では読み込めません。{{cause}}',
-    fileUnsupported: 'JPEG、PNG、WebP、HEICの画像ではありません。',
+    fileUnsupported: 'JPEG、PNG、WebP、HEIC、RAWの画像、またはMP4、MOVの動画ではありません。',
+    rawUnsupported: 'この種類のRAW（{{variant}}）はこの端末で現像できないか、ファイルが破損しています。',
+    cameraTransferFailed:
+      'カメラからの転送が中断されました。ケーブルを確認して、もう一度読み込んでください。完了したファイルは保存されています。{{cause}}',
     galleryPermissionDenied: '写真の読み込みと保存を行うには、設定で写真へのアクセスを許可してください。',
     imageTooLarge: 'この画像は{{megapixels}}メガピクセルです。上限は{{maxMegapixels}}メガピクセルです。',
     lutUnreadable: 'このLUTファイルを読み込めませんでした。{{cause}}',
