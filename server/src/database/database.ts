@@ -1,5 +1,6 @@
-import { Kysely, PostgresDialect } from 'kysely';
-import { Pool } from 'pg';
+import { hash } from 'node:crypto';
+import { Kysely, PostgresDialect, type PostgresPoolClient } from 'kysely';
+import { Pool, type PoolClient } from 'pg';
 import type { Logger } from 'pino';
 import type { Tables } from './tables';
 
@@ -17,6 +18,17 @@ export function createPool(connectionString: string, logger: Logger): Pool {
   return pool;
 }
 
+/**
+ * Names each statement that has parameters, so that a connection prepares it once: planning these short queries costs
+ * more than running them. Kysely has no option for this. The result does not support Kysely's cursors.
+ */
+function toPreparingClient(client: PoolClient): PostgresPoolClient {
+  const runQuery = (text: string, values: unknown[]) =>
+    client.query({ text, values, name: values.length > 0 ? hash('sha256', text, 'base64url') : undefined });
+  return { query: runQuery as unknown as PostgresPoolClient['query'], release: () => client.release() };
+}
+
 export function createDatabase(pool: Pool): Database {
-  return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+  const preparingPool = { connect: () => pool.connect().then(toPreparingClient), end: () => pool.end() };
+  return new Kysely<Tables>({ dialect: new PostgresDialect({ pool: preparingPool }) });
 }
