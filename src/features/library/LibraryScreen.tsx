@@ -98,7 +98,6 @@ export function LibraryScreen({ route, navigation: tabNavigation }: BottomTabScr
           )}
           <IconButton label={t('settings.title')} icon={Settings} onPress={() => navigation.navigate('Settings')} />
           <IconButton label={t('luts.title')} icon={Box} onPress={() => navigation.navigate('LutManager')} />
-          <IconButton label={t('settings.title')} icon={Settings} onPress={() => navigation.navigate('Settings')} />
           {rows.value && !isEmpty && <IconButton color="accent" {...importAction} />}
         </ScreenHeader>
       )}
