@@ -1,5 +1,6 @@
 // The browser side of the render command. It only connects the app's own jobs to file inputs and a download.
 import { ASSET_CATALOG } from '../../src/domain/asset';
+import { createVideoComposition } from '../../src/domain/composition';
 import { parseEditStack, type EditStack } from '../../src/domain/editStack/editStack';
 import { getUserLookId } from '../../src/domain/look';
 import { DEFAULT_PHOTO_EXPORT_SETTINGS, PHOTO_FORMATS, type PhotoFormat } from '../../src/domain/photoExport';
