@@ -5,12 +5,12 @@ import type { FileSystem } from '../../src/services/FileSystem';
 
 const ASSETS_DIRECTORY = path.join(__dirname, '../../assets');
 
-async function readBytes(filePath, range?) {
+async function readBytes(filePath: string, range?: { offset: number; byteCount: number }) {
   const bytes = await fs.readFile(filePath);
   return new Uint8Array(range ? bytes.subarray(range.offset, range.offset + range.byteCount) : bytes).buffer;
 }
 
-export function createNodeFileSystem(rootDirectory): FileSystem {
+export function createNodeFileSystem(rootDirectory: string): FileSystem {
   return {
     documentsDirectory: `${rootDirectory}/documents`,
     cacheDirectory: `${rootDirectory}/cache`,
@@ -21,7 +21,7 @@ export function createNodeFileSystem(rootDirectory): FileSystem {
     copyFile: (sourcePath, destinationPath) => fs.copyFile(sourcePath, destinationPath, fs.constants.COPYFILE_EXCL),
     // Like iOS, and unlike `rename`, this refuses to replace the destination.
     moveFile: (sourcePath, destinationPath) => fs.link(sourcePath, destinationPath).then(() => fs.unlink(sourcePath)),
-    createDirectory: (directory) => fs.mkdir(directory, { recursive: true }),
+    createDirectory: (directory) => fs.mkdir(directory, { recursive: true }).then(() => undefined),
     listDirectory: (directory) => fs.readdir(directory),
     deletePath: (filePath) => fs.rm(filePath, { recursive: true, force: true }),
     hasPath: async (filePath) => existsSync(filePath),
@@ -32,7 +32,7 @@ export function createNodeFileSystem(rootDirectory): FileSystem {
 }
 
 /** Returns the paths of all files under `directory`, relative to it. */
-export async function listFiles(directory) {
+export async function listFiles(directory: string) {
   if (!existsSync(directory)) return [];
   const entries = await fs.readdir(directory, { recursive: true, withFileTypes: true });
   return entries

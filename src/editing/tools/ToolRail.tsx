@@ -1,5 +1,6 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { ChangeDot } from '../../ui/ChangeDot';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
@@ -7,6 +8,8 @@ import { layout, spacing } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { useEditSession } from '../session/EditSession';
 import type { Tool } from './Tool';
+
+const MIN_TOOL_WIDTH = 66;
 
 interface ToolRailProps {
   tools: readonly Tool[];
@@ -17,8 +20,18 @@ interface ToolRailProps {
 export function ToolRail({ tools, selectedTool, onSelect }: ToolRailProps) {
   const { t } = useTranslation();
   const { editStack } = useEditSession();
+  const scrollView = useRef<ScrollView>(null);
+
+  // The rail can mount with a tool open that lies beyond its right edge.
+  function revealSelectedTool({ nativeEvent }: LayoutChangeEvent) {
+    const toolCenterX = (tools.indexOf(selectedTool) + 0.5) * MIN_TOOL_WIDTH;
+    scrollView.current?.scrollTo({ x: Math.max(0, toolCenterX - nativeEvent.layout.width / 2), animated: false });
+  }
+
   return (
     <ScrollView
+      ref={scrollView}
+      onLayout={revealSelectedTool}
       horizontal
       role="tablist"
       showsHorizontalScrollIndicator={false}
@@ -54,5 +67,5 @@ export function ToolRail({ tools, selectedTool, onSelect }: ToolRailProps) {
 const styles = StyleSheet.create({
   rail: { flexGrow: 0, flexShrink: 0 },
   content: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.xs },
-  tool: { minWidth: 66, minHeight: 56, gap: spacing.xs, paddingHorizontal: spacing.sm },
+  tool: { minWidth: MIN_TOOL_WIDTH, minHeight: 56, gap: spacing.xs, paddingHorizontal: spacing.sm },
 });

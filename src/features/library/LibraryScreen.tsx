@@ -43,7 +43,8 @@ export function LibraryScreen({ route, navigation: tabNavigation }: BottomTabScr
   const mediaSources = useMediaSources(runImport);
 
   const batchEdit = route.params?.batchEdit;
-  useEffect(endSelection, [endSelection, batchEdit]);
+  // A selection must not outlast its filter, or an action would reach projects that are no longer shown.
+  useEffect(endSelection, [endSelection, batchEdit, filter]);
 
   const isEmpty = rows.value?.length === 0 && !filter.type;
   const importAction = {

@@ -1,5 +1,7 @@
 import type { Folder, Project } from '../../domain/project';
 
+export const LIBRARY_PAGE_SIZE = 60;
+
 export type LibraryRow =
   { kind: 'folder'; id: string; folder: Folder; isEmpty: boolean } | { kind: 'project'; id: string; project: Project };
 

@@ -4,9 +4,7 @@ import { useLiveQuery, type AsyncResult } from '../../context/useLiveQuery';
 import type { Folder, ProjectFilter } from '../../domain/project';
 import { observeFolders } from '../../storage/folderRepository';
 import { observeProjects } from '../../storage/projectRepository';
-import { groupByFolder, type LibraryRow } from './groupByFolder';
-
-const PAGE_SIZE = 60;
+import { groupByFolder, LIBRARY_PAGE_SIZE, type LibraryRow } from './groupByFolder';
 
 interface LibraryRows extends AsyncResult<LibraryRow[]> {
   folders: Folder[];
@@ -18,7 +16,7 @@ interface LibraryRows extends AsyncResult<LibraryRow[]> {
 /** Returns the rows of the Library grid, a page of projects at a time. */
 export function useLibraryRows({ folderId: requestedFolderId, type }: ProjectFilter): LibraryRows {
   const services = useServices();
-  const [limit, setLimit] = useState(PAGE_SIZE);
+  const [limit, setLimit] = useState(LIBRARY_PAGE_SIZE);
   const folders = useLiveQuery(useMemo(() => observeFolders(services), [services]));
   const folderId = folders.value?.find(({ id }) => id === requestedFolderId)?.id;
   const filter = useMemo(() => ({ folderId, type }), [folderId, type]);
@@ -33,7 +31,7 @@ export function useLibraryRows({ folderId: requestedFolderId, type }: ProjectFil
   }, [projects.value, folders.value, filter, hasNextPage]);
 
   function loadNextPage() {
-    if (hasNextPage) setLimit(limit + PAGE_SIZE);
+    if (hasNextPage) setLimit(limit + LIBRARY_PAGE_SIZE);
   }
   return { ...(folders.error ? folders : projects), value: rows, folders: folders.value ?? [], filter, loadNextPage };
 }

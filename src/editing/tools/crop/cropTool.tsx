@@ -1,7 +1,7 @@
 import CropIcon from 'lucide-react-native/icons/crop';
 import RotateCwSquare from 'lucide-react-native/icons/rotate-cw-square';
-import FlipHorizontal from 'lucide-react-native/icons/flip-horizontal-2';
-import FlipVertical from 'lucide-react-native/icons/flip-vertical-2';
+import FlipHorizontal from 'lucide-react-native/icons/triangles-centerline-dashed-vertical';
+import FlipVertical from 'lucide-react-native/icons/triangles-centerline-dashed-horizontal';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
