@@ -1,4 +1,15 @@
 export type UserErrorCode =
+  | 'codecUnsupported'
+  | 'encoderUnsupported'
+  | 'videoTooLarge'
+  | 'videoTrackMissing'
+  | 'assetFailed'
+  | 'assetOffline'
+  | 'premiumRequired'
+  | 'purchasePending'
+  | 'serverTimeout'
+  | 'serverUnavailable'
+  | 'storeUnavailable'
   | 'fileEmpty'
   | 'fileTruncated'
   | 'fileUnsupported'
@@ -24,4 +35,8 @@ export class UserError extends Error {
 /** Returns the technical message of any thrown value. */
 export function getErrorMessage(error: unknown): string {
   return error instanceof Error ? error.message : String(error);
+}
+
+export function hasErrorCode(error: unknown, ...codes: UserErrorCode[]): boolean {
+  return error instanceof UserError && codes.includes(error.code);
 }

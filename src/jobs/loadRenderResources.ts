@@ -1,19 +1,21 @@
 import type { EditStack } from '../domain/editStack/editStack';
-import { getLutPath, isUserLookId } from '../domain/look';
+import { getLookInputEncoding, getLutPath, isUserLookId } from '../domain/look';
 import type { RenderResources } from '../render/frame';
 import { createLutTextures } from '../render/operations/look/lutTextures';
 import { getDocumentPath } from '../storage/files';
 import type { AppServices } from './AppServices';
 
-function readLutFile({ fileSystem }: AppServices, lookId: string): Promise<ArrayBuffer> {
-  const path = getLutPath(lookId);
+function readLutFile({ assetStore, fileSystem }: AppServices, lookId: string): Promise<ArrayBuffer> {
   return isUserLookId(lookId)
-    ? fileSystem.readBytes(getDocumentPath(fileSystem, path))
-    : fileSystem.readBundledBytes(path);
+    ? fileSystem.readBytes(getDocumentPath(fileSystem, getLutPath(lookId)))
+    : assetStore.readBytes(lookId);
 }
 
-function loadLook(services: AppServices, lookId: string): Promise<RenderResources['look']> {
-  return services.lutCache.getOrLoad(lookId, async () => createLutTextures(await readLutFile(services, lookId)));
+async function loadLook(services: AppServices, lookId: string): Promise<RenderResources['look']> {
+  const textures = await services.lutCache.getOrLoad(lookId, async () =>
+    createLutTextures(await readLutFile(services, lookId)),
+  );
+  return { ...textures, inputEncoding: getLookInputEncoding(lookId) };
 }
 
 /** Does the I/O that `drawFrame` needs for `editStack`. The results are shared, so callers must not dispose them. */

@@ -5,6 +5,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Images from 'lucide-react-native/icons/images';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import Plus from 'lucide-react-native/icons/plus';
+import Settings from 'lucide-react-native/icons/settings';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRootNavigation, type TabRoutes } from '../../context/routes';
@@ -96,6 +97,7 @@ export function LibraryScreen({ route, navigation: tabNavigation }: BottomTabScr
           {rows.value && !isEmpty && (
             <IconButton label={t('organize.select')} icon={CircleCheck} onPress={() => selection.selectProjects([])} />
           )}
+          <IconButton label={t('settings.title')} icon={Settings} onPress={() => navigation.navigate('Settings')} />
           <IconButton label={t('luts.title')} icon={Box} onPress={() => navigation.navigate('LutManager')} />
           {rows.value && !isEmpty && <IconButton color="accent" {...importAction} />}
         </ScreenHeader>
