@@ -12,6 +12,8 @@ import { createWorkletRuntime, runOnRuntimeAsync } from 'react-native-worklets';
 import { urls } from '../../app.json';
 import type { PlatformFiles } from '../../modules/image-codec/src/PlatformFiles.nitro';
 import type { PlatformImageCodec } from '../../modules/image-codec/src/PlatformImageCodec.nitro';
+import type { PlatformCameraBrowser } from '../../modules/raw-import/src/PlatformCameraBrowser.nitro';
+import type { PlatformRawDecoder } from '../../modules/raw-import/src/PlatformRawDecoder.nitro';
 import type { PlatformVideoCodec } from '../../modules/video-codec/src/PlatformVideoCodec.nitro';
 import type { Services } from '../services/Services';
 import { audioOutput } from './audioOutput';
@@ -19,9 +21,11 @@ import { createStoreBilling } from './billing';
 import { createDatabaseDriver } from './databaseDriver';
 import { createDocumentPicker } from './documentPicker';
 import { createDownloader } from './downloader';
+import { createCameraBrowser, createSystemCameraPicker } from './externalCamera';
 import { createFileSystem, toFileUri } from './fileSystem';
 import { createGallery } from './gallery';
 import { requestGalleryAccess } from './galleryAccess';
+import { retainLatestReader } from './retainLatestReader';
 import { screenLock } from './screenLock';
 import { createSecretStore } from './secretStore';
 import { createVideoCodec } from './videoCodec';
@@ -36,11 +40,19 @@ export function createDeviceServices(): Services {
     databaseDriver: createDatabaseDriver(fileSystem.documentsDirectory),
     documentPicker: createDocumentPicker(documents, fileSystem),
     downloader: createDownloader(nativeFs),
+    externalCamera:
+      Platform.OS === 'ios'
+        ? createCameraBrowser(
+            NitroModules.createHybridObject<PlatformCameraBrowser>('PlatformCameraBrowser'),
+            fileSystem,
+          )
+        : createSystemCameraPicker(createDocumentPicker(documents, fileSystem), fileSystem),
     fileSystem,
     gallery: createGallery(CameraRoll, requestGalleryAccess, fileSystem),
     haptics: { playTick: () => HapticFeedback.trigger('selection') },
     imageCodec: NitroModules.createHybridObject<PlatformImageCodec>('PlatformImageCodec'),
     localization: { getPreferredLanguages: () => getLocales().map((locale) => locale.languageCode) },
+    rawDecoder: retainLatestReader(NitroModules.createHybridObject<PlatformRawDecoder>('PlatformRawDecoder')),
     secretStore: createSecretStore(keychain),
     shareSheet: {
       async shareFile(path, mimeType) {

@@ -15,6 +15,8 @@ export type UserErrorCode =
   | 'fileUnsupported'
   | 'fileUnreadable'
   | 'imageTooLarge'
+  | 'rawUnsupported'
+  | 'cameraTransferFailed'
   | 'lutUnreadable'
   | 'nameInvalid'
   | 'tooDarkToBalance'

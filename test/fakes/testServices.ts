@@ -14,6 +14,7 @@ import { openDatabase } from '../../src/storage/openDatabase';
 import { createCubeText, invertColor } from '../support/cubeText';
 import { createSolidPng } from '../support/images';
 import { createFakeVideoCodec, fakeAudioOutput } from './fakeVideoCodec';
+import { grayRawDecoder } from './grayRawDecoder';
 import { createMemorySecretStore } from './memorySecretStore';
 import { createNodeFileSystem } from './nodeFileSystem';
 import { sharpImageCodec } from './sharpImageCodec';
@@ -46,6 +47,7 @@ export function createTestServices(overrides = {}, rootDirectory = createStorage
     },
     documentPicker: { pickFiles: async () => [] },
     downloader: createFetchDownloader(fileSystem),
+    externalCamera: { kind: 'systemPicker', pickFiles: async () => [] },
     fileSystem,
     gallery: {
       requestReadAccess: async () => 'granted',
@@ -55,6 +57,7 @@ export function createTestServices(overrides = {}, rootDirectory = createStorage
     haptics: { playTick: jest.fn() },
     imageCodec: sharpImageCodec,
     localization: { getPreferredLanguages: () => ['en'] },
+    rawDecoder: grayRawDecoder,
     secretStore,
     shareSheet: { shareFile: jest.fn(async () => {}) },
     // Nothing listens on port 0, so the app is offline.
