@@ -10,10 +10,16 @@ const TABLE_SIZE = 256;
 const HALF_FLOAT_MIN_EXPONENT = -14;
 const HALF_FLOAT_MANTISSA_STEPS = 1024;
 
+// Each channel has a row, whose texels hold an entry and the next one. One unfiltered read is enough to interpolate.
 const CURVES_SKSL = `
+float lookUpCurve(float x, float row) {
+  float2 entries = curveTable.eval(float2(floor(x), row) + 0.5).rg;
+  return mix(entries.x, entries.y, fract(x));
+}
+
 float3 applyCurves(float3 color) {
-  float3 x = saturate(color) * ${TABLE_SIZE - 1}.0 + 0.5;
-  return float3(curveTable.eval(float2(x.r, 0.5)).r, curveTable.eval(float2(x.g, 0.5)).g, curveTable.eval(float2(x.b, 0.5)).b);
+  float3 x = saturate(color) * ${TABLE_SIZE - 1}.0;
+  return float3(lookUpCurve(x.r, 0.0), lookUpCurve(x.g, 1.0), lookUpCurve(x.b, 2.0));
 }`;
 
 /** Returns the IEEE 754 binary16 bits of `value`, from 0 to 1. A worklet cannot call the float16 library. */
@@ -27,15 +33,19 @@ function encodeHalfFloat(value: number): number {
 function createCurveTable(curves: Curves): SkImage {
   'worklet';
   const masterSpline = createMonotoneSpline(curves.rgb);
-  const channelSplines = [curves.r, curves.g, curves.b].map((points) => createMonotoneSpline(points));
-  const texels = new Uint16Array(TABLE_SIZE * 4).fill(encodeHalfFloat(1));
-  for (let index = 0; index < TABLE_SIZE; index++) {
-    const signal = masterSpline(index / (TABLE_SIZE - 1));
-    for (let channel = 0; channel < 3; channel++) {
-      texels[index * 4 + channel] = encodeHalfFloat(channelSplines[channel](signal));
+  const signals = Array.from({ length: TABLE_SIZE + 1 }, (_value, index) => masterSpline(index / (TABLE_SIZE - 1)));
+  const channelCurves = [curves.r, curves.g, curves.b];
+  const texels = new Uint16Array(TABLE_SIZE * channelCurves.length * 4).fill(encodeHalfFloat(1));
+  channelCurves.forEach((points, row) => {
+    const spline = createMonotoneSpline(points);
+    const entries = signals.map((signal) => encodeHalfFloat(spline(signal)));
+    for (let index = 0; index < TABLE_SIZE; index++) {
+      const offset = (row * TABLE_SIZE + index) * 4;
+      texels[offset] = entries[index];
+      texels[offset + 1] = entries[index + 1];
     }
-  }
-  return createRasterImage(texels.buffer, { width: TABLE_SIZE, height: 1 }, 'rgbaF16');
+  });
+  return createRasterImage(texels.buffer, { width: TABLE_SIZE, height: channelCurves.length }, 'rgbaF16');
 }
 
 function getCurveTable(curves: Curves): SkImage {
@@ -55,7 +65,7 @@ export function createCurvesStage(frame: Frame): GradeStage | null {
   if (!isOperationActive(frame, 'curves', [countChangedCurves(curves)])) return null;
   return {
     encoding: 'display',
-    children: { curveTable: createImageShader(getCurveTable(curves), 'linear') },
+    children: { curveTable: createImageShader(getCurveTable(curves), 'nearest') },
     definitions: [CURVES_SKSL],
     statement: 'color = applyCurves(color);',
   };

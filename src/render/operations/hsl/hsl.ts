@@ -22,6 +22,23 @@ const float HSL_LIGHTENING_GAIN = 0.7;
 // The ratio of chroma to lightness at which the luminance sliders have half their effect. On gray they have none.
 const float HSL_HALF_EFFECT_SATURATION = 0.06;
 
+// Returns the angle of chroma, from 0 to a full turn, within 0.2 degrees. It is several times cheaper than atan.
+float getHueAngle(float2 chroma) {
+  const float CROSS_WEIGHT = 0.596227;
+  float crossTerm = CROSS_WEIGHT * abs(chroma.x * chroma.y);
+  float quarterTurns = (crossTerm + chroma.y * chroma.y) / (dot(chroma, chroma) + 2.0 * crossTerm + EPSILON * EPSILON);
+  quarterTurns = chroma.x < 0.0 ? 2.0 - quarterTurns : quarterTurns;
+  return (chroma.y < 0.0 ? 4.0 - quarterTurns : quarterTurns) * (FULL_TURN / 4.0);
+}
+
+// Hue shifts are small enough for the first terms of the Taylor series of cosine and sine.
+float2 rotateChroma(float2 chroma, float angle) {
+  float square = angle * angle;
+  float cosine = 1.0 - square * (0.5 - square / 24.0);
+  float sine = angle * (1.0 - square / 6.0);
+  return cosine * chroma + sine * float2(-chroma.y, chroma.x);
+}
+
 // Blends the hue, saturation and luminance amounts of the two bands around hue. Their weights sum to 1.
 float3 getBandAmounts(float hue) {
   hue += hue < ${BAND_HUES[0]} ? FULL_TURN : 0.0;
@@ -37,9 +54,8 @@ float3 getBandAmounts(float hue) {
 
 float3 applyHsl(float3 color) {
   float3 lab = encodeOklab(saturate(color));
-  // atan is undefined at the origin.
-  float3 amounts = getBandAmounts(atan(lab.z, lab.y == 0.0 ? EPSILON : lab.y));
-  float2 chroma = (cos(amounts.x) * lab.yz + sin(amounts.x) * float2(-lab.z, lab.y)) * (1.0 + amounts.y);
+  float3 amounts = getBandAmounts(getHueAngle(lab.yz));
+  float2 chroma = rotateChroma(lab.yz, amounts.x) * (1.0 + amounts.y);
 
   float chromaSquared = dot(lab.yz, lab.yz);
   float halfEffectChroma = HSL_HALF_EFFECT_SATURATION * lab.x + EPSILON;
