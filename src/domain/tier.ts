@@ -1,5 +1,6 @@
 import { findAsset, type Asset } from './asset';
 import { getAssetIds, type EditChanges, type EditStack } from './editStack/editStack';
+import { isFxActive } from './editStack/fx';
 import { UserError } from './userError';
 import type { VideoResolution } from './video/videoExport';
 
@@ -37,7 +38,7 @@ export function isAssetLocked(tier: Tier, assetId: string): boolean {
 /** Lists, once each, the premium items that `edits` use: whole edit stacks, or parts such as a timeline's shared look. */
 export function getPremiumItems(edits: EditChanges[]): PremiumItem[] {
   const assets = [...new Set(edits.flatMap(getAssetIds))].flatMap((id) => findAsset(id) ?? []);
-  const fxTypes = new Set(edits.flatMap(({ fx = [] }) => fx.map(({ type }) => type)));
+  const fxTypes = new Set(edits.flatMap(({ fx = [] }) => fx.filter(isFxActive).map(({ type }) => type)));
   return [
     ...assets.filter((asset) => asset.premium).map(({ kind, id, name }) => ({ kind, id, name })),
     ...PREMIUM_FX_TYPES.filter((type) => fxTypes.has(type)).map((id) => ({ kind: 'fx' as const, id })),

@@ -1,6 +1,7 @@
 import { ClipOp, type SkCanvas } from '@shopify/react-native-skia';
 import type { Point, Rect } from '../domain/geometry';
 import type { Frame } from './frame';
+import { applyFx } from './fxShader';
 import { createGradeShader } from './gradeShader';
 import { runInFrameScope } from './renderContext';
 import { drawShader } from './shader';
@@ -11,7 +12,7 @@ import { drawShader } from './shader';
  */
 export function drawFrame(canvas: SkCanvas, frame: Frame): void {
   'worklet';
-  runInFrameScope(() => drawShader(canvas, createGradeShader(frame), frame.size));
+  runInFrameScope(() => drawShader(canvas, applyFx(createGradeShader(frame), frame), frame.size));
 }
 
 /** A frame with its top left corner at `origin`, of which only `visibleRect` is drawn. Both are in canvas pixels. */

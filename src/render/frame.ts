@@ -1,6 +1,7 @@
 import type { SkImage } from '@shopify/react-native-skia';
 import type { CameraEncodingId } from '../domain/color/cameraEncodings';
 import type { EditStack } from '../domain/editStack/editStack';
+import type { FxType } from '../domain/editStack/fx';
 import type { Rect, Size } from '../domain/geometry';
 import type { Lut, LutTableLayout } from '../domain/lut/lut';
 import type { SignalRange } from '../domain/project';
@@ -42,6 +43,7 @@ export interface RenderResources {
 export const NO_RENDER_RESOURCES: RenderResources = { look: null };
 
 export type OperationName =
+  | FxType
   | 'detail'
   | 'whiteBalance'
   | 'exposure'

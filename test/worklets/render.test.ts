@@ -1,4 +1,5 @@
 import { NEUTRAL_EDIT_STACK } from '../../src/domain/editStack/editStack';
+import { FX_TYPES } from '../../src/domain/editStack/fx';
 import { UNIT_RECT } from '../../src/domain/geometry';
 import { drawViewport } from '../../src/editing/canvas/drawViewport';
 import { FITTED_VIEWPORT } from '../../src/editing/canvas/viewport';
@@ -35,6 +36,13 @@ test('an export tile renders the same on a worklet runtime', async () => {
   const tile = { x: 0, y: 0, ...frame.size };
   const frames = [{ frame, origin: tile, visibleRect: tile }];
   expect(Buffer.from(runInWorkletRuntime(renderTile, tile, frames))).toEqual(Buffer.from(renderTile(tile, frames)));
+});
+
+test('every effect renders the same on a worklet runtime', () => {
+  const fx = FX_TYPES.map((type) => ({ type, params: type === 'vhs' ? { date: '1998-07-04' } : {} }));
+  const time = { sourceTimeMs: 500, sourceDurationMs: 1000, frameRate: 30 };
+  const frame = createColorFrame(COLOR_CHART, { fx }, { time });
+  expect(runInWorkletRuntime(renderDataUri, frame)).toBe(renderDataUri(frame));
 });
 
 test('a look thumbnail renders the same on a worklet runtime', async () => {

@@ -1,0 +1,55 @@
+import type { SkShader } from '@shopify/react-native-skia';
+import { getFxParams, isFxActive, type Fx, type FxType } from '../domain/editStack/fx';
+import { expandRect, getLongEdge, type Rect, type Size } from '../domain/geometry';
+import type { Frame } from './frame';
+import type { FxOperation } from './fxOperation';
+import { applyFisheye, getFisheyeInputRect } from './operations/fisheye/fisheye';
+import { applyGate, MAX_GATE_WEAVE } from './operations/gate/gate';
+import { applyBloom } from './operations/glow/bloom';
+import { applyHalation } from './operations/glow/halation';
+import { applyGrain } from './operations/grain/grain';
+import { applyLeak } from './operations/leak/leak';
+import { applyPrism, MAX_PRISM_OFFSET } from './operations/prism/prism';
+import { applyDateStamp } from './operations/vhs/dateStamp';
+import { applyVhs, MAX_VHS_OFFSET } from './operations/vhs/vhs';
+import { applyZoom } from './operations/zoom/zoom';
+
+/** In the order in which they apply. The glows come first, so that they move with the image. */
+const FX_OPERATIONS: readonly FxOperation[] = [
+  applyHalation,
+  applyBloom,
+  applyZoom,
+  applyFisheye,
+  applyPrism,
+  applyVhs,
+  applyDateStamp,
+  applyLeak,
+  applyGate,
+  applyGrain,
+];
+
+/** How far from a pixel each effect samples, as a fraction of the long edge. */
+const MAX_SAMPLE_OFFSETS: Partial<Record<FxType, number>> = {
+  prism: MAX_PRISM_OFFSET,
+  vhs: MAX_VHS_OFFSET,
+  gate: MAX_GATE_WEAVE,
+};
+
+/** Nests the active effects around `gradedImage`. They compile into one program, with no surface between them. */
+export function applyFx(gradedImage: SkShader, frame: Frame): SkShader {
+  'worklet';
+  return FX_OPERATIONS.reduce((image, applyOperation) => applyOperation(image, frame), gradedImage);
+}
+
+/** Returns the part of the graded still frame that `effects` sample in order to draw `outputRect`. Both are in pixels. */
+export function getFxInputRect(effects: readonly Fx[], frameSize: Size, outputRect: Rect): Rect {
+  const offset = effects.filter(isFxActive).reduce((sum, { type }) => sum + (MAX_SAMPLE_OFFSETS[type] ?? 0), 0);
+  const rect = offset > 0 ? expandRect(outputRect, offset * getLongEdge(frameSize)) : outputRect;
+  const fisheyeAmount = getFxParams(effects, 'fisheye').amount;
+  return fisheyeAmount > 0 ? getFisheyeInputRect(fisheyeAmount, frameSize, rect) : rect;
+}
+
+/** Returns whether one of `effects` spreads light from a reduced image of the whole source. */
+export function usesGlow(effects: readonly Fx[]): boolean {
+  return effects.filter(isFxActive).some(({ type }) => type === 'halation' || type === 'bloom');
+}
