@@ -2,24 +2,22 @@ import { getLutPath } from '../../src/domain/look';
 import { encodeLutFile } from '../../src/domain/lut/lutFile';
 import { sampleLut } from '../../src/domain/lut/sampleLut';
 import type { AssetDefinition, AssetGenerator } from '../AssetGenerator';
-import { applyLookDefinition } from './applyLookDefinition';
-import { LOOK_DEFINITIONS, type LookDefinition } from './lookDefinitions';
+import { LOOK_COLLECTIONS } from './collections';
+import { createLookTransform } from './createLookTransform';
+import type { LookDefinition } from './LookDefinition';
 
 const LUT_SIZE = 25;
 
-function toAssetDefinition(look: LookDefinition): AssetDefinition {
-  const { collection: category, name, premium = false } = look;
-  const id = `${category}/${name.toLowerCase()}`;
+function toAssetDefinition(category: string, look: LookDefinition, isFree: boolean): AssetDefinition {
+  const id = `${category}/${look.name.toLowerCase().replaceAll(' ', '_')}`;
   return {
-    asset: { id, kind: 'look', category, name, path: getLutPath(id), premium, isBundled: !premium },
-    async renderFile() {
-      const lut = sampleLut(LUT_SIZE, (color) => applyLookDefinition(look, color));
-      return new Uint8Array(await encodeLutFile(lut));
-    },
+    asset: { id, kind: 'look', category, name: look.name, path: getLutPath(id), premium: !isFree, isBundled: isFree },
+    renderFile: async () => new Uint8Array(await encodeLutFile(sampleLut(LUT_SIZE, createLookTransform(look)))),
   };
 }
 
 export const lookGenerator: AssetGenerator = {
-  sourceDirectories: ['generators/looks', 'src/domain/lut'],
-  listAssets: () => LOOK_DEFINITIONS.map(toAssetDefinition),
+  sourceDirectories: ['generators/looks', 'src/domain/lut', 'src/domain/color'],
+  listAssets: () =>
+    LOOK_COLLECTIONS.flatMap(({ id, looks }) => looks.map((look, index) => toAssetDefinition(id, look, index === 0))),
 };

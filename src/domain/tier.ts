@@ -1,6 +1,6 @@
 import { findAsset, type Asset } from './asset';
 import { getAssetIds, type EditChanges, type EditStack } from './editStack/editStack';
-import { isFxActive } from './editStack/fx';
+import { isFxActive, type FxType } from './editStack/fx';
 import { UserError } from './userError';
 import type { VideoResolution } from './video/videoExport';
 
@@ -31,8 +31,16 @@ function isPremiumAsset(assetId: string | null): boolean {
   return findAsset(assetId)?.premium ?? false;
 }
 
+function isPremiumFx(type: FxType): boolean {
+  return PREMIUM_FX_TYPES.some((premiumType) => premiumType === type);
+}
+
 export function isAssetLocked(tier: Tier, assetId: string): boolean {
   return tier === 'free' && isPremiumAsset(assetId);
+}
+
+export function isFxLocked(tier: Tier, type: FxType): boolean {
+  return tier === 'free' && isPremiumFx(type);
 }
 
 /** Lists, once each, the premium items that `edits` use: whole edit stacks, or parts such as a timeline's shared look. */
@@ -49,7 +57,7 @@ export function removePremiumItems(editStack: EditStack): EditStack {
   return {
     ...editStack,
     lookId: isPremiumAsset(editStack.lookId) ? null : editStack.lookId,
-    fx: editStack.fx.filter(({ type }) => PREMIUM_FX_TYPES.every((premiumType) => premiumType !== type)),
+    fx: editStack.fx.filter(({ type }) => !isPremiumFx(type)),
     layers: editStack.layers.filter((layer) => !isPremiumAsset(layer.assetId)),
   };
 }

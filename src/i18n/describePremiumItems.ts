@@ -3,6 +3,6 @@ import type { PremiumItem } from '../domain/tier';
 
 /** Returns the sentence that names the premium items of an export. */
 export function describePremiumItems(t: TFunction, items: PremiumItem[]): string {
-  const names = items.map((item) => (item.kind === 'fx' ? t(`paywall.fx.${item.id}`) : item.name));
+  const names = items.map((item) => (item.kind === 'fx' ? t(`fx.types.${item.id}`) : item.name));
   return t('errors.premiumRequired', { names: names.join(t('paywall.listSeparator')) });
 }

@@ -3,6 +3,9 @@ import type { Storage } from './Storage';
 interface Preferences {
   /** An ISO 639-1 code. Without one the app follows the device. */
   language: string;
+  /** Both lists have the newest look first. */
+  favoriteLookIds: string[];
+  recentLookIds: string[];
 }
 
 export function getPreference<Key extends keyof Preferences>(

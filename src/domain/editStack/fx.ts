@@ -25,7 +25,7 @@ const grainSchema = v.strictObject({
 const glowSchema = v.strictObject({
   amount: createPercentField(50),
   radius: createPercentField(50),
-  threshold: createPercentField(40),
+  threshold: createPercentField(25),
 });
 
 /** `warmth` runs from red to orange. */
@@ -118,13 +118,15 @@ export function getFxParams<Type extends FxType>(effects: readonly Fx[], type: T
   return effect ? (effect.params as FxParams[Type]) : { ...DEFAULT_FX_PARAMS[type], amount: 0 };
 }
 
-/** Returns `effects` with `changes` applied to the effect `type`, which is added if necessary. */
+/** Returns `effects` with `changes` applied to the effect `type`, which they switch on unless they set its `amount`. */
 export function setFxParams<Type extends FxType>(
   effects: readonly Fx[],
   type: Type,
   changes: Partial<FxParams[Type]>,
 ): Fx[] {
   'worklet';
-  const params: Fx['params'] = { ...getFxParams(effects, type), ...changes };
+  const current = getFxParams(effects, type);
+  const amount = current.amount > 0 ? current.amount : DEFAULT_FX_PARAMS[type].amount;
+  const params: Fx['params'] = { ...current, amount, ...changes };
   return [...effects.filter((effect) => effect.type !== type), { type, params } as Fx];
 }

@@ -1,73 +1,96 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useRootNavigation } from '../../context/routes';
-import type { EditStack } from '../../domain/editStack/editStack';
-import { USER_COLLECTION } from '../../domain/look';
-import type { SourceImage } from '../../render/frame';
+import { useServices } from '../../context/services';
+import { findAsset } from '../../domain/asset';
+import { USER_COLLECTION, type Look } from '../../domain/look';
+import { recordRecentLook } from '../../storage/lookLists';
 import { Button } from '../../ui/Button';
 import { ChipRow } from '../../ui/ChipRow';
+import { useDialogs } from '../../ui/dialogs/useDialogs';
+import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme';
 import { useAssetSelection } from '../assets/useAssetSelection';
-import { LookTile } from './LookTile';
+import { LookStrip, type LookSelectionProps } from './LookStrip';
+import { useCollectionDownload } from './useCollectionDownload';
+import { useLookList } from './useLookList';
 import { useLooks } from './useLooks';
 
-const ALL_COLLECTIONS = 'all';
+function getInitialCollection(lookId: string | null): string {
+  const asset = findAsset(lookId);
+  return asset?.premium ? asset.category : 'starter';
+}
 
-interface LookPickerProps {
-  source: SourceImage;
-  /** Thumbnails show this edit with each look in place of its own. */
-  editStack: EditStack;
-  onSelect: (lookId: string | null) => void;
+function EmptyHint({ text }: { text: string }) {
+  return (
+    <Text color="textMuted" style={styles.footer}>
+      {text}
+    </Text>
+  );
 }
 
 /** Collection chips above a strip of thumbnails of the user's image. */
-export function LookPicker(props: LookPickerProps) {
+export function LookPicker({ onSelect, ...props }: LookSelectionProps) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
+  const services = useServices();
+  const { showError } = useDialogs();
   const looks = useLooks();
-  const selectLook = useAssetSelection(props.onSelect);
-  const [collection, setCollection] = useState(ALL_COLLECTIONS);
+  const findLooks = (ids: string[]) => ids.flatMap((id) => looks.find((look) => look.id === id) ?? []);
+  const favorites = findLooks(useLookList('favoriteLookIds'));
+  const recent = findLooks(useLookList('recentLookIds'));
+  const [collection, setCollection] = useState(getInitialCollection(props.editStack.lookId));
+  useCollectionDownload(collection);
 
-  const collectionLabels: Record<string, string> = t('looks.collections', { returnObjects: true });
-  const collections = new Set([ALL_COLLECTIONS, USER_COLLECTION, ...looks.map((look) => look.collection)]);
-  const visibleLooks = looks.filter((look) => collection === ALL_COLLECTIONS || look.collection === collection);
-  const importButton = (
-    <Button
-      isCompact
-      icon={Plus}
-      label={t('luts.import')}
-      style={styles.importButton}
-      onPress={() => navigation.navigate('LutManager')}
-    />
-  );
+  const selectLook = useAssetSelection((lookId: string | null) => {
+    onSelect(lookId);
+    // Recording would reorder the recent looks while the user compares them.
+    if (lookId !== null && collection !== 'recent') recordRecentLook(services, lookId).catch(showError);
+  });
+
+  const smartCollections: Partial<Record<string, Look[]>> = {
+    starter: looks.filter((look) => !look.premium),
+    favorites,
+    recent,
+  };
+  const collections = new Set([
+    ...Object.keys(smartCollections),
+    USER_COLLECTION,
+    ...looks.map((look) => look.collection),
+  ]);
+  const labels: Record<string, string> = t('looks.collections', { returnObjects: true });
+  const footers: Partial<Record<string, ReactElement>> = {
+    favorites: favorites.length === 0 ? <EmptyHint text={t('looks.noFavorites')} /> : undefined,
+    recent: recent.length === 0 ? <EmptyHint text={t('looks.noRecents')} /> : undefined,
+    [USER_COLLECTION]: (
+      <Button
+        isCompact
+        icon={Plus}
+        label={t('luts.import')}
+        style={styles.footer}
+        onPress={() => navigation.navigate('LutManager')}
+      />
+    ),
+  };
 
   return (
     <>
       <ChipRow
-        options={[...collections].map((value) => ({ value, label: collectionLabels[value] }))}
+        options={[...collections].map((value) => ({ value, label: labels[value] }))}
         selectedValue={collection}
         onSelect={setCollection}
       />
-      <FlatList
+      <LookStrip
         key={collection}
-        horizontal
-        role="radiogroup"
-        aria-label={t('looks.title')}
-        data={[null, ...visibleLooks]}
-        keyExtractor={(look) => look?.id ?? 'none'}
-        renderItem={({ item }) => <LookTile look={item} {...props} onSelect={selectLook} />}
-        ListFooterComponent={collection === USER_COLLECTION ? importButton : null}
-        windowSize={3}
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.strip}
+        {...props}
+        looks={smartCollections[collection] ?? looks.filter((look) => look.collection === collection)}
+        footer={footers[collection]}
+        onSelect={selectLook}
       />
     </>
   );
 }
 
-const styles = StyleSheet.create({
-  strip: { paddingHorizontal: spacing.md },
-  importButton: { margin: spacing.lg },
-});
+const styles = StyleSheet.create({ footer: { maxWidth: 220, margin: spacing.lg } });

@@ -1,6 +1,7 @@
 import { adjustTool } from '../../editing/tools/adjust/adjustTool';
 import { cropTool } from '../../editing/tools/crop/cropTool';
 import { curvesTool } from '../../editing/tools/curves/curvesTool';
+import { fxTool } from '../../editing/tools/fx/fxTool';
 import { hslTool } from '../../editing/tools/hsl/hslTool';
 import { looksTool } from '../../editing/tools/looks/looksTool';
 import { sourceTool } from '../../editing/tools/source/sourceTool';
@@ -14,6 +15,7 @@ export const EDITOR_TOOLS: readonly Tool[] = [
   curvesTool,
   hslTool,
   splitToneTool,
+  fxTool,
   cropTool,
   sourceTool,
 ];

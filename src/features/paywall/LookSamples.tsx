@@ -2,17 +2,14 @@ import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../context/services';
 import { useAsync } from '../../context/useAsync';
-import { getAssets } from '../../domain/asset';
 import { NEUTRAL_EDIT_STACK } from '../../domain/editStack/editStack';
 import { GradedImage } from '../../editing/looks/GradedImage';
 import { loadSampleFrame } from '../../jobs/renderPreview';
 import { layout } from '../../ui/theme';
 
-const SAMPLE_COUNT = 4;
 const SAMPLE_MAX_EDGE = 640;
-const SAMPLE_LOOKS = getAssets('look')
-  .filter((look) => look.isBundled)
-  .slice(-SAMPLE_COUNT);
+/** Bundled looks that differ clearly side by side. */
+const SAMPLE_LOOK_IDS = ['cinematic/harbor', 'golden/glow', 'travel/lagoon', 'monochrome/silver'];
 
 /** One photo in several looks. It takes the height that the rest of the Paywall leaves. */
 export function LookSamples() {
@@ -21,7 +18,7 @@ export function LookSamples() {
   return (
     <View aria-hidden style={styles.strip}>
       {source &&
-        SAMPLE_LOOKS.map(({ id }) => (
+        SAMPLE_LOOK_IDS.map((id) => (
           <GradedImage
             key={id}
             source={source}

@@ -9,6 +9,8 @@ export { curves } from './curves';
 export { editor } from './editor';
 export { errors } from './errors';
 export { exporting } from './exporting';
+export { fx } from './fx';
+export { fxPresets } from './fxPresets';
 export { hsl } from './hsl';
 export { importing } from './importing';
 export { info } from './info';

@@ -8,14 +8,6 @@ export const paywall = defineStrings({
       photoSize: 'Free exports are up to {{limit}} px on the long edge.',
       videoSize: 'Free video exports are up to {{limit}}p.',
     },
-    fx: {
-      halation: 'Halation',
-      gate: 'Film gate',
-      leak: 'Light leak',
-      fisheye: 'Fisheye',
-      prism: 'Prism',
-      vhs: 'VHS',
-    },
     benefits: {
       looks: 'Every look in every collection',
       effects: 'Halation, light leaks and all overlays',
@@ -50,14 +42,6 @@ export const paywall = defineStrings({
     limits: {
       photoSize: 'Las exportaciones gratuitas llegan a {{limit}} px en el lado largo.',
       videoSize: 'Las exportaciones de vídeo gratuitas llegan a {{limit}}p.',
-    },
-    fx: {
-      halation: 'Halación',
-      gate: 'Ventanilla de cine',
-      leak: 'Fuga de luz',
-      fisheye: 'Ojo de pez',
-      prism: 'Prisma',
-      vhs: 'VHS',
     },
     benefits: {
       looks: 'Todos los looks de cada colección',
@@ -94,14 +78,6 @@ export const paywall = defineStrings({
       photoSize: 'Kostenlose Exporte haben bis zu {{limit}} px an der langen Kante.',
       videoSize: 'Kostenlose Videoexporte haben bis zu {{limit}}p.',
     },
-    fx: {
-      halation: 'Halation',
-      gate: 'Bildfenster',
-      leak: 'Lichteinfall',
-      fisheye: 'Fischauge',
-      prism: 'Prisma',
-      vhs: 'VHS',
-    },
     benefits: {
       looks: 'Alle Looks aller Kollektionen',
       effects: 'Halation, Lichteinfall und alle Overlays',
@@ -136,14 +112,6 @@ export const paywall = defineStrings({
     limits: {
       photoSize: '無料版の書き出しは長辺{{limit}} pxまでです。',
       videoSize: '無料版の動画の書き出しは{{limit}}pまでです。',
-    },
-    fx: {
-      halation: 'ハレーション',
-      gate: 'フィルムゲート',
-      leak: '光漏れ',
-      fisheye: '魚眼',
-      prism: 'プリズム',
-      vhs: 'VHS',
     },
     benefits: {
       looks: '全コレクションのすべてのルック',

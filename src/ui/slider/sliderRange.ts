@@ -12,6 +12,7 @@ export interface SliderRange {
 
 export const SIGNED_PERCENT_RANGE: SliderRange = { min: -100, max: 100, step: 1, neutral: 0 };
 export const PERCENT_RANGE: SliderRange = { min: 0, max: 100, step: 1, neutral: 0 };
+export const HUE_RANGE: SliderRange = { min: 0, max: 360, step: 1, neutral: 0 };
 
 function getDecimalCount(step: number): number {
   'worklet';

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { OperationName } from '../../../render/frame';
 import { PERCENT_RANGE } from '../../../ui/slider/sliderRange';
-import { spacing } from '../../../ui/theme';
+import { layout, spacing } from '../../../ui/theme';
+import { FavoriteButton } from '../../looks/FavoriteButton';
 import { LookPicker } from '../../looks/LookPicker';
 import { useEditSession } from '../../session/EditSession';
 import { EditSlider } from '../../session/EditSlider';
@@ -27,16 +28,19 @@ function LooksPanel() {
     <ScrollView alwaysBounceVertical={false}>
       <LookPicker source={thumbnailSource} editStack={editStack} onSelect={selectLook} />
       {editStack.lookId !== null && (
-        <View style={styles.strength}>
-          <EditSlider
-            label={t('looks.strength')}
-            range={STRENGTH_RANGE}
-            value={editStack.lookStrength}
-            getChanges={(_editStack, lookStrength) => {
-              'worklet';
-              return { lookStrength };
-            }}
-          />
+        <View style={[layout.row, styles.strength]}>
+          <View style={layout.fill}>
+            <EditSlider
+              label={t('looks.strength')}
+              range={STRENGTH_RANGE}
+              value={editStack.lookStrength}
+              getChanges={(_editStack, lookStrength) => {
+                'worklet';
+                return { lookStrength };
+              }}
+            />
+          </View>
+          <FavoriteButton lookId={editStack.lookId} />
         </View>
       )}
     </ScrollView>
@@ -50,4 +54,6 @@ export const looksTool: Tool = {
   hasChanges: ({ lookId }) => lookId !== null,
 };
 
-const styles = StyleSheet.create({ strength: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm } });
+const styles = StyleSheet.create({
+  strength: { paddingLeft: spacing.lg, paddingRight: spacing.xs, paddingTop: spacing.sm },
+});

@@ -6,18 +6,16 @@ import type { SplitTone } from '../../../domain/editStack/splitTone';
 import type { OperationName } from '../../../render/frame';
 import { ChipRow } from '../../../ui/ChipRow';
 import type { SliderProps } from '../../../ui/slider/Slider';
-import { PERCENT_RANGE, SIGNED_PERCENT_RANGE, type SliderRange } from '../../../ui/slider/sliderRange';
+import { HUE_RANGE, PERCENT_RANGE, SIGNED_PERCENT_RANGE } from '../../../ui/slider/sliderRange';
 import { useEditSession } from '../../session/EditSession';
 import { EditSlider } from '../../session/EditSlider';
 import { usePinnedOperations } from '../../session/usePinnedOperations';
-import { formatHueColor } from '../formatHueColor';
+import { formatHueColor, HUE_COLORS } from '../formatHueColor';
 import { SliderList } from '../SliderList';
 import type { Tool } from '../Tool';
 
 const SPLIT_TONE_OPERATIONS: readonly OperationName[] = ['splitTone'];
 const ZONES = ['shadow', 'highlight'] as const;
-const HUE_RANGE: SliderRange = { min: 0, max: 360, step: 1, neutral: 0 };
-const HUE_COLORS = [0, 60, 120, 180, 240, 300, 360].map((hue) => formatHueColor(hue));
 
 interface SplitToneSliderProps extends Pick<SliderProps, 'label' | 'range' | 'gradientColors'> {
   field: keyof SplitTone;

@@ -14,7 +14,7 @@ export function applyBloom(image: SkShader, frame: Frame): SkShader {
   'worklet';
   const params = getActiveFxParams(frame, 'bloom');
   if (!params) return image;
-  const levelRatio = mix(0.65, 1.5, params.radius / 100);
-  const glow = createGlowCode(frame, params, { passEdge: 192, levelCount: 5, levelRatio, maxGain: 2.2 });
+  const levelRatio = mix(0.9, 1.7, params.radius / 100);
+  const glow = createGlowCode(frame, params, { passEdge: 320, levelCount: 6, levelRatio, maxGain: 1.1 });
   return createEffectShader(image, frame, { ...glow, definitions: [...glow.definitions, BLOOM_SKSL] });
 }

@@ -20,8 +20,8 @@ export function applyHalation(image: SkShader, frame: Frame): SkShader {
   'worklet';
   const params = getActiveFxParams(frame, 'halation');
   if (!params) return image;
-  const levelRatio = mix(0.4, 1.3, params.radius / 100);
-  const glow = createGlowCode(frame, params, { passEdge: 448, levelCount: 5, levelRatio, maxGain: 4 });
+  const levelRatio = mix(0.55, 1.5, params.radius / 100);
+  const glow = createGlowCode(frame, params, { passEdge: 448, levelCount: 5, levelRatio, maxGain: 2.4 });
   return createEffectShader(image, frame, {
     uniforms: { ...glow.uniforms, haloColor: [1, mix(0.02, 0.24, params.warmth / 100), 0.008] },
     children: glow.children,

@@ -12,9 +12,9 @@ import { createWhiteBalanceStage } from '../whiteBalance/whiteBalance';
 
 /** In linear light. Both lie above middle gray, which therefore never glows. */
 const MIN_THRESHOLD = 0.2;
-const MAX_THRESHOLD = 0.9;
+const MAX_THRESHOLD = 0.8;
 /** An sRGB source has compressed its lights. This estimates how much brighter its white was in the scene. */
-const SRGB_WHITE_GAIN = 3;
+const SRGB_WHITE_GAIN = 2;
 
 /** Stores unbounded linear light in the 8 bits of a pass, with the most precision near black. */
 export const LIGHT_ENCODING_SKSL = `
@@ -30,11 +30,13 @@ float3 decodeLight(float4 texel) {
 }`;
 
 const HIGHLIGHTS_SKSL = `
-// Scales all channels alike, which keeps the hue. The onset is quadratic, so the threshold leaves no contour.
+const float ONSET_WIDTH = 0.3;
+
+// Scales all channels alike, which keeps the hue. The onset is gradual, so the threshold leaves no contour.
 float3 extractHighlights(float3 color) {
-  float peak = max(getChannelRange(color).y, EPSILON);
-  float onset = saturate((peak - highlightThreshold) / (1.0 - highlightThreshold));
-  return max(color, 0.0) * onset * onset * mix(1.0, whiteGain, smoothstep(0.8, 1.0, peak)) / ${SRGB_WHITE_GAIN}.0;
+  float peak = getChannelRange(color).y;
+  float onset = smoothstep(highlightThreshold, highlightThreshold + ONSET_WIDTH, peak);
+  return max(color, 0.0) * onset * mix(1.0, whiteGain, smoothstep(0.8, 1.0, peak));
 }`;
 
 const AVERAGE_SAMPLES = `

@@ -14,7 +14,7 @@ const LEAK_SKSL = `
 // The weaker channels are not zero, so that a strong leak burns through its hue to white.
 float3 getLayerSensitivity(float hueTurns) {
   float3 pureColor = saturate(abs(fract(hueTurns + float3(0.0, 2.0, 1.0) / 3.0) * 6.0 - 3.0) - 1.0);
-  return mix(float3(0.07), float3(1.0), pureColor);
+  return mix(float3(0.09), float3(1.0), pureColor * pureColor);
 }
 
 float3 applyEffect(float2 point) {
@@ -24,8 +24,8 @@ float3 applyEffect(float2 point) {
   float clouds = getNoise(local * float2(0.9, 0.7) + noiseOffset + float2(0.0, phase));
   float streaks = getNoise(local * float2(3.5, 0.2) + noiseOffset.yx + float2(phase, 0.0));
   float spread = length(local * float2(1.0, 0.5)) * (1.0 + 0.3 * clouds);
-  float core = exp(-5.0 * spread * spread);
-  float veil = 0.3 * exp(-0.9 * spread * spread) * (1.0 + 0.55 * streaks);
+  float core = 1.8 * exp(-7.0 * spread * spread) * (1.0 + 0.3 * streaks);
+  float veil = 0.3 * exp(-0.9 * spread * spread) * (1.0 + 0.7 * streaks);
   // The veil has crossed more of the film base, which shifts its hue.
   float3 light = core * getLayerSensitivity(hue + 0.02) + veil * getLayerSensitivity(hue - 0.025 + 0.025 * clouds);
   return blendScreen(sampleImage(point), 1.0 - exp(-exposure * light));

@@ -1,0 +1,72 @@
+import type { LookCollection } from '../LookDefinition';
+
+/** Bright, low-contrast color. */
+export const pastel: LookCollection = {
+  id: 'pastel',
+  looks: [
+    {
+      name: 'Airy',
+      gamma: 0.68,
+      contrast: 0.05,
+      levels: [0.06, 1],
+      saturation: 0.88,
+      bands: { green: [18, 0.65, 0.04], blue: [-10, 0.9, 0.03] },
+    },
+    {
+      name: 'Sorbet',
+      gamma: 0.72,
+      levels: [0.12, 0.99],
+      saturation: 1.15,
+      bands: { blue: [-24, 1] },
+      shadows: [345, 0.024],
+      highlights: [75, 0.021],
+    },
+    {
+      name: 'Lilac',
+      gamma: 0.76,
+      contrast: -0.05,
+      levels: [0.12, 0.98],
+      saturation: 0.85,
+      shadows: [298, 0.031],
+      highlights: [315, 0.019],
+    },
+    {
+      name: 'Powder',
+      gamma: 0.72,
+      contrast: -0.05,
+      levels: [0.11, 0.98],
+      saturation: 0.82,
+      bands: { orange: [0, 1.15] },
+      shadows: [248, 0.028],
+      highlights: [235, 0.018],
+    },
+    {
+      name: 'Pistachio',
+      gamma: 0.72,
+      contrast: -0.05,
+      levels: [0.11, 0.97],
+      saturation: 0.85,
+      shadows: [160, 0.022],
+      highlights: [125, 0.021],
+    },
+    {
+      name: 'Blossom',
+      gamma: 0.7,
+      contrast: 0.1,
+      levels: [0.1, 0.99],
+      saturation: 0.88,
+      bands: { green: [20, 0.55] },
+      shadows: [5, 0.023],
+      highlights: [0, 0.023],
+    },
+    {
+      name: 'Vanilla',
+      gamma: 0.66,
+      levels: [0.1, 0.98],
+      saturation: 0.8,
+      shadows: [72, 0.016],
+      highlights: [92, 0.027],
+    },
+    { name: 'Chalk', gamma: 0.76, contrast: 0.05, levels: [0.14, 0.97], saturation: 0.66, bands: { orange: [0, 1.2] } },
+  ],
+};
