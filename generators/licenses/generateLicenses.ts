@@ -15,6 +15,11 @@ const OTHER_LICENSES: License[] = [
     identifier: 'CC-BY-4.0',
     text: 'Photo by Aitzol Berasategi, licensed under https://creativecommons.org/licenses/by/4.0/',
   },
+  {
+    name: 'LibRaw',
+    identifier: 'CDDL-1.0',
+    text: 'The Android app includes LibRaw, copyright LibRaw LLC, unmodified and under https://spdx.org/licenses/CDDL-1.0. Its source code is available at https://www.libraw.org/download',
+  },
 ];
 
 async function readManifest(directory: string): Promise<PackageManifest> {

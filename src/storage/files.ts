@@ -21,7 +21,7 @@ export function getProjectCacheDirectory(fileSystem: FileSystem, projectId: stri
 
 /** Returns the directory of the data that is derived from the document at `relativePath` and deleted with it. */
 export function getFileCacheDirectory(fileSystem: FileSystem, relativePath: string): string {
-  return `${fileSystem.cacheDirectory}/derived/${getBaseName(relativePath)}`;
+  return `${getProjectCacheRoot(fileSystem)}/${getBaseName(relativePath)}`;
 }
 
 function getTemporaryRoot(fileSystem: FileSystem): string {

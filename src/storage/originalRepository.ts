@@ -1,6 +1,7 @@
 import { Q } from '@nozbe/watermelondb';
 import type { Project } from '../domain/project';
 import type { RawSource } from '../domain/raw/rawSource';
+import { commitBatch } from './commitBatch';
 import { FileReferenceModel } from './models/FileReferenceModel';
 import { ProjectModel } from './models/ProjectModel';
 import { getEditHistory, type NewProject } from './projectRepository';
@@ -37,7 +38,7 @@ export function completeRawPair(storage: Storage, added: NewProject): Promise<Pr
     // A RAW that arrives later must not change a JPEG that the user has already graded.
     const isEdited = (await getEditHistory(storage, record.toProject()))?.undoSteps.length !== 0;
     const isSelected = !added.raw || !isEdited;
-    await storage.database.batch(
+    await commitBatch(storage, [
       record.prepareUpdate(() => {
         const rawUri = added.rawUri ?? record.rawUri;
         Object.assign(record, { sourceUri, rawUri, metadata, pairedContentHash: added.contentHash });
@@ -46,7 +47,7 @@ export function completeRawPair(storage: Storage, added: NewProject): Promise<Pr
       storage.database
         .get<FileReferenceModel>(FileReferenceModel.table)
         .prepareCreate((reference) => Object.assign(reference, { ownerId: record.id, path: added.sourceUri })),
-    );
+    ]);
     return record.toProject();
   });
 }
@@ -57,6 +58,6 @@ export function selectRawSource(storage: Storage, projectId: string, isSelected:
     const record = await getProjects(storage).find(projectId);
     const { raw } = record;
     if (!raw?.jpegSize) throw new Error(`Project ${projectId} is not a RAW+JPEG pair`);
-    await record.update(() => setRawSource(record, { ...raw, isSelected }));
+    await commitBatch(storage, [record.prepareUpdate(() => setRawSource(record, { ...raw, isSelected }))]);
   });
 }

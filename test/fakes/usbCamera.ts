@@ -9,13 +9,13 @@ export function createFakeUsbCamera(contentsByName, interruptedName?) {
   let state = { status: 'ready', cameraName: 'Test camera', files };
   let listener;
 
-  function disconnect() {
+  function disconnectCable() {
     state = { status: 'disconnected', files: [] };
     listener?.(state);
   }
 
   return {
-    disconnect,
+    disconnectCable,
     setListener(newListener) {
       listener = newListener;
       listener(state);
@@ -25,7 +25,7 @@ export function createFakeUsbCamera(contentsByName, interruptedName?) {
     async downloadFile(name, destinationPath) {
       if (name === interruptedName) {
         await writeFile(destinationPath, contentsByName[name].subarray(0, contentsByName[name].length / 2));
-        disconnect();
+        disconnectCable();
       }
       if (state.status !== 'ready') throw new Error('The camera is disconnected');
       await writeFile(destinationPath, contentsByName[name]);

@@ -46,7 +46,7 @@ export function readRawFile(bytes: ArrayBuffer): RawFile {
   const tags = getExifFiles(bytes, container.format)
     .map(readExifTags)
     .reduce((merged, { exif, gps }) => ({ exif: { ...merged.exif, ...exif }, gps }), {});
-  const orientation = Number(tags.exif?.Orientation?.value ?? 1);
+  const orientation = tags.exif?.Orientation?.value ?? 1;
   return {
     ...container,
     metadata: toCaptureMetadata(tags),

@@ -22,7 +22,7 @@ test('a RAW and its JPEG are one cell', async () => {
 test('unplugging replaces the grid with instructions', async () => {
   const camera = await openCameraPicker({ 'A.DNG': createDng() });
   await pressControl('A.DNG', 'checkbox');
-  act(() => camera.disconnect());
+  act(() => camera.disconnectCable());
   expect(screen.getByRole('heading', { name: 'Connect your camera' })).toBeTruthy();
 });
 

@@ -8,6 +8,7 @@ import { useDialogs } from '../../ui/dialogs/useDialogs';
 import { Text } from '../../ui/Text';
 import { colors, layout, radii, spacing } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { useEditSession } from '../session/EditSession';
 
 interface RawSwitchProps {
   project: Project;
@@ -15,14 +16,12 @@ interface RawSwitchProps {
   onSwitch: () => void;
 }
 
-/** Overlays the canvas: the switch of a RAW+JPEG pair, or a label on a single RAW or an embedded JPEG. */
-export function RawSwitch({ project, onSwitch }: RawSwitchProps) {
+function SourceControl({ project, onSwitch }: RawSwitchProps) {
   const { t } = useTranslation();
   const services = useServices();
   const { showError } = useDialogs();
   const { raw } = project;
 
-  if (!raw && project.metadata.embeddedIn === undefined) return null;
   if (!raw?.jpegSize) {
     return (
       <View style={[styles.overlay, styles.label]}>
@@ -47,6 +46,20 @@ export function RawSwitch({ project, onSwitch }: RawSwitchProps) {
           </Text>
         </Touchable>
       ))}
+    </View>
+  );
+}
+
+/**
+ * The switch of a RAW+JPEG pair, or the label of a single RAW or an embedded JPEG. It takes no height and overlays the
+ * canvas above it, except while a tool has controls there.
+ */
+export function RawSwitch({ project, onSwitch }: RawSwitchProps) {
+  const { canvasOverlay } = useEditSession();
+  if (canvasOverlay || (!project.raw && project.metadata.embeddedIn === undefined)) return null;
+  return (
+    <View>
+      <SourceControl project={project} onSwitch={onSwitch} />
     </View>
   );
 }

@@ -3,6 +3,7 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ClipboardCopy from 'lucide-react-native/icons/clipboard-copy';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Info from 'lucide-react-native/icons/info';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { useRootNavigation } from '../../context/routes';
@@ -59,6 +60,7 @@ export function EditorMenuButton({ project, isReadOnly, stepper }: EditorMenuBut
         disabled: !stepper.hasProject(1),
         onSelect: () => stepper.stepToProject(1),
       },
+      { label: t('info.title'), icon: Info, onSelect: () => navigation.navigate('Info', { projectId: project.id }) },
       { label: t('common.delete'), icon: Trash, isDestructive: true, onSelect: deleteProject },
     ]);
   }

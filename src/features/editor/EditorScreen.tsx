@@ -1,12 +1,17 @@
 import { useCallback, useState } from 'react';
+import { View } from 'react-native';
 import type { ScreenProps } from '../../context/routes';
 import { useServices } from '../../context/services';
 import { useAsync } from '../../context/useAsync';
+import { getAsShotKelvin } from '../../domain/raw/rawSource';
+import { EmbeddedPreview } from '../../editing/raw/EmbeddedPreview';
+import { AsShotKelvinContext } from '../../editing/raw/useKelvinFormat';
 import type { Tool } from '../../editing/tools/Tool';
 import { openProject } from '../../jobs/openProject';
 import { PendingState } from '../../ui/PendingState';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
+import { layout } from '../../ui/theme';
 import { ProjectEditor } from './ProjectEditor';
 import { useProjectStepper } from './useProjectStepper';
 
@@ -20,17 +25,23 @@ export function EditorScreen({ route, navigation }: ScreenProps<'Editor'>) {
   return (
     <Screen>
       {opened.value ? (
-        <ProjectEditor
-          key={opened.value.project.id}
-          opened={opened.value}
-          stepper={stepper}
-          selectedTool={selectedTool}
-          onSelectTool={setSelectedTool}
-        />
+        <AsShotKelvinContext value={getAsShotKelvin(opened.value.project)}>
+          <ProjectEditor
+            key={opened.value.project.id}
+            opened={opened.value}
+            stepper={stepper}
+            selectedTool={selectedTool}
+            onSelectTool={setSelectedTool}
+            onSourceChange={opened.retry}
+          />
+        </AsShotKelvinContext>
       ) : (
         <>
           <ScreenHeader title="" onBack={() => navigation.goBack()} />
-          <PendingState result={opened} />
+          <View style={layout.fill}>
+            {!opened.error && <EmbeddedPreview projectId={projectId} />}
+            <PendingState result={opened} />
+          </View>
         </>
       )}
     </Screen>

@@ -5,6 +5,7 @@ import { useRootNavigation } from '../../context/routes';
 import { useServices } from '../../context/services';
 import { NEUTRAL_EDIT_STACK, type EditStack } from '../../domain/editStack/editStack';
 import { createHistory, type History } from '../../domain/history';
+import { RawSwitch } from '../../editing/raw/RawSwitch';
 import { EditSessionProvider } from '../../editing/session/EditSessionProvider';
 import { HistoryButtons } from '../../editing/session/HistoryButtons';
 import { useAutosavedHistory } from '../../editing/session/useAutosavedHistory';
@@ -23,10 +24,11 @@ import type { ProjectStepper } from './useProjectStepper';
 interface ProjectEditorProps extends ToolSelection {
   opened: OpenedProject;
   stepper: ProjectStepper;
+  onSourceChange: () => void;
 }
 
 /** Connects a workspace to a project: its header, its undo history and its saving. */
-export function ProjectEditor({ opened, stepper, ...toolSelection }: ProjectEditorProps) {
+export function ProjectEditor({ opened, stepper, onSourceChange, ...toolSelection }: ProjectEditorProps) {
   const { project, history: storedHistory, preview, thumbnailSource } = opened;
   const { t } = useTranslation();
   const services = useServices();
@@ -61,6 +63,7 @@ export function ProjectEditor({ opened, stepper, ...toolSelection }: ProjectEdit
         tools={isReadOnly ? [] : EDITOR_TOOLS}
         canvas={{ mediaSource: project, preview, onSwipe: stepper.stepToProject }}
       >
+        <RawSwitch project={project} onSwitch={onSourceChange} />
         {isReadOnly && (
           <Text role="alert" style={styles.notice}>
             {t('errors.editStackTooNew')}

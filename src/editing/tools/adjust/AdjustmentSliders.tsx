@@ -15,10 +15,18 @@ interface AdjustmentSlidersProps {
   getChanges: (editStack: EditStack, name: AdjustmentName, value: number) => EditChanges;
   /** Shown above the sliders of a group. */
   groupHeaders?: Partial<Record<AdjustmentGroup['name'], ReactNode>>;
+  /** Worklets that return a slider's readout, in place of the plain number. */
+  valueFormats?: Partial<Record<AdjustmentName, (value: number) => string>>;
 }
 
 /** Group tabs above the sliders of one set of adjustments. */
-export function AdjustmentSliders({ groups, adjustments, getChanges, groupHeaders }: AdjustmentSlidersProps) {
+export function AdjustmentSliders({
+  groups,
+  adjustments,
+  getChanges,
+  groupHeaders,
+  valueFormats,
+}: AdjustmentSlidersProps) {
   const { t } = useTranslation();
   const [groupIndex, setGroupIndex] = useState(0);
   const group = groups[groupIndex];
@@ -41,6 +49,7 @@ export function AdjustmentSliders({ groups, adjustments, getChanges, groupHeader
             {...control}
             label={t(`adjust.${name}`)}
             value={adjustments[name]}
+            formatValue={valueFormats?.[name]}
             getChanges={(editStack, value) => {
               'worklet';
               return getChanges(editStack, name, value);

@@ -1,6 +1,7 @@
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type { AdjustmentName } from '../../../domain/editStack/adjustments';
 import type { EditChanges, EditStack } from '../../../domain/editStack/editStack';
+import { useKelvinFormat } from '../../raw/useKelvinFormat';
 import { useEditSession } from '../../session/EditSession';
 import type { Tool } from '../Tool';
 import { ADJUSTMENT_GROUPS } from './adjustmentGroups';
@@ -14,11 +15,13 @@ function getAdjustmentChanges({ adjustments }: EditStack, name: AdjustmentName, 
 
 function AdjustPanel() {
   const { adjustments } = useEditSession().editStack;
+  const formatKelvin = useKelvinFormat();
   return (
     <AdjustmentSliders
       groups={ADJUSTMENT_GROUPS}
       adjustments={adjustments}
       getChanges={getAdjustmentChanges}
+      valueFormats={{ temp: formatKelvin }}
       groupHeaders={{ color: <WhiteBalanceButtons /> }}
     />
   );
