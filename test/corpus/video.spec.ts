@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import sharp from 'sharp';
 import { openEntryPage } from '../../dev/preview/openEntryPage';
 import { getMeanCiede2000, readImage } from '../support/images';
 import { test } from '../support/rendererTest';
@@ -28,15 +29,14 @@ async function openClipPage(browser, baseURL, path) {
   return { page, project: await page.evaluate(() => globalThis.importClip()) };
 }
 
-/** Returns the first frame as ffmpeg shows it, reduced to 16×16 gray values with zero mean and unit length. */
-function readFramePattern(path) {
-  const codes = [
-    ...runProgram('ffmpeg', [
-      '-i',
-      path,
-      ...'-frames:v 1 -vf scale=16:16:flags=area -pix_fmt gray -f rawvideo -'.split(' '),
-    ]),
-  ];
+/** Returns the first frame as ffmpeg shows it, reduced to 16×16 green values with zero mean and unit length. */
+async function readFramePattern(path) {
+  const frame = runProgram('ffmpeg', [
+    '-i',
+    path,
+    ...'-frames:v 1 -pix_fmt rgb24 -c:v tiff -f image2pipe -'.split(' '),
+  ]);
+  const codes = [...(await sharp(frame).resize(16, 16, { fit: 'fill' }).extractChannel('green').raw().toBuffer())];
   const mean = codes.reduce((sum, code) => sum + code) / codes.length;
   const offsets = codes.map((code) => code - mean);
   return offsets.map((offset) => offset / Math.hypot(...offsets));
@@ -56,7 +56,8 @@ for (const fileName of listCorpusFiles('video')) {
       signalRange: stream.color_range === 'pc' ? 'full' : 'limited',
       video: { rotationDegrees: (360 - stream.rotation) % 360 },
     });
-    expect(Math.abs(project.durationMs - probeVideoStream(path).duration * 1000)).toBeLessThan(35);
+    const { start_time: startSeconds, duration } = probeVideoStream(path);
+    expect(Math.abs(project.durationMs - (Number(startSeconds) + Number(duration)) * 1000)).toBeLessThan(35);
   });
 
   test(`${fileName} exports upright`, async ({ renderFile }, testInfo) => {
@@ -64,8 +65,8 @@ for (const fileName of listCorpusFiles('video')) {
       { inputPath: getDecodableClip(fileName, testInfo), tier: 'free', editStack: { trim: { outMs: 70 } } },
       'mp4',
     );
-    const expectedPattern = readFramePattern(getCorpusPath(`video/${fileName}`));
-    const correlation = readFramePattern(outputPath).reduce(
+    const expectedPattern = await readFramePattern(getCorpusPath(`video/${fileName}`));
+    const correlation = (await readFramePattern(outputPath)).reduce(
       (sum, value, index) => sum + value * expectedPattern[index],
       0,
     );
