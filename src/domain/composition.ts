@@ -1,3 +1,4 @@
+import { CENTERED_FRAMING, type Framing, type Transition } from './editStack/clip';
 import { getCroppedSize } from './editStack/crop';
 import type { EditStack } from './editStack/editStack';
 import type { Layer } from './editStack/layer';
@@ -17,13 +18,6 @@ interface Fades {
   fadeOutMs: number;
 }
 
-/** How a cropped source fills its bounds: `zoom` 1 just covers them, and `x` and `y` pan the overflow from 0 to 1. */
-export interface Framing {
-  x: number;
-  y: number;
-  zoom: number;
-}
-
 /** A graded source located in space and time: a whole photo, a template slot or a timeline clip. */
 export interface CompositionClip {
   /** Stable across edits, so that a player keeps the clip's decoder open. */
@@ -36,7 +30,7 @@ export interface CompositionClip {
   /** Null shows the clip for the whole composition. */
   timing: Timing | null;
   /** The transition from the previous clip. */
-  transition: { type: string; durationMs: number } | null;
+  transition: Transition | null;
 }
 
 interface CompositionLayer extends Fades {
@@ -74,8 +68,6 @@ export interface Composition {
 export interface MotionComposition extends Composition {
   motion: Motion;
 }
-
-const CENTERED_FRAMING: Framing = { x: 0.5, y: 0.5, zoom: 1 };
 
 export function createPhotoComposition(source: MediaSource, editStack: EditStack): Composition {
   return {

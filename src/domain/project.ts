@@ -33,7 +33,7 @@ export interface CaptureMetadata {
 
 /** An original file in the app's storage. `width` and `height` are its upright size in pixels. */
 export interface MediaSource extends Size {
-  /** Relative to the documents directory. */
+  /** Relative to the documents directory. Empty for a timeline or a template, whose clips hold the sources. */
   sourceUri: string;
   /** The RAW file of the same exposure, relative to the documents directory. Equals `sourceUri` without a JPEG. */
   rawUri: string | null;

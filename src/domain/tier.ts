@@ -37,7 +37,8 @@ export function isAssetLocked(tier: Tier, assetId: string): boolean {
 /** Lists, once each, the premium items that `edits` use: whole edit stacks, or parts such as a timeline's shared look. */
 export function getPremiumItems(edits: EditChanges[]): PremiumItem[] {
   const assets = [...new Set(edits.flatMap(getAssetIds))].flatMap((id) => findAsset(id) ?? []);
-  const fxTypes = new Set(edits.flatMap(({ fx = [] }) => fx.map(({ type }) => type)));
+  const clipEdits = edits.flatMap(({ clips = [] }) => clips.map((clip) => clip.editStack));
+  const fxTypes = new Set([...edits, ...clipEdits].flatMap(({ fx = [] }) => fx.map(({ type }) => type)));
   return [
     ...assets.filter((asset) => asset.premium).map(({ kind, id, name }) => ({ kind, id, name })),
     ...PREMIUM_FX_TYPES.filter((type) => fxTypes.has(type)).map((id) => ({ kind: 'fx' as const, id })),
@@ -47,6 +48,7 @@ export function getPremiumItems(edits: EditChanges[]): PremiumItem[] {
 export function removePremiumItems(editStack: EditStack): EditStack {
   return {
     ...editStack,
+    clips: editStack.clips.map((clip) => ({ ...clip, editStack: removePremiumItems(clip.editStack) })),
     lookId: isPremiumAsset(editStack.lookId) ? null : editStack.lookId,
     fx: editStack.fx.filter(({ type }) => PREMIUM_FX_TYPES.every((premiumType) => premiumType !== type)),
     layers: editStack.layers.filter((layer) => !isPremiumAsset(layer.assetId)),

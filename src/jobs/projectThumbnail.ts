@@ -1,7 +1,7 @@
-import { createPhotoComposition } from '../domain/composition';
 import { NEUTRAL_EDIT_STACK } from '../domain/editStack/editStack';
 import { limitLongEdge } from '../domain/geometry';
 import type { Project } from '../domain/project';
+import { createProjectComposition } from '../domain/projectComposition';
 import type { EncodeOptions } from '../services/ImageCodec';
 import { getProjectCacheDirectory, publishFile, runWithTemporaryPath } from '../storage/files';
 import { getEditHistory } from '../storage/projectRepository';
@@ -28,7 +28,7 @@ export async function getProjectThumbnail(
     // An earlier task in the queue may have rendered the same version.
     if (await fileSystem.hasPath(path)) return;
     const history = await getEditHistory(services, project);
-    const composition = createPhotoComposition(project, history?.present ?? NEUTRAL_EDIT_STACK);
+    const composition = createProjectComposition(project, history?.present ?? NEUTRAL_EDIT_STACK);
     const size = limitLongEdge(composition.size, THUMBNAIL_EDGE);
     await renderStill(services, { composition, size, outputPath, encodeOptions: ENCODE_OPTIONS, signal });
     await fileSystem.deletePath(directory);

@@ -1,5 +1,5 @@
 import { throwIfAborted, type TaskOptions } from '../domain/async';
-import { getClipFrameRect, type Composition, type CompositionClip } from '../domain/composition';
+import { getClipFrameRect, isClipVisible, type Composition, type CompositionClip } from '../domain/composition';
 import { intersectRects, splitIntoTiles, toPixelRect, type Rect, type Size } from '../domain/geometry';
 import type { PositionedFrame } from '../render/drawFrame';
 import type { SourceImage } from '../render/frame';
@@ -69,7 +69,8 @@ async function writeTile(services: AppServices, readers: ClipReader[], tile: Rec
 async function writeTiles(services: AppServices, request: StillRequest, writer: ImageWriter): Promise<void> {
   const readers: ClipReader[] = [];
   try {
-    for (const clip of request.composition.clips) readers.push(await openClipReader(services, request, clip));
+    const clips = request.composition.clips.filter((clip) => isClipVisible(clip, 0));
+    for (const clip of clips) readers.push(await openClipReader(services, request, clip));
     const tiles = splitIntoTiles(request.size, TILE_EDGE);
     for (const [index, tile] of tiles.entries()) {
       await writeTile(services, readers, tile, writer);
@@ -81,7 +82,7 @@ async function writeTiles(services: AppServices, request: StillRequest, writer: 
   }
 }
 
-/** Renders a still composition, tile by tile, to an image file. Call it from a task of the render queue. */
+/** Renders the first frame of a composition, tile by tile, to an image file. Call it from a task of the render queue. */
 export async function renderStill(services: AppServices, request: StillRequest): Promise<void> {
   const writer = services.imageCodec.createWriter(request.size);
   try {

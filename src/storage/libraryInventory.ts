@@ -1,7 +1,7 @@
-import { getAssetIds, type EditStack } from '../domain/editStack/editStack';
-import type { History } from '../domain/history';
+import { getAssetIds } from '../domain/editStack/editStack';
 import { EditStackModel } from './models/EditStackModel';
 import { ProjectModel } from './models/ProjectModel';
+import { parseHistory } from './projectRecords';
 import type { Storage } from './Storage';
 
 export function getAllProjectIds({ database }: Storage): Promise<string[]> {
@@ -13,8 +13,8 @@ export async function getUsedAssetIds({ database }: Storage): Promise<Set<string
   const records = await database.get<EditStackModel>(EditStackModel.table).query().fetch();
   return new Set(
     records.flatMap((record) => {
-      const { present, undoSteps, redoSteps } = JSON.parse(record.historyJson) as History<EditStack>;
-      return [present, ...undoSteps, ...redoSteps].flatMap(getAssetIds);
+      const history = parseHistory(record);
+      return history ? [history.present, ...history.undoSteps, ...history.redoSteps].flatMap(getAssetIds) : [];
     }),
   );
 }

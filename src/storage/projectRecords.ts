@@ -1,13 +1,10 @@
 // The record-level steps that the project repositories share.
 import { Q, type Collection, type Query } from '@nozbe/watermelondb';
-import {
-  EDIT_STACK_FORMAT_VERSION,
-  getReferencedPaths,
-  parseEditStack,
-  type EditStack,
-} from '../domain/editStack/editStack';
+import { EDIT_STACK_FORMAT_VERSION, getReferencedPaths, type EditStack } from '../domain/editStack/editStack';
+import { formatHistoryJson, parseHistoryJson } from '../domain/editStack/historyJson';
 import type { History } from '../domain/history';
 import type { MediaSource } from '../domain/project';
+import { createProjectComposition, describeComposition } from '../domain/projectComposition';
 import { commitWithFileReferences } from './fileReferences';
 import { EditStackModel } from './models/EditStackModel';
 import { ProjectModel } from './models/ProjectModel';
@@ -47,19 +44,18 @@ export async function fetchProjectRecords(storage: Storage, projectIds: string[]
 /** Returns every file that a project needs, including those that only an undo or a redo would bring back. */
 export function getProjectPaths({ sourceUri, rawUri }: MediaSource, history: History<EditStack>): string[] {
   const editPaths = [history.present, ...history.undoSteps, ...history.redoSteps].flatMap(getReferencedPaths);
-  return [sourceUri, rawUri, ...editPaths].filter((path) => path !== null);
+  return [sourceUri, rawUri, ...editPaths].filter((path): path is string => path !== null && path !== '');
 }
 
 /** Returns null if a newer release wrote the record. */
 export function parseHistory(record: EditStackModel): History<EditStack> | null {
   if (record.formatVersion > EDIT_STACK_FORMAT_VERSION) return null;
-  const history = JSON.parse(record.historyJson) as History<EditStack>;
-  return { ...history, present: parseEditStack(history.present) };
+  return parseHistoryJson(record.historyJson);
 }
 
 function setHistory(record: EditStackModel, history: History<EditStack>): void {
   record.formatVersion = EDIT_STACK_FORMAT_VERSION;
-  record.historyJson = JSON.stringify(history);
+  record.historyJson = formatHistoryJson(history);
 }
 
 export function prepareProject(
@@ -84,6 +80,8 @@ export function commitHistories(storage: Storage, projects: EditedProject[]): Pr
       stackRecord.prepareUpdate((record) => setHistory(record, history)),
       projectRecord.prepareUpdate((record) => {
         record.editedAt = Math.max(Date.now(), record.editedAt + 1);
+        if (record.sourceUri === '')
+          Object.assign(record, describeComposition(createProjectComposition(record, history.present)));
       }),
     ]),
   );

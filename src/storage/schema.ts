@@ -85,21 +85,6 @@ export const schema = appSchema({
       ],
     }),
     tableSchema({
-      name: 'timeline_items',
-      columns: [
-        { name: 'project_id', type: 'string', isIndexed: true },
-        { name: 'track', type: 'string' },
-        { name: 'source_uri', type: 'string' },
-        { name: 'start_ms', type: 'number' },
-        { name: 'in_ms', type: 'number' },
-        { name: 'out_ms', type: 'number' },
-        { name: 'volume', type: 'number' },
-        { name: 'transition', type: 'string', isOptional: true },
-        { name: 'edit_stack_id', type: 'string', isOptional: true },
-        { name: 'framing_json', type: 'string', isOptional: true },
-      ],
-    }),
-    tableSchema({
       name: 'export_jobs',
       columns: [
         { name: 'project_id', type: 'string', isIndexed: true },

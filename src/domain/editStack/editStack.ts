@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { getLutPath, isUserLookId } from '../look';
 import { adjustmentsSchema } from './adjustments';
+import { clipFieldsSchema } from './clip';
 import { cropSchema } from './crop';
 import { curvesSchema } from './curves';
 import { createRangeField, nullableStringField } from './fields';
@@ -10,11 +11,12 @@ import { layerSchema } from './layer';
 import { maskSchema } from './mask';
 import { sourceOverrideSchema } from './sourceOverride';
 import { splitToneSchema } from './splitTone';
+import { timelineSchema } from './timeline';
 import { trimSchema } from './trim';
 
 export const EDIT_STACK_FORMAT_VERSION = 1;
 
-const editStackSchema = v.strictObject({
+const editFieldsSchema = v.strictObject({
   formatVersion: v.optional(v.literal(EDIT_STACK_FORMAT_VERSION), EDIT_STACK_FORMAT_VERSION),
   logTo709: v.optional(v.boolean(), false),
   sourceOverride: v.optional(sourceOverrideSchema, {}),
@@ -30,10 +32,27 @@ const editStackSchema = v.strictObject({
   crop: v.optional(cropSchema, {}),
   trim: v.optional(trimSchema, {}),
   isMuted: v.optional(v.boolean(), false),
+  timeline: v.optional(timelineSchema, {}),
 });
 
-/** Every edit of one source, as immutable plain data. */
-export type EditStack = v.InferOutput<typeof editStackSchema>;
+/** A timeline clip or a template slot. */
+export interface Clip extends v.InferOutput<typeof clipFieldsSchema> {
+  editStack: EditStack;
+}
+
+/** Every edit of a project or of one of its clips, as immutable plain data. */
+export interface EditStack extends v.InferOutput<typeof editFieldsSchema> {
+  /** The sources of a timeline or a template, in order. The stack's own look and layers then cover all of them. */
+  clips: Clip[];
+}
+
+const editStackSchema: v.GenericSchema<unknown, EditStack> = v.strictObject({
+  ...editFieldsSchema.entries,
+  clips: v.optional(
+    v.array(v.strictObject({ ...clipFieldsSchema.entries, editStack: v.lazy(() => editStackSchema) })),
+    [],
+  ),
+});
 
 /** New values for some top-level fields of an edit stack. */
 export type EditChanges = Partial<EditStack>;
@@ -48,8 +67,10 @@ export function parseEditStack(input: unknown): EditStack {
 export const NEUTRAL_EDIT_STACK = parseEditStack({});
 
 /** Returns the paths, relative to the documents directory, of the files that `fields` needs in order to render. */
-export function getReferencedPaths({ lookId, masks = [], layers = [] }: EditChanges): string[] {
+export function getReferencedPaths({ lookId, masks = [], layers = [], clips = [], timeline }: EditChanges): string[] {
   return [
+    ...clips.flatMap(({ source, editStack }) => [source.sourceUri, source.rawUri, ...getReferencedPaths(editStack)]),
+    ...(timeline?.audioItems ?? []).map((item) => item.sourceUri),
     lookId && isUserLookId(lookId) ? getLutPath(lookId) : null,
     ...masks.map((mask) => mask.bitmapUri),
     ...layers.map((layer) => layer.occlusionMaskUri),
@@ -57,8 +78,9 @@ export function getReferencedPaths({ lookId, masks = [], layers = [] }: EditChan
 }
 
 /** Returns the ids of the built-in looks, overlays and fonts that `fields` needs in order to render. */
-export function getAssetIds({ lookId, layers = [] }: EditChanges): string[] {
+export function getAssetIds({ lookId, layers = [], clips = [] }: EditChanges): string[] {
   return [
+    ...clips.flatMap((clip) => getAssetIds(clip.editStack)),
     lookId && !isUserLookId(lookId) ? lookId : null,
     ...layers.flatMap((layer) => [layer.assetId, layer.fontId]),
   ].filter((id) => id !== null);

@@ -5,6 +5,8 @@ import { useDialogs } from '../../ui/dialogs/useDialogs';
 export interface HistoryControls<Document> {
   history: History<Document>;
   applyChanges: (changes: Partial<Document>) => void;
+  /** Like `applyChanges`, for changes that depend on the latest document. */
+  updateDocument: (getChanges: (document: Document) => Partial<Document>) => void;
   undo: () => void;
   redo: () => void;
 }
@@ -29,9 +31,15 @@ export function useAutosavedHistory<Document>(
     [saveHistory, showError],
   );
 
+  const updateDocument = useCallback<HistoryControls<Document>['updateDocument']>(
+    (getChanges) => commitHistory(recordStep(latestHistory.current, getChanges(latestHistory.current.present))),
+    [commitHistory],
+  );
+
   return {
     history,
-    applyChanges: useCallback((changes) => commitHistory(recordStep(latestHistory.current, changes)), [commitHistory]),
+    applyChanges: useCallback((changes) => updateDocument(() => changes), [updateDocument]),
+    updateDocument,
     undo: () => commitHistory(undoStep(latestHistory.current)),
     redo: () => commitHistory(redoStep(latestHistory.current)),
   };

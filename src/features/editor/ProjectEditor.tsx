@@ -9,6 +9,7 @@ import { RawSwitch } from '../../editing/raw/RawSwitch';
 import { EditSessionProvider } from '../../editing/session/EditSessionProvider';
 import { HistoryButtons } from '../../editing/session/HistoryButtons';
 import { useAutosavedHistory } from '../../editing/session/useAutosavedHistory';
+import { EDITOR_TOOLS } from '../../editing/tools/editorTools';
 import { MediaWorkspace } from '../../editing/workspace/MediaWorkspace';
 import type { ToolSelection } from '../../editing/workspace/Workspace';
 import type { OpenedProject } from '../../jobs/openProject';
@@ -18,7 +19,6 @@ import { ScreenHeader } from '../../ui/ScreenHeader';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme';
 import { EditorMenuButton } from './EditorMenuButton';
-import { EDITOR_TOOLS } from './editorTools';
 import type { ProjectStepper } from './useProjectStepper';
 
 interface ProjectEditorProps extends ToolSelection {

@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../context/routes';
 import { useServices } from '../../context/services';
 import { useAsync } from '../../context/useAsync';
-import { createVideoComposition } from '../../domain/composition';
+import type { EditStack } from '../../domain/editStack/editStack';
+import type { Project } from '../../domain/project';
+import { createProjectComposition } from '../../domain/projectComposition';
 import { getPremiumItems } from '../../domain/tier';
 import { UserError } from '../../domain/userError';
 import { ExportGate } from '../../editing/premium/ExportGate';
@@ -12,6 +14,12 @@ import { PendingState } from '../../ui/PendingState';
 import { Sheet } from '../../ui/Sheet';
 import { PhotoExportForm } from './PhotoExportForm';
 import { VideoExportForm } from './VideoExportForm';
+
+function ExportForm({ project, editStack }: { project: Project; editStack: EditStack }) {
+  const { motion, ...composition } = createProjectComposition(project, editStack);
+  if (motion) return <VideoExportForm name={project.name} composition={{ ...composition, motion }} />;
+  return <PhotoExportForm project={project} editStack={editStack} />;
+}
 
 export function ExportSheet({ route, navigation }: ScreenProps<'Export'>) {
   const { t } = useTranslation();
@@ -28,16 +36,7 @@ export function ExportSheet({ route, navigation }: ScreenProps<'Export'>) {
     <Sheet title={t('exporting.title')} onClose={() => navigation.goBack()}>
       {edit ? (
         <ExportGate items={getPremiumItems([edit.editStack])}>
-          {(getExportedStack) =>
-            edit.project.video ? (
-              <VideoExportForm
-                name={edit.project.name}
-                composition={createVideoComposition(edit.project, getExportedStack(edit.editStack))}
-              />
-            ) : (
-              <PhotoExportForm project={edit.project} editStack={getExportedStack(edit.editStack)} />
-            )
-          }
+          {(getExportedStack) => <ExportForm project={edit.project} editStack={getExportedStack(edit.editStack)} />}
         </ExportGate>
       ) : (
         <PendingState result={pendingResult} />

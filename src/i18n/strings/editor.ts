@@ -2,6 +2,7 @@ import { defineStrings } from '../defineStrings';
 
 export const editor = defineStrings({
   en: {
+    gradeClip: 'Grade',
     canvas: 'Edited image',
     canvasHint: 'Hold to see the original. Pinch to zoom.',
     original: 'Original',
@@ -13,6 +14,7 @@ export const editor = defineStrings({
     hasChanges: 'Has changes',
   },
   es: {
+    gradeClip: 'Color',
     canvas: 'Imagen editada',
     canvasHint: 'Mantén pulsado para ver el original. Pellizca para ampliar.',
     original: 'Original',
@@ -24,6 +26,7 @@ export const editor = defineStrings({
     hasChanges: 'Tiene cambios',
   },
   de: {
+    gradeClip: 'Farbe',
     canvas: 'Bearbeitetes Bild',
     canvasHint: 'Halten zeigt das Original. Mit zwei Fingern zoomen.',
     original: 'Original',
@@ -35,6 +38,7 @@ export const editor = defineStrings({
     hasChanges: 'Enthält Änderungen',
   },
   ja: {
+    gradeClip: 'グレード',
     canvas: '編集中の画像',
     canvasHint: '長押しでオリジナルを表示、ピンチで拡大します。',
     original: 'オリジナル',

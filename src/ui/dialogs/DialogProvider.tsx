@@ -1,6 +1,7 @@
-import { createContext, Fragment, useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
-import { BackHandler, Platform, View } from 'react-native';
+import { createContext, Fragment, useCallback, useRef, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { layout } from '../theme';
+import { useBackButton } from '../useBackButton';
 
 /** Shows the sheet that `renderDialog` returns, and resolves with the value that it passes to `close`. */
 export type ShowDialog = <Result>(
@@ -38,14 +39,7 @@ export function DialogProvider({ children }: { children: ReactNode }) {
     [],
   );
 
-  useEffect(() => {
-    if (!visibleDialog || Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      visibleDialog.dismiss();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [visibleDialog]);
+  useBackButton(visibleDialog?.dismiss);
 
   return (
     <DialogContext value={showDialog}>

@@ -1,0 +1,19 @@
+import { adjustTool } from './adjust/adjustTool';
+import { cropTool } from './crop/cropTool';
+import { curvesTool } from './curves/curvesTool';
+import { hslTool } from './hsl/hslTool';
+import { looksTool } from './looks/looksTool';
+import { sourceTool } from './source/sourceTool';
+import { splitToneTool } from './splitTone/splitToneTool';
+import type { Tool } from './Tool';
+
+/** The tool rail, from left to right. */
+export const EDITOR_TOOLS: readonly Tool[] = [
+  looksTool,
+  adjustTool,
+  curvesTool,
+  hslTool,
+  splitToneTool,
+  cropTool,
+  sourceTool,
+];
