@@ -1,7 +1,5 @@
 // Usage: decode_raw INPUT_PATH OUTPUT_PATH SIZE_DIVISOR
 // Writes half-float RGBA from Android's LibRaw wrapper, in bands as an export does, and prints a JSON summary.
-#include <sys/resource.h>
-
 #include <algorithm>
 #include <fstream>
 #include <iostream>
@@ -12,6 +10,15 @@
 using namespace colorgrading;
 
 constexpr int BAND_HEIGHT = 500;
+
+/** `getrusage` would include the parent's peak, which survives `exec`. */
+long readPeakMemoryKb() {
+  std::ifstream status("/proc/self/status");
+  for (std::string line; std::getline(status, line);) {
+    if (line.starts_with("VmHWM:")) return std::stol(line.substr(line.find(':') + 1));
+  }
+  throw std::runtime_error("/proc/self/status has no VmHWM field");
+}
 
 int main(int argumentCount, char** arguments) try {
   if (argumentCount != 4) throw std::invalid_argument("Expected INPUT_PATH, OUTPUT_PATH and SIZE_DIVISOR");
@@ -25,10 +32,8 @@ int main(int argumentCount, char** arguments) try {
     image.decodeRegion(size, band, 1, pixels.data());
     output.write(reinterpret_cast<const char*>(pixels.data()), pixels.size() * sizeof(HalfPixel));
   }
-  rusage usage{};
-  getrusage(RUSAGE_SELF, &usage);
   std::cout << "{\"width\":" << size.width << ",\"height\":" << size.height
-            << ",\"asShotKelvin\":" << image.getAsShotKelvin() << ",\"peakMemoryKb\":" << usage.ru_maxrss << "}";
+            << ",\"asShotKelvin\":" << image.getAsShotKelvin() << ",\"peakMemoryKb\":" << readPeakMemoryKb() << "}";
 } catch (const std::exception& error) {
   std::cerr << error.what();
   return 1;
