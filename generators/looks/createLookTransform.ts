@@ -111,6 +111,6 @@ export function createLookTransform(look: LookDefinition): (color: Vector3) => V
     const filtered = monochromeMix ? mapVector(linear, () => getDotProduct(monochromeMix, linear)) : linear;
     const [r, g, b] = mapVector(applyFilm?.(filtered) ?? filtered, encodeSrgb);
     const developed = toOklch(convertRgbToOklab({ r, g, b }));
-    return protectSkin(developed, applyCasts(applyBands(applyTone(developed, look), look), look), look);
+    return toSrgb(protectSkin(developed, applyCasts(applyBands(applyTone(developed, look), look), look), look));
   };
 }
