@@ -5,8 +5,7 @@ import type { Frame } from './frame';
 import type { FxOperation } from './fxOperation';
 import { applyFisheye, getFisheyeInputRect } from './operations/fisheye/fisheye';
 import { applyGate, MAX_GATE_WEAVE } from './operations/gate/gate';
-import { applyBloom } from './operations/glow/bloom';
-import { applyHalation } from './operations/glow/halation';
+import { applyGlow } from './operations/glow/glow';
 import { applyGrain } from './operations/grain/grain';
 import { applyLeak } from './operations/leak/leak';
 import { applyPrism, MAX_PRISM_OFFSET } from './operations/prism/prism';
@@ -16,8 +15,7 @@ import { applyZoom } from './operations/zoom/zoom';
 
 /** In the order in which they apply. The glows come first, so that they move with the image. */
 const FX_OPERATIONS: readonly FxOperation[] = [
-  applyHalation,
-  applyBloom,
+  applyGlow,
   applyZoom,
   applyFisheye,
   applyPrism,

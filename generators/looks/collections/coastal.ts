@@ -65,12 +65,12 @@ export const coastal: LookCollection = {
     {
       name: 'Sea Glass',
       gamma: 0.82,
-      contrast: -0.1,
+      contrast: 0,
       levels: [0.07, 0.97],
       saturation: 0.88,
-      bands: { blue: [-30, 0.95] },
-      shadows: [190, 0.023],
-      highlights: [180, 0.021],
+      bands: { orange: [-6, 1.1], blue: [-30, 0.95] },
+      shadows: [196, 0.022],
+      highlights: [188, 0.02],
     },
     {
       name: 'Coral',

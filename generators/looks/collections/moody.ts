@@ -16,12 +16,12 @@ export const moody: LookCollection = {
     {
       name: 'Slate',
       gamma: 1.25,
-      contrast: 0.2,
+      contrast: 0.25,
       levels: [0.06, 0.92],
-      saturation: 0.62,
-      bands: { orange: [0, 1.3] },
-      shadows: [255, 0.019],
-      highlights: [245, 0.018],
+      saturation: 0.66,
+      bands: { orange: [0, 1.5] },
+      shadows: [255, 0.017],
+      highlights: [245, 0.016],
     },
     {
       name: 'Umber',

@@ -18,9 +18,9 @@ export const urban: LookCollection = {
       contrast: 0.55,
       levels: [0.04, 0.96],
       saturation: 0.85,
-      bands: { yellow: [0, 1.2] },
-      shadows: [190, 0.024],
-      highlights: [180, 0.018],
+      bands: { orange: [-6, 1.1], yellow: [0, 1.2] },
+      shadows: [198, 0.023],
+      highlights: [188, 0.016],
     },
     {
       name: 'Brick',

@@ -44,7 +44,7 @@ const FX_PRESETS = {
   zoom: {
     pushIn: {},
     pullOut: { startScale: 130, endScale: 100 },
-    pan: { startScale: 125, startX: 0, endScale: 125, endX: 100 },
+    pan: { startScale: 125, startX: 10, endScale: 125, endX: 90 },
   },
 } satisfies { [Type in FxType]: Record<string, Partial<FxParams[Type]>> };
 

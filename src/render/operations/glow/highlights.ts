@@ -56,8 +56,8 @@ export function createHighlightShader(frame: Frame, threshold: number): SkShader
       whiteGain: getSourceEncoding(frame) === 'srgb' ? SRGB_WHITE_GAIN : 1,
     },
     definitions: [CHANNELS_SKSL, LIGHT_ENCODING_SKSL, HIGHLIGHTS_SKSL],
-    // This cancels the sRGB encoding that ends a fused shader.
-    statement: 'color = decodeSrgb(encodeLight(extractHighlights(color)).rgb);',
+    // Returning here skips the sRGB encoding and clipping that end a fused shader.
+    statement: 'return encodeLight(extractHighlights(color));',
   };
   // At twice the size, because averaging first would take small lights below the threshold.
   const samples = fuseOperations({ ...frame, size: scaleSize(frame.size, 2) }, [

@@ -6,6 +6,7 @@ import {
   type AffineTransform,
 } from '../../../domain/affineTransform';
 import { getCropTransform } from '../../../domain/editStack/crop';
+import { resamplesImage } from '../../../domain/editStack/fx';
 import type { Frame } from '../../frame';
 import type { GradeStage } from '../../gradeStage';
 import { createImageShader, type Sampling } from '../../image';
@@ -31,11 +32,11 @@ function getImageTransform({ source, editStack, size }: Frame): AffineTransform 
   ]);
 }
 
-function selectSampling(transform: AffineTransform): Sampling {
+function selectSampling(transform: AffineTransform, { editStack }: Frame): Sampling {
   'worklet';
   const scale = Math.hypot(transform[0], transform[3]);
   const isIntegral = transform.every((value) => Math.abs(value - Math.round(value)) < ALIGNMENT_TOLERANCE);
-  if (isIntegral && Math.round(scale) === 1) return 'nearest';
+  if (isIntegral && Math.round(scale) === 1 && !resamplesImage(editStack.fx)) return 'nearest';
   return scale < MIN_BILINEAR_SCALE ? 'mipmap' : 'linear';
 }
 
@@ -43,7 +44,7 @@ function selectSampling(transform: AffineTransform): Sampling {
 export function createSourceStage(frame: Frame): GradeStage {
   'worklet';
   const transform = getImageTransform(frame);
-  const sampling = selectSampling(transform);
+  const sampling = selectSampling(transform, frame);
   const hasExactCodes = sampling === 'nearest' && !frame.source.hasHighBitDepth && frame.source.encoding !== 'linear';
   const decode = getDecodeStage(frame);
   return {

@@ -1,0 +1,39 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { importTestPhoto, openTestServices } from '../../../test/fakes/testServices';
+import { pressControl, renderApp } from '../../../test/support/renderApp';
+import { getAssets } from '../../domain/asset';
+import { AssetStore } from '../../jobs/assets/AssetStore';
+
+async function openPicker() {
+  const services = await openTestServices();
+  await importTestPhoto(services);
+  await renderApp(services);
+  await pressControl(/^photo,/);
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+test('holding a look adds it to Favorites', async () => {
+  await openPicker();
+  fireEvent(await screen.findByRole('radio', { name: 'Harbor' }), 'longPress');
+  await pressControl('Favorites', 'tab');
+  expect(await screen.findByRole('radio', { name: 'Harbor' })).toBeOnTheScreen();
+  expect(screen.queryByRole('radio', { name: 'Meadow' })).toBeNull();
+});
+
+test('an applied look appears under Recent', async () => {
+  await openPicker();
+  await pressControl('Harbor', 'radio');
+  await pressControl('Recent', 'tab');
+  expect(await screen.findByRole('radio', { name: 'Harbor' })).toBeChecked();
+});
+
+test('opening a collection requests all of its LUTs', async () => {
+  const ensureAvailable = jest.spyOn(AssetStore.prototype, 'ensureAvailable').mockResolvedValue();
+  await openPicker();
+  await pressControl('Moody', 'tab');
+  const expectedIds = getAssets('look')
+    .filter((look) => look.category === 'moody')
+    .map((look) => look.id);
+  await waitFor(() => expect(ensureAvailable.mock.calls.flat()).toEqual(expect.arrayContaining(expectedIds)));
+});
