@@ -4,4 +4,5 @@ export * from './billing';
 export * from './endpoint';
 export * from './errors';
 export * from './health';
+export * from './music';
 export * from './user';

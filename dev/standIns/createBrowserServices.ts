@@ -6,10 +6,12 @@ import { browserAudioOutput } from './audioOutput';
 import { createFetchDownloader } from './downloader';
 import { createSampleCamera } from './externalCamera';
 import { createFakeBilling } from './fakeBilling';
+import { createFakeMusicCatalog } from './fakeMusicCatalog';
 import { browserFileSystem } from './fileSystem';
 import { createBrowserGallery, downloadFile, pickFiles } from './fileTransfer';
 import { openReader } from './imageReader';
 import { createWriter } from './imageWriter';
+import { browserMicrophone } from './microphone';
 import { openRawReader } from './rawReader';
 import { browserSecretStore } from './secretStore';
 import { browserVideoCodec } from './video/videoCodec';
@@ -20,6 +22,7 @@ declare const DEV_SERVER_URL: string;
 const AUTOSAVE_INTERVAL_MS = 50;
 
 export function createBrowserServices(): Services {
+  const serverUrl = new URLSearchParams(location.search).get('server');
   return {
     audioOutput: browserAudioOutput,
     backgroundRuntime: { runWorklet: (worklet, ...args) => yieldToEventLoop().then(() => worklet(...args)) },
@@ -46,10 +49,12 @@ export function createBrowserServices(): Services {
     haptics: { playTick: () => undefined },
     imageCodec: { openReader, createWriter, getEncodableFormats: () => ['jpeg', 'png'] },
     localization: { getPreferredLanguages: () => navigator.languages.map((tag) => new Intl.Locale(tag).language) },
+    microphone: browserMicrophone,
+    musicCatalog: serverUrl === null ? createFakeMusicCatalog(browserFileSystem) : undefined,
     rawDecoder: { openReader: openRawReader },
     secretStore: browserSecretStore,
     shareSheet: { shareFile: downloadFile },
-    urls: { ...urls, server: new URLSearchParams(location.search).get('server') ?? DEV_SERVER_URL },
+    urls: { ...urls, server: serverUrl ?? DEV_SERVER_URL },
     screenLock: { setKeepAwake: () => undefined },
     videoCodec: browserVideoCodec,
   };

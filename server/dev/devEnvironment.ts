@@ -5,6 +5,7 @@ export const DEV_ENVIRONMENT = {
   SESSION_SECRET: 'a secret for development and tests only',
   MAIL_FROM: 'Color Grading <no-reply@example.com>',
   ASSETS_DIRECTORY: path.join(__dirname, '../../.cache/assets'),
+  MUSIC_DIRECTORY: path.join(__dirname, '../../.cache/music'),
   CORS_ORIGIN: '*',
   LOG_LEVEL: 'warn',
 };

@@ -13,6 +13,7 @@ const serverSchema = v.object({
   SMTP_URL: v.pipe(v.string(), v.regex(/^smtps?:\/\//, 'Expected an smtp:// or smtps:// URL')),
   MAIL_FROM: textSchema,
   ASSETS_DIRECTORY: textSchema,
+  MUSIC_DIRECTORY: textSchema,
   PORT: v.optional(v.pipe(integerSchema, v.maxValue(MAX_PORT)), '3000'),
   PROXY_COUNT: v.optional(integerSchema, '0'),
   CORS_ORIGIN: v.optional(textSchema),
@@ -59,4 +60,9 @@ export function parseConfig(environment: Environment): Config {
     apple: hasAnyVariable(appleSchema.entries) ? parseVariables(appleSchema, environment) : undefined,
     google: hasAnyVariable(googleSchema.entries) ? parseVariables(googleSchema, environment) : undefined,
   };
+}
+
+/** Validates only the variables that the music import needs. */
+export function parseMusicConfig(environment: Environment): Pick<Config, 'DATABASE_URL' | 'MUSIC_DIRECTORY'> {
+  return parseVariables(v.pick(serverSchema, ['DATABASE_URL', 'MUSIC_DIRECTORY']), environment);
 }

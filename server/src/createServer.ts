@@ -7,6 +7,7 @@ import { addAuthRoutes } from './auth/authRoutes';
 import { addBillingRoutes } from './billing/billingRoutes';
 import { addHealthRoutes } from './health/healthRoutes';
 import { handleErrors, logRequests } from './http/middleware';
+import { addMusicRoutes } from './music/musicRoutes';
 import type { ServerServices } from './ServerServices';
 import { addUserRoutes } from './users/userRoutes';
 
@@ -17,6 +18,7 @@ export function createServer(services: ServerServices): Koa {
   addAuthRoutes(router, services);
   addBillingRoutes(router, services);
   addHealthRoutes(router, services);
+  addMusicRoutes(router, services);
   addUserRoutes(router, services);
 
   // Only the last PROXY_COUNT entries of X-Forwarded-For are trusted, since a client can write the others.

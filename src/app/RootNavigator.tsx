@@ -10,6 +10,7 @@ import { LutManagerScreen } from '../features/luts/LutManagerScreen';
 import { PaywallScreen } from '../features/paywall/PaywallScreen';
 import { LicensesScreen } from '../features/settings/LicensesScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
+import { StudioScreen } from '../features/studio/StudioScreen';
 import { colors } from '../ui/theme';
 import { TabNavigator } from './TabNavigator';
 
@@ -47,6 +48,7 @@ export function RootNavigator() {
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="ApplyLook" component={ApplyLookSheet} options={SHEET_OPTIONS} />
         <Stack.Screen name="Editor" component={EditorScreen} options={WORKSPACE_OPTIONS} />
+        <Stack.Screen name="Studio" component={StudioScreen} options={WORKSPACE_OPTIONS} />
         <Stack.Screen name="Export" component={ExportSheet} options={SHEET_OPTIONS} />
         <Stack.Screen name="Info" component={InfoSheet} options={SHEET_OPTIONS} />
         <Stack.Screen name="LutManager" component={LutManagerScreen} />

@@ -11,7 +11,8 @@ import type { PremiumItem } from '../domain/tier';
 
 /** Why the Paywall opened: a limit of the free tier, or the premium items of the export on the route `routeKey`. */
 export type PaywallReason =
-  { kind: 'photoSize' | 'videoSize'; limit: number } | { kind: 'premiumItems'; items: PremiumItem[]; routeKey: string };
+  | { kind: 'photoSize' | 'videoSize' | 'clipCount'; limit: number }
+  | { kind: 'premiumItems'; items: PremiumItem[]; routeKey: string };
 
 /** The parameters of a route that renders an `ExportGate`. */
 export interface ExportGateParams {
@@ -35,6 +36,7 @@ export type RootRoutes = {
   LutManager: undefined;
   Paywall: { reason: PaywallReason } | undefined;
   Settings: undefined;
+  Studio: { projectId: string };
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
 };
 

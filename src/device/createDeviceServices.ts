@@ -25,6 +25,7 @@ import { createCameraBrowser, createSystemCameraPicker } from './externalCamera'
 import { createFileSystem, toFileUri } from './fileSystem';
 import { createGallery } from './gallery';
 import { requestGalleryAccess } from './galleryAccess';
+import { createMicrophone } from './microphone';
 import { retainLatestReader } from './retainLatestReader';
 import { screenLock } from './screenLock';
 import { createSecretStore } from './secretStore';
@@ -52,6 +53,7 @@ export function createDeviceServices(): Services {
     haptics: { playTick: () => HapticFeedback.trigger('selection') },
     imageCodec: NitroModules.createHybridObject<PlatformImageCodec>('PlatformImageCodec'),
     localization: { getPreferredLanguages: () => getLocales().map((locale) => locale.languageCode) },
+    microphone: createMicrophone(fileSystem),
     rawDecoder: retainLatestReader(NitroModules.createHybridObject<PlatformRawDecoder>('PlatformRawDecoder')),
     secretStore: createSecretStore(keychain),
     shareSheet: {

@@ -69,6 +69,9 @@ export interface MotionComposition extends Composition {
   motion: Motion;
 }
 
+/** Absorbs the rounding error between a frame's time and a cut that falls on that frame. */
+const TIME_EPSILON_MS = 0.01;
+
 export function createPhotoComposition(source: MediaSource, editStack: EditStack): Composition {
   return {
     size: getCroppedSize(source, editStack.crop),
@@ -104,8 +107,17 @@ export function getEndMs({ startMs, inMs, outMs }: Timing): number {
   return startMs + outMs - inMs;
 }
 
+/** Returns the level, from 0 to 1, of an item with linear fades at the composition time `timeMs`. */
+export function getFadeLevel(item: Timing & Fades, timeMs: number): number {
+  'worklet';
+  const fadeInLevel = item.fadeInMs > 0 ? (timeMs - item.startMs) / item.fadeInMs : 1;
+  const fadeOutLevel = item.fadeOutMs > 0 ? (getEndMs(item) - timeMs) / item.fadeOutMs : 1;
+  return Math.max(0, Math.min(1, fadeInLevel, fadeOutLevel));
+}
+
 export function isClipVisible({ timing }: CompositionClip, timeMs: number): boolean {
-  return timing === null || (timeMs >= timing.startMs && timeMs < getEndMs(timing));
+  const shownTimeMs = timeMs + TIME_EPSILON_MS;
+  return timing === null || (shownTimeMs >= timing.startMs && shownTimeMs < getEndMs(timing));
 }
 
 /** Returns the time in a clip's source that is shown at the composition time `timeMs`. */
@@ -114,7 +126,12 @@ export function getSourceTimeMs({ timing }: CompositionClip, timeMs: number): nu
 }
 
 /** Returns the rectangle, in pixels of an output of `outputSize`, of a clip's whole frame, including its overflow. */
-export function getClipFrameRect(composition: Composition, clip: CompositionClip, outputSize: Size): Rect {
+export function getClipFrameRect(
+  composition: Pick<Composition, 'size'>,
+  clip: CompositionClip,
+  outputSize: Size,
+): Rect {
+  'worklet';
   const bounds = toPixelRect(clip.bounds, composition.size);
   const croppedSize = getCroppedSize(clip.source, clip.editStack.crop);
   const scale = getCoverScale(croppedSize, bounds) * clip.framing.zoom;

@@ -71,4 +71,6 @@ export interface Folder {
 export interface ProjectFilter {
   folderId?: string;
   type?: ProjectType;
+  /** Leaves out timelines and templates. */
+  hasOriginal?: true;
 }

@@ -7,6 +7,7 @@ export type Tier = 'free' | 'pro';
 
 export const FREE_PHOTO_MAX_EDGE = 2048;
 
+const FREE_MAX_CLIP_COUNT = 3;
 const PREMIUM_FX_TYPES = ['halation', 'gate', 'leak', 'fisheye', 'prism', 'vhs'] as const;
 
 /** Something that anyone may preview and only a Pro user may export. */
@@ -24,6 +25,11 @@ export function getMaxPhotoEdge(tier: Tier): number {
 
 export function getMaxVideoResolution(tier: Tier): VideoResolution {
   return tier === 'pro' ? 2160 : 1080;
+}
+
+/** Returns the number of clips that a timeline of `tier` may hold. */
+export function getMaxClipCount(tier: Tier): number {
+  return tier === 'pro' ? Infinity : FREE_MAX_CLIP_COUNT;
 }
 
 function isPremiumAsset(assetId: string | null): boolean {

@@ -1,4 +1,6 @@
 export type UserErrorCode =
+  | 'audioTrackMissing'
+  | 'clipLimitExceeded'
   | 'codecUnsupported'
   | 'encoderUnsupported'
   | 'videoTooLarge'

@@ -1,10 +1,12 @@
 import { ApiClient } from '../api/ApiClient';
 import { createEntitlementServer } from '../api/entitlementServer';
+import { createMusicCatalog } from '../api/musicCatalog';
 import { Subscription } from '../api/Subscription';
 import { ASSET_CATALOG } from '../domain/asset';
 import { AsyncCache } from '../domain/AsyncCache';
 import type { Lut } from '../domain/lut/lut';
-import type { LutTexture } from '../render/frame';
+import type { LutTexture, SourceImage } from '../render/frame';
+import type { MusicCatalog } from '../services/MusicCatalog';
 import type { Services } from '../services/Services';
 import { deleteTemporaryFiles } from '../storage/files';
 import { openDatabase } from '../storage/openDatabase';
@@ -13,13 +15,16 @@ import { AssetStore } from './assets/AssetStore';
 import { createAssetFetcher } from './assets/createAssetFetcher';
 import { RenderQueue } from './RenderQueue';
 
+const FILMSTRIP_CACHE_CAPACITY = 160;
 const LUT_CACHE_CAPACITY = 24;
 
 /** The phone's services together with the long-lived objects that the app builds on them. Every job takes it. */
 export interface AppServices extends Services, Storage {
   api: ApiClient;
   assetStore: AssetStore;
+  filmstripCache: AsyncCache<SourceImage>;
   lutCache: AsyncCache<Lut<LutTexture>>;
+  musicCatalog: MusicCatalog;
   /** Renders one proxy at a time, since each holds a hardware decoder and encoder. */
   proxyQueue: RenderQueue;
   renderQueue: RenderQueue;
@@ -44,7 +49,9 @@ export async function openAppServices(services: Services, catalog = ASSET_CATALO
     api,
     assetStore,
     database,
+    filmstripCache: new AsyncCache(FILMSTRIP_CACHE_CAPACITY),
     lutCache: new AsyncCache(LUT_CACHE_CAPACITY),
+    musicCatalog: services.musicCatalog ?? createMusicCatalog(urls.server, downloader),
     proxyQueue: new RenderQueue(),
     renderQueue: new RenderQueue(),
     subscription,

@@ -1,6 +1,13 @@
 import type { MotionComposition } from '../domain/composition';
 import { toFileName } from '../domain/name';
-import { assertExportAllowed, getMaxVideoResolution, getPremiumItems, type Tier } from '../domain/tier';
+import {
+  assertExportAllowed,
+  getMaxClipCount,
+  getMaxVideoResolution,
+  getPremiumItems,
+  type Tier,
+} from '../domain/tier';
+import { UserError } from '../domain/userError';
 import {
   estimateVideoByteCount,
   getEncoderConfig,
@@ -33,6 +40,8 @@ export function createVideoExportTask(
     config,
     estimatedByteCount: estimateVideoByteCount(config, composition.motion.durationMs),
     async renderFile(options) {
+      const limit = getMaxClipCount(tier);
+      if (composition.clips.length > limit) throw new UserError('clipLimitExceeded', { limit });
       assertExportAllowed(tier, getPremiumItems([sharedEdits, ...composition.clips.map((clip) => clip.editStack)]));
       return createExportedFile(
         services.fileSystem,

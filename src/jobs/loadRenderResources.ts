@@ -1,6 +1,7 @@
+import type { Composition, CompositionClip } from '../domain/composition';
 import type { EditStack } from '../domain/editStack/editStack';
 import { getLookInputEncoding, getLutPath, isUserLookId } from '../domain/look';
-import type { RenderResources } from '../render/frame';
+import type { LookTextures, RenderResources } from '../render/frame';
 import { createLutTextures } from '../render/operations/look/lutTextures';
 import { getDocumentPath } from '../storage/files';
 import type { AppServices } from './AppServices';
@@ -11,7 +12,7 @@ function readLutFile({ assetStore, fileSystem }: AppServices, lookId: string): P
     : assetStore.readBytes(lookId);
 }
 
-async function loadLook(services: AppServices, lookId: string): Promise<RenderResources['look']> {
+async function loadLook(services: AppServices, lookId: string): Promise<LookTextures> {
   const textures = await services.lutCache.getOrLoad(lookId, async () =>
     createLutTextures(await readLutFile(services, lookId)),
   );
@@ -22,5 +23,19 @@ async function loadLook(services: AppServices, lookId: string): Promise<RenderRe
 export async function loadRenderResources(services: AppServices, editStack: EditStack): Promise<RenderResources> {
   return {
     look: editStack.lookId === null ? null : await loadLook(services, editStack.lookId),
+  };
+}
+
+/** Returns the resources of a clip's own edit, with the look that its composition puts over every clip. */
+export async function loadClipResources(
+  services: AppServices,
+  { sharedLook }: Composition,
+  clip: CompositionClip,
+): Promise<RenderResources> {
+  const resources = await loadRenderResources(services, clip.editStack);
+  if (!sharedLook?.lookId) return resources;
+  return {
+    ...resources,
+    sharedLook: { ...(await loadLook(services, sharedLook.lookId)), strength: sharedLook.lookStrength },
   };
 }

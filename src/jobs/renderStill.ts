@@ -7,7 +7,7 @@ import { renderTile, TILE_EDGE } from '../render/offscreen';
 import { getOverviewRegion, getSourceRegion } from '../render/sourceRegion';
 import type { EncodeOptions, ImageWriter } from '../services/ImageCodec';
 import type { AppServices } from './AppServices';
-import { loadRenderResources } from './loadRenderResources';
+import { loadClipResources } from './loadRenderResources';
 import { openSourceReader } from './sourceReader';
 
 /** The share of the reported progress that rendering takes. Encoding takes the rest. */
@@ -33,7 +33,7 @@ async function openClipReader(
 ): Promise<ClipReader> {
   const { editStack } = clip;
   const { x, y, ...frameSize } = getClipFrameRect(composition, clip, size);
-  const resources = await loadRenderResources(services, editStack);
+  const resources = await loadClipResources(services, composition, clip);
   const reader = await openSourceReader(services, clip.source, editStack.trim.inMs);
   const overviewRegion = getOverviewRegion(clip.source, editStack);
   let overview: SourceImage | undefined;

@@ -43,8 +43,9 @@ export async function loadSourceRegion(
   services: AppServices,
   source: MediaSource,
   sourceRegion: SourceRegion,
+  timeMs = 0,
 ): Promise<SourceImage> {
-  const reader = await openSourceReader(services, source);
+  const reader = await openSourceReader(services, source, timeMs);
   try {
     return await reader.readRegion(sourceRegion);
   } finally {
@@ -53,7 +54,12 @@ export async function loadSourceRegion(
 }
 
 /** Decodes all of `source` with a long edge of at most `maxEdge` pixels. */
-export function loadSourceImage(services: AppServices, source: MediaSource, maxEdge: number): Promise<SourceImage> {
+export function loadSourceImage(
+  services: AppServices,
+  source: MediaSource,
+  maxEdge: number,
+  timeMs = 0,
+): Promise<SourceImage> {
   const scaledSize = limitLongEdge(source, maxEdge);
-  return loadSourceRegion(services, source, { scaledSize, region: { x: 0, y: 0, ...scaledSize } });
+  return loadSourceRegion(services, source, { scaledSize, region: { x: 0, y: 0, ...scaledSize } }, timeMs);
 }

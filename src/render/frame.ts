@@ -37,6 +37,8 @@ export interface LookTextures extends Lut<LutTexture> {
 /** The files that an edit stack refers to, loaded and ready for the GPU. */
 export interface RenderResources {
   look: LookTextures | null;
+  /** The look of the timeline or template that holds the source, with its strength from 0 to 100. */
+  sharedLook?: LookTextures & { strength: number };
 }
 
 export const NO_RENDER_RESOURCES: RenderResources = { look: null };

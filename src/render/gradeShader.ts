@@ -8,7 +8,7 @@ import { createFadeStage } from './operations/fade/fade';
 import { createHslStage } from './operations/hsl/hsl';
 import { createLocalDetailStage } from './operations/localDetail/localDetail';
 import { createLocalToneStage } from './operations/localTone/localTone';
-import { createLookStage } from './operations/look/look';
+import { createLookStage, createSharedLookStage } from './operations/look/look';
 import { createSaturationStage } from './operations/saturation/saturation';
 import { createSourceStage } from './operations/source/source';
 import { createSplitToneStage } from './operations/splitTone/splitTone';
@@ -32,6 +32,7 @@ const GRADE_OPERATIONS: readonly GradeOperation[] = [
   createHslStage,
   createLookStage,
   createSplitToneStage,
+  createSharedLookStage,
 ];
 
 export function createGradeShader(frame: Frame): SkShader {

@@ -3,9 +3,11 @@ import { toPixelRect, type Rect, type Size } from '../domain/geometry';
 import { drawPositionedFrame } from './drawFrame';
 import type { Frame, SourceImage } from './frame';
 import { runInFrameScope } from './renderContext';
+import { drawTransition, type ActiveTransition } from './transitions/drawTransition';
 import { resolveSource, type VideoSource } from './videoSource';
 
 export interface SceneClip extends Pick<Frame, 'editStack' | 'resources' | 'time'> {
+  id?: string;
   source: SourceImage | VideoSource;
   /** The clip's whole frame and the part of it that is shown, in fractions of the output. */
   frameBounds: Rect;
@@ -17,6 +19,8 @@ export interface Scene {
   timeMs: number;
   /** From bottom to top. */
   clips: SceneClip[];
+  /** Between the two clips of the scene. */
+  transition?: ActiveTransition;
 }
 
 function drawSceneClip(canvas: SkCanvas, clip: SceneClip, outputSize: Size): void {
@@ -31,6 +35,8 @@ function drawSceneClip(canvas: SkCanvas, clip: SceneClip, outputSize: Size): voi
 export function drawScene(canvas: SkCanvas, scene: Scene, outputSize: Size): void {
   'worklet';
   runInFrameScope(() => {
-    for (const clip of scene.clips) drawSceneClip(canvas, clip, outputSize);
+    const drawings = scene.clips.map((clip) => (target: SkCanvas) => drawSceneClip(target, clip, outputSize));
+    if (scene.transition) drawTransition(canvas, scene.transition, outputSize, drawings);
+    else for (const drawClip of drawings) drawClip(canvas);
   });
 }

@@ -6,6 +6,8 @@ import type { ExternalCamera } from './ExternalCamera';
 import type { FileSystem } from './FileSystem';
 import type { Gallery } from './Gallery';
 import type { ImageCodec } from './ImageCodec';
+import type { Microphone } from './Microphone';
+import type { MusicCatalog } from './MusicCatalog';
 import type { PickedFile } from './PickedFile';
 import type { RawDecoder } from './RawDecoder';
 import type { ScreenLock } from './ScreenLock';
@@ -54,6 +56,9 @@ export interface Services {
   haptics: Haptics;
   imageCodec: ImageCodec;
   localization: Localization;
+  microphone: Microphone;
+  /** By default the server's catalog. */
+  musicCatalog?: MusicCatalog;
   rawDecoder: RawDecoder;
   secretStore: SecretStore;
   shareSheet: ShareSheet;

@@ -37,10 +37,11 @@ export function createProject(storage: Storage, fields: NewProject, editStack: E
 }
 
 /** The Library's order: the projects in no Folder and then each Folder's, newest first within a group. */
-function queryProjects(storage: Storage, { folderId, type }: ProjectFilter): Query<ProjectModel> {
+function queryProjects(storage: Storage, { folderId, type, hasOriginal }: ProjectFilter): Query<ProjectModel> {
   return getProjects(storage).query(
     ...(folderId === undefined ? [] : [Q.where('folder_id', folderId)]),
     ...(type === undefined ? [] : [Q.where('type', type)]),
+    ...(hasOriginal ? [Q.where('source_uri', Q.notEq(''))] : []),
     Q.sortBy('folder_id'),
     Q.sortBy('created_at', Q.desc),
     Q.sortBy('id'),

@@ -62,6 +62,10 @@ export function createTestServices(overrides = {}, rootDirectory = createStorage
     shareSheet: { shareFile: jest.fn(async () => {}) },
     // Nothing listens on port 0, so the app is offline.
     urls: { server: 'http://127.0.0.1:0', terms: '', privacy: '' },
+    microphone: {
+      requestPermission: async () => true,
+      startRecording: async () => ({ stop: async () => createPickedFile('voiceover.m4a', 'audio') }),
+    },
     screenLock: { setKeepAwake: jest.fn() },
     videoCodec: createFakeVideoCodec(),
     ...overrides,

@@ -40,4 +40,15 @@ export interface Tables {
     subscription_id: string;
     granted_at: Date;
   };
+  music_tracks: {
+    id: string;
+    kind: 'music' | 'sfx';
+    title: string;
+    artist: string;
+    license: string;
+    genre: string;
+    duration_ms: number;
+    /** In `MUSIC_DIRECTORY`. */
+    file_name: string;
+  };
 }

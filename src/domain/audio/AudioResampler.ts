@@ -27,7 +27,12 @@ function concatenateSamples(first: Float32Array, second: Float32Array): Float32A
 }
 
 /** Returns `frameCount` stereo frames at intervals of `step` from `position`, on a Catmull-Rom spline through `input`. */
-function interpolateFrames(input: Float32Array, position: number, step: number, frameCount: number): Float32Array {
+function interpolateFrames(
+  input: Float32Array,
+  position: number,
+  step: number,
+  frameCount: number,
+): Float32Array<ArrayBuffer> {
   if (step === 1) return input.slice(position * CHANNEL_COUNT, (position + frameCount) * CHANNEL_COUNT);
   const output = new Float32Array(frameCount * CHANNEL_COUNT);
   for (let index = 0; index < output.length; index++) {
@@ -60,7 +65,7 @@ export class AudioResampler {
     private readonly startMs: number,
   ) {}
 
-  async readSamples(frameCount: number): Promise<Float32Array> {
+  async readSamples(frameCount: number): Promise<Float32Array<ArrayBuffer>> {
     if (!this.isAligned) await this.alignToStart();
     const endPosition = this.position + frameCount * this.step;
     const requiredLength = (Math.ceil(endPosition) + TAP_COUNT) * CHANNEL_COUNT;

@@ -57,15 +57,18 @@ export function createTimelineComposition(editStack: EditStack): MotionCompositi
       fadeOutMs,
     }));
   const lastClip = clips.at(-1);
+  const durationMs = lastClip ? getEndMs(lastClip.timing) : 0;
   return {
     size: getTimelineSize(editStack),
-    motion: { durationMs: lastClip ? getEndMs(lastClip.timing) : 0, frameRate: timeline.frameRate },
+    motion: { durationMs, frameRate: timeline.frameRate },
     clips,
     sharedLook: lookId === null ? null : { lookId, lookStrength },
     layers: layers.map((layer) => {
       const { fadeInMs, fadeOutMs, ...timing } = timeline.layerTimings[layer.id];
       return { layer, timing, fadeInMs, fadeOutMs };
     }),
-    audioItems: [...clipSounds, ...timeline.audioItems].filter(({ volume }) => volume > 0),
+    audioItems: [...clipSounds, ...timeline.audioItems]
+      .filter(({ volume, startMs }) => volume > 0 && startMs < durationMs)
+      .map((item) => ({ ...item, outMs: Math.min(item.outMs, item.inMs + durationMs - item.startMs) })),
   };
 }

@@ -10,11 +10,13 @@ export interface ProjectStepper {
   stepToProject: (offset: number) => void;
 }
 
-/** Steps the Editor through the projects that the Library showed when it opened. */
+/** Steps the Editor through the photos and videos that the Library showed when it opened. */
 export function useProjectStepper({ route, navigation }: ScreenProps<'Editor'>): ProjectStepper {
   const services = useServices();
   const { projectId, filter } = route.params;
-  const projectIds = useAsync(useCallback(() => getProjectIds(services, filter ?? {}), [services, filter])).value ?? [];
+  const projectIds =
+    useAsync(useCallback(() => getProjectIds(services, { ...filter, hasOriginal: true }), [services, filter])).value ??
+    [];
   const index = projectIds.indexOf(projectId);
   const hasProject = (offset: number) => index >= 0 && index + offset >= 0 && index + offset < projectIds.length;
   return {

@@ -2,6 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import Box from 'lucide-react-native/icons/box';
 import Camera from 'lucide-react-native/icons/camera';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import Images from 'lucide-react-native/icons/images';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import Plus from 'lucide-react-native/icons/plus';
@@ -27,6 +28,7 @@ import { ProjectGrid } from './ProjectGrid';
 import { SelectionBar } from './SelectionBar';
 import { SelectionHeader } from './SelectionHeader';
 import { useLibraryRows } from './useLibraryRows';
+import { useNewTimeline } from './useNewTimeline';
 import { useProjectActions } from './useProjectActions';
 import { useSelection } from './useSelection';
 
@@ -39,7 +41,8 @@ export function LibraryScreen({ route, navigation: tabNavigation }: BottomTabScr
   const { folders, filter, ...rows } = useLibraryRows(requestedFilter);
   const selection = useSelection();
   const { selectedIds, endSelection } = selection;
-  const actions = useProjectActions(folders, endSelection);
+  const openNewTimeline = useNewTimeline(filter.folderId ?? null);
+  const actions = useProjectActions(folders, openNewTimeline, endSelection);
   const { runImport, progressBar } = useFileImport((file) => importMedia(services, file, filter.folderId));
   const mediaSources = useMediaSources(runImport);
 
@@ -52,7 +55,11 @@ export function LibraryScreen({ route, navigation: tabNavigation }: BottomTabScr
     label: t('importing.title'),
     icon: Plus,
     disabled: progressBar !== null,
-    onPress: () => showMenu(t('importing.title'), mediaSources),
+    onPress: () =>
+      showMenu(t('importing.title'), [
+        ...mediaSources,
+        { label: t('studio.newTimeline'), icon: Clapperboard, onSelect: () => openNewTimeline([]) },
+      ]),
   };
 
   function renderContent() {
@@ -82,7 +89,11 @@ export function LibraryScreen({ route, navigation: tabNavigation }: BottomTabScr
         rows={rows.value}
         selection={selection}
         actions={actions}
-        onOpenProject={({ id }) => navigation.navigate('Editor', { projectId: id, filter })}
+        onOpenProject={({ id, type }) =>
+          type === 'timeline'
+            ? navigation.navigate('Studio', { projectId: id })
+            : navigation.navigate('Editor', { projectId: id, filter })
+        }
         onEndReached={rows.loadNextPage}
       />
     );

@@ -3,15 +3,12 @@ import Check from 'lucide-react-native/icons/check';
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import ImageIcon from 'lucide-react-native/icons/image';
 import LayoutTemplate from 'lucide-react-native/icons/layout-template';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Video from 'lucide-react-native/icons/video';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet, View } from 'react-native';
-import { useServices } from '../../context/services';
-import { useAsync } from '../../context/useAsync';
+import { StyleSheet, View } from 'react-native';
 import type { Project } from '../../domain/project';
-import { getProjectThumbnail } from '../../jobs/projectThumbnail';
+import { ProjectThumbnail } from '../../editing/projects/ProjectThumbnail';
 import { Badge } from '../../ui/Badge';
 import { DurationBadge } from '../../ui/DurationBadge';
 import { Icon } from '../../ui/Icon';
@@ -21,31 +18,22 @@ import { Touchable } from '../../ui/Touchable';
 
 export const TYPE_ICONS = { photo: ImageIcon, video: Video, timeline: Clapperboard, template: LayoutTemplate };
 
-interface ProjectThumbnailProps {
+interface TileThumbnailProps {
   project: Project;
   /** The list also mounts tiles just off screen. Their thumbnails wait for the visible ones. */
   isVisible: boolean;
 }
 
-function ProjectThumbnail({ project, isVisible }: ProjectThumbnailProps) {
-  const services = useServices();
+function TileThumbnail({ project, isVisible }: TileThumbnailProps) {
   // While the Editor covers the Library, its edits must not each render a thumbnail.
   const isFocused = useIsFocused();
   const [shownProject, setShownProject] = useState(project);
   if (isFocused && shownProject.updatedAt !== project.updatedAt) setShownProject(project);
 
-  const priority = isVisible ? 'thumbnail' : 'background';
-  const loadUri = useCallback(
-    async (signal: AbortSignal) =>
-      services.fileSystem.getDisplayUri(await getProjectThumbnail(services, shownProject, signal, priority)),
-    [services, shownProject, priority],
-  );
-  const { value: uri, error } = useAsync(loadUri);
-  if (error) return <Icon glyph={TriangleAlert} color="textMuted" />;
-  return uri !== undefined && <Image source={{ uri }} style={StyleSheet.absoluteFill} />;
+  return <ProjectThumbnail project={shownProject} priority={isVisible ? 'thumbnail' : 'background'} />;
 }
 
-interface ProjectTileProps extends ProjectThumbnailProps {
+interface ProjectTileProps extends TileThumbnailProps {
   /** Undefined outside selection mode. */
   isSelected: boolean | undefined;
   onPress: () => void;
@@ -66,7 +54,7 @@ export function ProjectTile({ project, isVisible, isSelected, onPress, onLongPre
       onLongPress={onLongPress}
     >
       <View style={[layout.centered, styles.thumbnail]}>
-        <ProjectThumbnail key={project.id} project={project} isVisible={isVisible} />
+        <TileThumbnail key={project.id} project={project} isVisible={isVisible} />
         <Badge icon={TYPE_ICONS[project.type]} label={type} style={styles.badge} />
         {project.durationMs !== null && <DurationBadge durationMs={project.durationMs} />}
         {isSelected && <View style={[StyleSheet.absoluteFill, styles.selectedOutline]} />}

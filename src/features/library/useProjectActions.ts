@@ -1,4 +1,5 @@
 import Blend from 'lucide-react-native/icons/blend';
+import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import ClipboardCopy from 'lucide-react-native/icons/clipboard-copy';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import FolderIcon from 'lucide-react-native/icons/folder';
@@ -32,7 +33,11 @@ export interface ProjectAction {
 }
 
 /** Returns the actions of the selection bar, from left to right. `onComplete` is called when one has been carried out. */
-export function useProjectActions(folders: Folder[], onComplete: () => void): ProjectAction[] {
+export function useProjectActions(
+  folders: Folder[],
+  openNewTimeline: (projectIds: string[]) => Promise<void>,
+  onComplete: () => void,
+): ProjectAction[] {
   const { t } = useTranslation();
   const services = useServices();
   const navigation = useRootNavigation();
@@ -69,6 +74,11 @@ export function useProjectActions(folders: Folder[], onComplete: () => void): Pr
       runAction: (projectIds) => navigation.navigate('ApplyLook', { projectIds }),
     },
     { label: t('copyLook.title'), icon: ClipboardCopy, maxProjectCount: 1, runAction: copyProjectLook },
+    {
+      label: t('library.types.timeline'),
+      icon: Clapperboard,
+      runAction: (projectIds) => openNewTimeline(projectIds).then(onComplete),
+    },
     { label: t('organize.move'), icon: FolderInput, runAction: chooseDestination },
     {
       label: t('organize.duplicate'),

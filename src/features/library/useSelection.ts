@@ -1,6 +1,6 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { useBackButton } from '../../ui/useBackButton';
 
 export interface Selection {
   /** Null outside selection mode. */
@@ -16,16 +16,7 @@ export function useSelection(): Selection {
   const isSelecting = selectedIds !== null;
   const endSelection = useCallback(() => setSelectedIds(null), []);
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!isSelecting || Platform.OS !== 'android') return;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        endSelection();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [isSelecting, endSelection]),
-  );
+  useBackButton(useIsFocused() && isSelecting ? endSelection : undefined);
 
   function toggleProject(projectId: string) {
     setSelectedIds((previousIds) => {

@@ -2,6 +2,8 @@ import { defineStrings } from '../defineStrings';
 
 export const errors = defineStrings({
   en: {
+    clipLimitExceeded: 'Exporting more than {{limit}} clips needs Pro.',
+    audioTrackMissing: 'This file has no sound that this phone can play.',
     codecUnsupported:
       'This phone cannot decode {{codec}}. Convert the clip to H.264 with AAC sound and import it again.',
     encoderUnsupported:
@@ -34,6 +36,8 @@ export const errors = defineStrings({
     unexpected: 'That did not work: {{cause}}',
   },
   es: {
+    clipLimitExceeded: 'Exportar más de {{limit}} clips requiere Pro.',
+    audioTrackMissing: 'Este archivo no tiene sonido que este teléfono pueda reproducir.',
     codecUnsupported:
       'Este teléfono no puede decodificar {{codec}}. Convierte el clip a H.264 con sonido AAC y vuelve a importarlo.',
     encoderUnsupported:
@@ -66,6 +70,8 @@ export const errors = defineStrings({
     unexpected: 'No se pudo completar: {{cause}}',
   },
   de: {
+    clipLimitExceeded: 'Für den Export von mehr als {{limit}} Clips brauchst du Pro.',
+    audioTrackMissing: 'Diese Datei enthält keinen Ton, den dieses Gerät abspielen kann.',
     codecUnsupported:
       'Dieses Gerät kann {{codec}} nicht dekodieren. Wandle den Clip in H.264 mit AAC-Ton um und importiere ihn erneut.',
     encoderUnsupported:
@@ -100,6 +106,8 @@ export const errors = defineStrings({
     unexpected: 'Das hat nicht geklappt: {{cause}}',
   },
   ja: {
+    clipLimitExceeded: '{{limit}}クリップを超える書き出しにはProが必要です。',
+    audioTrackMissing: 'このファイルには再生できる音声がありません。',
     codecUnsupported: 'この端末では{{codec}}を再生できません。H.264とAAC音声に変換してから読み込んでください。',
     encoderUnsupported:
       'この端末では{{width}} × {{height}}の動画をこの形式で書き出せません。形式か解像度を変更してください。',

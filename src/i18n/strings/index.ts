@@ -21,6 +21,7 @@ export { raw } from './raw';
 export { serverErrors } from './serverErrors';
 export { settings } from './settings';
 export { splitTone } from './splitTone';
+export { studio } from './studio';
 export { tabs } from './tabs';
 export { usbCamera } from './usbCamera';
 export { video } from './video';

@@ -7,6 +7,7 @@ export const paywall = defineStrings({
     limits: {
       photoSize: 'Free exports are up to {{limit}} px on the long edge.',
       videoSize: 'Free video exports are up to {{limit}}p.',
+      clipCount: 'A free timeline holds up to {{limit}} clips.',
     },
     fx: {
       halation: 'Halation',
@@ -50,6 +51,7 @@ export const paywall = defineStrings({
     limits: {
       photoSize: 'Las exportaciones gratuitas llegan a {{limit}} px en el lado largo.',
       videoSize: 'Las exportaciones de vídeo gratuitas llegan a {{limit}}p.',
+      clipCount: 'Una línea de tiempo gratuita admite hasta {{limit}} clips.',
     },
     fx: {
       halation: 'Halación',
@@ -93,6 +95,7 @@ export const paywall = defineStrings({
     limits: {
       photoSize: 'Kostenlose Exporte haben bis zu {{limit}} px an der langen Kante.',
       videoSize: 'Kostenlose Videoexporte haben bis zu {{limit}}p.',
+      clipCount: 'Eine kostenlose Timeline fasst bis zu {{limit}} Clips.',
     },
     fx: {
       halation: 'Halation',
@@ -136,6 +139,7 @@ export const paywall = defineStrings({
     limits: {
       photoSize: '無料版の書き出しは長辺{{limit}} pxまでです。',
       videoSize: '無料版の動画の書き出しは{{limit}}pまでです。',
+      clipCount: '無料版のタイムラインは{{limit}}クリップまでです。',
     },
     fx: {
       halation: 'ハレーション',

@@ -1,5 +1,7 @@
 import { CHANNEL_COUNT, toDurationMs, toSampleFrames } from '../../domain/audio/audioFormat';
+import { addSamples, getAudioGain } from '../../domain/audio/audioGain';
 import { AudioResampler } from '../../domain/audio/AudioResampler';
+import { Limiter } from '../../domain/audio/Limiter';
 import { getEndMs, type CompositionAudio } from '../../domain/composition';
 import type { AudioDecoder } from '../../services/VideoCodec';
 import { getDocumentPath } from '../../storage/files';
@@ -13,6 +15,8 @@ interface OpenItem {
 /** Mixes a composition's audio from `startMs` on, for playback and export alike. A decoder is open only while it sounds. */
 export class AudioMixer {
   private readonly openItems = new Map<CompositionAudio, OpenItem>();
+  private readonly voiceItems: CompositionAudio[];
+  private readonly limiter = new Limiter();
   /** The composition time of the next sample frame. */
   private positionFrame: number;
 
@@ -22,6 +26,7 @@ export class AudioMixer {
     startMs: number,
   ) {
     this.positionFrame = toSampleFrames(startMs);
+    this.voiceItems = items.filter(({ track }) => track === 'voice');
   }
 
   /** Returns the samples from the end of the previous read up to the composition time `endMs`. */
@@ -36,11 +41,12 @@ export class AudioMixer {
       if (frameCount <= 0) continue;
       const { resampler } = this.openItems.get(item) ?? (await this.openItem(item, firstFrame));
       const samples = await resampler.readSamples(frameCount);
-      const offset = (firstFrame - startFrame) * CHANNEL_COUNT;
-      for (let index = 0; index < samples.length; index++) output[offset + index] += samples[index] * item.volume;
+      const getGain = (offsetMs: number) => getAudioGain(item, this.voiceItems, toDurationMs(firstFrame) + offsetMs);
+      addSamples(output.subarray((firstFrame - startFrame) * CHANNEL_COUNT), samples, getGain);
       if (itemEndFrame <= endFrame) this.closeItem(item);
     }
     this.positionFrame = endFrame;
+    this.limiter.limitSamples(output);
     return output;
   }
 

@@ -13,7 +13,7 @@ export class AudioClock {
 
   constructor(
     private readonly queue: AudioQueue,
-    private readonly mixer: AudioMixer,
+    private readonly mixer: Pick<AudioMixer, 'readSamplesUntil'>,
     startMs: number,
     private readonly endMs: number,
   ) {

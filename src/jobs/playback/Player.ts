@@ -62,8 +62,11 @@ export class Player {
     if (this.isPlaying) this.play();
   }
 
-  /** Plays to the end of the playback range: from the current time, or from its start if nothing of it lies ahead. */
-  play(): void {
+  /**
+   * Plays to the end of the playback range: from the current time, or from its start if nothing of it lies ahead.
+   * Returns the time from which it plays.
+   */
+  play(): number {
     const { frameRate, durationMs } = this.composition.motion;
     const range = { ...this.range, outMs: Math.min(this.range.outMs, durationMs) };
     const canResume =
@@ -73,6 +76,7 @@ export class Player {
       await this.playWithSound(range, controller);
       if (!controller.signal.aborted) this.seekTo(getFrameTimeMs(getFrameCount(range.outMs, frameRate) - 1, frameRate));
     });
+    return this.timeMs;
   }
 
   pause(): void {
@@ -93,9 +97,9 @@ export class Player {
   close(): void {
     this.proxyController.abort();
     this.commandController.abort();
-    this.commandChain = this.commandChain.then(() => {
-      this.originalReader.close();
-      this.proxyReader.close();
+    this.commandChain = this.commandChain.then(async () => {
+      await this.originalReader.close();
+      await this.proxyReader.close();
     });
   }
 
@@ -122,6 +126,7 @@ export class Player {
       if (controller.signal.aborted) return;
       this.timeMs = timeMs;
       await this.showFrame(this.proxyReader, timeMs);
+      this.proxyReader.prefetchNextClip(this.composition, timeMs);
     };
     const queue = await this.services.audioOutput.openQueue();
     const playback = { composition: this.composition, range, queue, showFrame, controller };
@@ -138,7 +143,7 @@ export class Player {
     const frameIndex = clamp(getFrameIndex(timeMs, frameRate), 0, getFrameCount(durationMs, frameRate) - 1);
     this.listener.onScene(await reader.readScene(this.composition, getFrameTimeMs(frameIndex, frameRate)));
     const idleReader = reader === this.proxyReader ? this.originalReader : this.proxyReader;
-    idleReader.close();
+    await idleReader.close();
   }
 
   private async loadProxy(source: MediaSource): Promise<void> {

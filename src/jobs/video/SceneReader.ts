@@ -12,9 +12,13 @@ import type { RenderResources, SourceImage } from '../../render/frame';
 import type { Scene, SceneClip } from '../../render/scene';
 import type { VideoSource } from '../../render/videoSource';
 import type { AppServices } from '../AppServices';
-import { loadRenderResources } from '../loadRenderResources';
+import { loadClipResources } from '../loadRenderResources';
 import { loadSourceImage } from '../sourceReader';
 import { openVideoTrack, type VideoFile } from './videoTrack';
+
+const PREFETCH_LEAD_MS = 1000;
+/** Hardware decoders are few, and each holds several frames. */
+const MAX_OPEN_MEDIA_COUNT = 3;
 
 export interface SceneReaderOptions {
   getVideoFile: (source: MediaSource) => VideoFile;
@@ -28,12 +32,19 @@ interface ClipMedia {
   close?(): void;
 }
 
+function getActiveTransition(visibleClips: CompositionClip[], timeMs: number): Scene['transition'] {
+  const { transition, timing } = visibleClips.at(1) ?? {};
+  if (!transition || !timing) return undefined;
+  return { ...transition, progress: (timeMs - timing.startMs) / transition.durationMs };
+}
+
 /** Decodes a composition one instant at a time. Media stay open only around the time that is being read. */
 export class SceneReader {
   private readonly openMedia = new Map<string, ClipMedia>();
   private readonly resources = new WeakMap<CompositionClip, RenderResources>();
   /** The media of the previous scene, which is on screen until its successor is ready. */
   private previousKeys: string[] = [];
+  private prefetch?: { key: string; completion: Promise<unknown> };
 
   constructor(
     private readonly services: AppServices,
@@ -44,23 +55,41 @@ export class SceneReader {
   async readScene(composition: MotionComposition, timeMs: number): Promise<Scene> {
     const visibleClips = composition.clips.filter((clip) => isClipVisible(clip, timeMs));
     const keys = visibleClips.map((clip) => this.getMediaKey(clip));
-    this.closeMediaExcept([...this.previousKeys, ...keys]);
+    if (keys.some((key) => !this.previousKeys.includes(key))) await this.finishPrefetch();
+    this.closeMediaExcept([...this.previousKeys, ...keys, this.prefetch?.key]);
     this.previousKeys = keys;
     const clips: SceneClip[] = [];
     for (const clip of visibleClips) clips.push(await this.readClip(composition, clip, timeMs));
-    return { timeMs, clips };
+    return { timeMs, clips, transition: getActiveTransition(visibleClips, timeMs) };
+  }
+
+  /** Starts to open the clip that follows `timeMs` and to decode its first frame, so that playback does not stall at the cut. */
+  prefetchNextClip(composition: MotionComposition, timeMs: number): void {
+    const clip = composition.clips.find(({ timing }) => timing && timing.startMs > timeMs);
+    const startMs = clip?.timing?.startMs ?? Infinity;
+    if (!clip || startMs > timeMs + PREFETCH_LEAD_MS || this.openMedia.size >= MAX_OPEN_MEDIA_COUNT) return;
+    const key = this.getMediaKey(clip);
+    if (this.prefetch || this.openMedia.has(key)) return;
+    // A failure recurs, and is then reported, when the clip is read.
+    this.prefetch = { key, completion: Promise.allSettled([this.readClip(composition, clip, startMs)]) };
   }
 
   /** Closes all media. A later `readScene` opens them again. */
-  close(): void {
+  async close(): Promise<void> {
+    await this.finishPrefetch();
     this.closeMediaExcept([]);
+  }
+
+  private async finishPrefetch(): Promise<void> {
+    await this.prefetch?.completion;
+    this.prefetch = undefined;
   }
 
   private getMediaKey({ id, source }: CompositionClip): string {
     return `${id} ${source.video ? this.options.getVideoFile(source).path : source.sourceUri}`;
   }
 
-  private closeMediaExcept(keptKeys: string[]): void {
+  private closeMediaExcept(keptKeys: (string | undefined)[]): void {
     for (const [key, media] of this.openMedia) {
       if (keptKeys.includes(key)) continue;
       media.close?.();
@@ -77,7 +106,7 @@ export class SceneReader {
     const key = this.getMediaKey(clip);
     const media = this.openMedia.get(key) ?? (await this.openClipMedia(clip));
     this.openMedia.set(key, media);
-    const resources = this.resources.get(clip) ?? (await loadRenderResources(this.services, clip.editStack));
+    const resources = this.resources.get(clip) ?? (await loadClipResources(this.services, composition, clip));
     this.resources.set(clip, resources);
 
     const { frameRate, durationMs } = composition.motion;

@@ -73,7 +73,7 @@ export async function renderVideo(services: AppServices, request: VideoRequest):
     await writeTracks(services, request, writer, reader, mixer);
     await writer.finishFile();
   } finally {
-    reader.close();
+    await reader.close();
     mixer.close();
     writer.close();
   }

@@ -1,6 +1,6 @@
 import { CAMERA_ENCODINGS, type CameraEncodingId } from '../../../domain/color/cameraEncodings';
 import { invertMatrix, mapVector, transposeMatrix } from '../../../domain/color/matrix';
-import { isOperationActive, type Frame, type LutTexture } from '../../frame';
+import { isOperationActive, type Frame, type LookTextures, type LutTexture } from '../../frame';
 import type { GradeStage } from '../../gradeStage';
 import { createImageShader } from '../../image';
 import type { ShaderCode } from '../../shader';
@@ -15,15 +15,15 @@ interface ColorExpression extends Required<ShaderCode> {
 }
 
 /** Returns the image as the LUT expects it. Undoing the scene rendering keeps the effect of the earlier operations. */
-function getLutInput(inputEncoding: CameraEncodingId | undefined): ColorExpression {
+function getLutInput(name: string, inputEncoding: CameraEncodingId | undefined): ColorExpression {
   'worklet';
   if (!inputEncoding) return { uniforms: {}, children: {}, definitions: [CHANNELS_SKSL], expression: 'color' };
   const { curve, toRec709 } = CAMERA_ENCODINGS[inputEncoding];
   return {
-    uniforms: { lookFromRec709: transposeMatrix(invertMatrix(toRec709)).flat() },
+    uniforms: { [`${name}FromRec709`]: transposeMatrix(invertMatrix(toRec709)).flat() },
     children: {},
     definitions: [CHANNELS_SKSL, SCENE_RENDERING_SKSL, CAMERA_CURVE_SKSL[curve]],
-    expression: `${curve}Encode(lookFromRec709 * recoverScene(decodeSrgb(color)))`,
+    expression: `${curve}Encode(${name}FromRec709 * recoverScene(decodeSrgb(color)))`,
   };
 }
 
@@ -49,17 +49,28 @@ function appendLookup(
   };
 }
 
+/** `name` prefixes the stage's uniforms, so that a shader can hold two looks. */
+function createLutStage(name: string, look: LookTextures, strength: number): GradeStage {
+  'worklet';
+  const shaped = appendLookup(getLutInput(name, look.inputEncoding), look.shaper, `${name}Shaper`, getShaperSksl);
+  const { expression, ...code } = appendLookup(shaped, look.cube, `${name}Cube`, getCubeSksl);
+  return {
+    ...code,
+    uniforms: { ...code.uniforms, [`${name}Strength`]: strength / 100 },
+    encoding: 'display',
+    statement: `color = mix(saturate(color), saturate(${expression}), ${name}Strength);`,
+  };
+}
+
 export function createLookStage(frame: Frame): GradeStage | null {
   'worklet';
   const { look } = frame.resources;
   const { lookId, lookStrength } = frame.editStack;
   if (lookId === null || !look || !isOperationActive(frame, 'look', [lookStrength])) return null;
-  const shaped = appendLookup(getLutInput(look.inputEncoding), look.shaper, 'lookShaper', getShaperSksl);
-  const { expression, ...code } = appendLookup(shaped, look.cube, 'lookCube', getCubeSksl);
-  return {
-    ...code,
-    uniforms: { ...code.uniforms, lookStrength: lookStrength / 100 },
-    encoding: 'display',
-    statement: `color = mix(saturate(color), saturate(${expression}), lookStrength);`,
-  };
+  return createLutStage('look', look, lookStrength);
+}
+
+export function createSharedLookStage({ resources: { sharedLook } }: Frame): GradeStage | null {
+  'worklet';
+  return sharedLook ? createLutStage('sharedLook', sharedLook, sharedLook.strength) : null;
 }

@@ -1,0 +1,72 @@
+import { useCallback, useMemo, useState } from 'react';
+import { useSharedValue } from 'react-native-reanimated';
+import { useRootNavigation } from '../../context/routes';
+import { useServices } from '../../context/services';
+import { useTier } from '../../context/tier';
+import type { EditStack } from '../../domain/editStack/editStack';
+import type { History } from '../../domain/history';
+import type { Project } from '../../domain/project';
+import { getMaxClipCount } from '../../domain/tier';
+import { createTimelineComposition } from '../../domain/timeline/timelineComposition';
+import { getTimelineItems } from '../../domain/timeline/timelineItems';
+import { usePlayer } from '../../editing/playback/usePlayer';
+import { useAutosavedHistory } from '../../editing/session/useAutosavedHistory';
+import { ClipEditor } from '../../editing/workspace/ClipEditor';
+import { saveEditHistory } from '../../storage/projectRepository';
+import { StudioLayout } from './StudioLayout';
+import { StudioContext, type StudioMode, type StudioSession } from './StudioSession';
+
+/** Holds a timeline's history, player and selection. */
+export function TimelineEditor({ project, initialHistory }: { project: Project; initialHistory: History<EditStack> }) {
+  const services = useServices();
+  const navigation = useRootNavigation();
+  const limit = getMaxClipCount(useTier());
+  const saveHistory = useCallback(
+    (history: History<EditStack>) => saveEditHistory(services, project.id, history),
+    [services, project.id],
+  );
+  const controls = useAutosavedHistory(initialHistory, saveHistory);
+  const [selectedId, selectItem] = useState<string>();
+  const [mode, setMode] = useState<StudioMode>('tracks');
+  const playheadMs = useSharedValue(0);
+
+  const editStack = controls.history.present;
+  const items = useMemo(() => getTimelineItems(editStack), [editStack]);
+  // The microphone must not pick up the timeline's own sound.
+  const isSilent = mode === 'voiceover';
+  const composition = useMemo(
+    () => ({ ...createTimelineComposition(editStack), ...(isSilent && { audioItems: [] }) }),
+    [editStack, isSilent],
+  );
+  const playerState = usePlayer(composition);
+
+  const editTimeline: StudioSession['editTimeline'] = (getChanges) =>
+    controls.updateDocument((latestStack) => {
+      const changes = getChanges(latestStack);
+      if (!changes.clips || changes.clips.length <= Math.max(limit, latestStack.clips.length)) return changes;
+      navigation.navigate('Paywall', { reason: { kind: 'clipCount', limit } });
+      return {};
+    });
+
+  const selectedItem = items.find(({ id }) => id === selectedId);
+  const selectedClip = editStack.clips.find(({ id }) => id === selectedId);
+  if (mode === 'grade' && selectedClip)
+    return <ClipEditor clip={selectedClip} controls={controls} onClose={() => setMode('tracks')} />;
+  return (
+    <StudioContext
+      value={{
+        ...playerState,
+        editStack,
+        composition,
+        items,
+        playheadMs,
+        selectedItem,
+        selectItem,
+        setMode,
+        editTimeline,
+      }}
+    >
+      <StudioLayout project={project} controls={controls} mode={mode} />
+    </StudioContext>
+  );
+}

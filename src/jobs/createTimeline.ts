@@ -1,0 +1,29 @@
+import { createClip } from '../domain/editStack/createClip';
+import { NEUTRAL_EDIT_STACK, type Clip } from '../domain/editStack/editStack';
+import type { Project } from '../domain/project';
+import { describeComposition } from '../domain/projectComposition';
+import { createTimelineComposition } from '../domain/timeline/timelineComposition';
+import { UserError } from '../domain/userError';
+import { createProject, getStoredProject } from '../storage/projectRepository';
+import type { Storage } from '../storage/Storage';
+
+/** Returns a clip, with the project's current grade, for each photo and video among `projectIds`. */
+export async function loadProjectClips(storage: Storage, projectIds: string[]): Promise<Clip[]> {
+  const clips: Clip[] = [];
+  for (const projectId of projectIds) {
+    const { project, history } = await getStoredProject(storage, projectId);
+    if (!history) throw new UserError('editStackTooNew');
+    if (project.sourceUri !== '') clips.push(createClip(project, history.present));
+  }
+  return clips;
+}
+
+export function createTimeline(
+  storage: Storage,
+  { name, folderId }: Pick<Project, 'name' | 'folderId'>,
+  clips: Clip[],
+): Promise<Project> {
+  const editStack = { ...NEUTRAL_EDIT_STACK, clips };
+  const source = describeComposition(createTimelineComposition(editStack));
+  return createProject(storage, { ...source, name, folderId, type: 'timeline', metadata: {} }, editStack);
+}
