@@ -14,13 +14,13 @@ export interface ProjectStepper {
 export function useProjectStepper({ route, navigation }: ScreenProps<'Editor'>): ProjectStepper {
   const services = useServices();
   const { projectId, filter } = route.params;
-  const projectIds = useAsync(useCallback(() => getProjectIds(services, filter ?? {}), [services, filter])).value ?? [];
-  const index = projectIds.indexOf(projectId);
-  const hasProject = (offset: number) => index >= 0 && index + offset >= 0 && index + offset < projectIds.length;
+  const projectIds = useAsync(useCallback(() => getProjectIds(services, filter ?? {}), [services, filter])).value;
+  const getAdjacentId = (offset: number) => projectIds?.[projectIds.indexOf(projectId) + offset];
   return {
-    hasProject,
+    hasProject: (offset) => getAdjacentId(offset) !== undefined,
     stepToProject(offset) {
-      if (hasProject(offset)) navigation.setParams({ projectId: projectIds[index + offset] });
+      const adjacentId = getAdjacentId(offset);
+      if (adjacentId) navigation.setParams({ projectId: adjacentId });
     },
   };
 }
