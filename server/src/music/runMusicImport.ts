@@ -1,6 +1,6 @@
 import { pino } from 'pino';
 import { parseMusicConfig } from '../config';
-import { connectDatabase } from '../database/database';
+import { createDatabase, createPool } from '../database/database';
 import { migrateDatabase } from '../database/migrateDatabase';
 import { importMusicDirectory } from './importMusicDirectory';
 
@@ -11,7 +11,7 @@ export async function runMusicImport(
 ): Promise<void> {
   if (sourceDirectory === undefined) throw new Error('Usage: npm run import-music --workspace server -- DIRECTORY');
   const config = parseMusicConfig(environment);
-  const database = connectDatabase(config.DATABASE_URL, pino());
+  const database = createDatabase(createPool(config.DATABASE_URL, pino()));
   try {
     await migrateDatabase(database);
     const { importedCount, failures } = await importMusicDirectory(database, config.MUSIC_DIRECTORY, sourceDirectory);

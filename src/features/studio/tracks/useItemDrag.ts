@@ -31,7 +31,8 @@ export function useItemDrag(item: TimelineItem, part: ItemEdge | 'whole', points
   }
 
   const gesture = usePanGesture({
-    ...(part === 'whole' ? { activateAfterLongPress: HOLD_DURATION_MS } : { minDistance: 1 }),
+    activateAfterLongPress: part === 'whole' ? HOLD_DURATION_MS : undefined,
+    minDistance: part === 'whole' ? undefined : 1,
     onActivate: () => {
       'worklet';
       scheduleOnRN(playTick);
