@@ -1,11 +1,7 @@
-import { registerAacEncoder } from '@mediabunny/aac-encoder';
-import { AudioSample, AudioSampleSource, BufferTarget, Mp4OutputFormat, Output, Quality } from 'mediabunny';
 import { CHANNEL_COUNT, SAMPLE_RATE } from '../../src/domain/audio/audioFormat';
 import type { CatalogEntry } from './starterCatalog';
 
 const BIT_RATE = 160_000;
-
-registerAacEncoder();
 
 /** Synthesizes an entry as an M4A file with the tags that the server's import command reads. */
 export async function encodeAudioFile({
@@ -15,6 +11,10 @@ export async function encodeAudioFile({
   license,
   synthesize,
 }: CatalogEntry): Promise<ArrayBuffer> {
+  // The encoder is an ES module, and registers itself only with the ES module build of mediabunny.
+  const { AudioSample, AudioSampleSource, BufferTarget, Mp4OutputFormat, Output, Quality, canEncodeAudio } =
+    await import('mediabunny');
+  if (!(await canEncodeAudio('aac'))) (await import('@mediabunny/aac-encoder')).registerAacEncoder();
   const output = new Output({ format: new Mp4OutputFormat(), target: new BufferTarget() });
   const source = new AudioSampleSource({ codec: 'aac', quality: new Quality({ bitrate: BIT_RATE }) });
   output.addAudioTrack(source);
