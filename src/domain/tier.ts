@@ -1,5 +1,6 @@
 import { findAsset, type Asset } from './asset';
 import { getAssetIds, type EditChanges, type EditStack } from './editStack/editStack';
+import { isFxActive, type FxType } from './editStack/fx';
 import { UserError } from './userError';
 import type { VideoResolution } from './video/videoExport';
 
@@ -36,15 +37,23 @@ function isPremiumAsset(assetId: string | null): boolean {
   return findAsset(assetId)?.premium ?? false;
 }
 
+function isPremiumFx(type: FxType): boolean {
+  return PREMIUM_FX_TYPES.some((premiumType) => premiumType === type);
+}
+
 export function isAssetLocked(tier: Tier, assetId: string): boolean {
   return tier === 'free' && isPremiumAsset(assetId);
+}
+
+export function isFxLocked(tier: Tier, type: FxType): boolean {
+  return tier === 'free' && isPremiumFx(type);
 }
 
 /** Lists, once each, the premium items that `edits` use: whole edit stacks, or parts such as a timeline's shared look. */
 export function getPremiumItems(edits: EditChanges[]): PremiumItem[] {
   const assets = [...new Set(edits.flatMap(getAssetIds))].flatMap((id) => findAsset(id) ?? []);
   const clipEdits = edits.flatMap(({ clips = [] }) => clips.map((clip) => clip.editStack));
-  const fxTypes = new Set([...edits, ...clipEdits].flatMap(({ fx = [] }) => fx.map(({ type }) => type)));
+  const fxTypes = new Set([...edits, ...clipEdits].flatMap(({ fx = [] }) => fx.filter(isFxActive).map(({ type }) => type)));
   return [
     ...assets.filter((asset) => asset.premium).map(({ kind, id, name }) => ({ kind, id, name })),
     ...PREMIUM_FX_TYPES.filter((type) => fxTypes.has(type)).map((id) => ({ kind: 'fx' as const, id })),
@@ -56,7 +65,7 @@ export function removePremiumItems(editStack: EditStack): EditStack {
     ...editStack,
     clips: editStack.clips.map((clip) => ({ ...clip, editStack: removePremiumItems(clip.editStack) })),
     lookId: isPremiumAsset(editStack.lookId) ? null : editStack.lookId,
-    fx: editStack.fx.filter(({ type }) => PREMIUM_FX_TYPES.every((premiumType) => premiumType !== type)),
+    fx: editStack.fx.filter(({ type }) => !isPremiumFx(type)),
     layers: editStack.layers.filter((layer) => !isPremiumAsset(layer.assetId)),
   };
 }
