@@ -53,7 +53,9 @@ export function isFxLocked(tier: Tier, type: FxType): boolean {
 export function getPremiumItems(edits: EditChanges[]): PremiumItem[] {
   const assets = [...new Set(edits.flatMap(getAssetIds))].flatMap((id) => findAsset(id) ?? []);
   const clipEdits = edits.flatMap(({ clips = [] }) => clips.map((clip) => clip.editStack));
-  const fxTypes = new Set([...edits, ...clipEdits].flatMap(({ fx = [] }) => fx.filter(isFxActive).map(({ type }) => type)));
+  const fxTypes = new Set(
+    [...edits, ...clipEdits].flatMap(({ fx = [] }) => fx.filter(isFxActive).map(({ type }) => type)),
+  );
   return [
     ...assets.filter((asset) => asset.premium).map(({ kind, id, name }) => ({ kind, id, name })),
     ...PREMIUM_FX_TYPES.filter((type) => fxTypes.has(type)).map((id) => ({ kind: 'fx' as const, id })),

@@ -7,7 +7,7 @@ export function decodeVideoFile(page, bytes, timesSeconds) {
         await new OfflineAudioContext(1, 1, 8000).decodeAudioData(await blob.arrayBuffer())
       ).getChannelData(0);
       const levels = Array.from({ length: samples.length / 800 }, (_value, index) =>
-        Math.max(...samples.subarray(index * 800, (index + 1) * 800)),
+        Math.max(...samples.subarray(index * 800, (index + 1) * 800).map(Math.abs)),
       );
 
       const video = Object.assign(document.createElement('video'), { src: URL.createObjectURL(blob) });

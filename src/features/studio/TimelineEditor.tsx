@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 import { useRootNavigation } from '../../context/routes';
 import { useServices } from '../../context/services';
@@ -39,6 +39,8 @@ export function TimelineEditor({ project, initialHistory }: { project: Project; 
     [editStack, isSilent],
   );
   const playerState = usePlayer(composition);
+  const { durationMs } = composition.motion;
+  useEffect(() => playheadMs.set(Math.min(playheadMs.get(), durationMs)), [playheadMs, durationMs]);
 
   const editTimeline: StudioSession['editTimeline'] = (getChanges) =>
     controls.updateDocument((latestStack) => {
