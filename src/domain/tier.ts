@@ -8,6 +8,7 @@ export type Tier = 'free' | 'pro';
 
 export const FREE_PHOTO_MAX_EDGE = 2048;
 
+const FREE_MAX_CLIP_COUNT = 3;
 const PREMIUM_FX_TYPES = ['halation', 'gate', 'leak', 'fisheye', 'prism', 'vhs'] as const;
 
 /** Something that anyone may preview and only a Pro user may export. */
@@ -25,6 +26,11 @@ export function getMaxPhotoEdge(tier: Tier): number {
 
 export function getMaxVideoResolution(tier: Tier): VideoResolution {
   return tier === 'pro' ? 2160 : 1080;
+}
+
+/** Returns the number of clips that a timeline of `tier` may hold. */
+export function getMaxClipCount(tier: Tier): number {
+  return tier === 'pro' ? Infinity : FREE_MAX_CLIP_COUNT;
 }
 
 function isPremiumAsset(assetId: string | null): boolean {
@@ -47,7 +53,9 @@ export function isFxLocked(tier: Tier, type: FxType): boolean {
 export function getPremiumItems(edits: EditChanges[]): PremiumItem[] {
   const assets = [...new Set(edits.flatMap(getAssetIds))].flatMap((id) => findAsset(id) ?? []);
   const clipEdits = edits.flatMap(({ clips = [] }) => clips.map((clip) => clip.editStack));
-  const fxTypes = new Set([...edits, ...clipEdits].flatMap(({ fx = [] }) => fx.filter(isFxActive).map(({ type }) => type)));
+  const fxTypes = new Set(
+    [...edits, ...clipEdits].flatMap(({ fx = [] }) => fx.filter(isFxActive).map(({ type }) => type)),
+  );
   return [
     ...assets.filter((asset) => asset.premium).map(({ kind, id, name }) => ({ kind, id, name })),
     ...PREMIUM_FX_TYPES.filter((type) => fxTypes.has(type)).map((id) => ({ kind: 'fx' as const, id })),
