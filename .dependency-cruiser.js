@@ -16,6 +16,7 @@ const PHONE_ONLY_PACKAGES = [
   '@react-native-documents/picker',
   '@sayem314/react-native-keep-awake',
   'react-native-audio-api',
+  'react-native-fast-tflite',
   'react-native-haptic-feedback',
   'react-native-iap',
   'react-native-keychain',

@@ -9,6 +9,7 @@ runMain(async () => {
   const { result } = concurrently([
     { name: 'server', command: 'tsx server/dev/main.ts' },
     { name: 'assets', command: 'tsx dev/commands/generateServerAssets.ts' },
+    { name: 'models', command: 'tsx dev/commands/installModels.ts' },
     { name: 'preview', command: 'tsx dev/commands/startPreview.ts' },
     { name: 'metro', command: `react-native start --no-interactive --port ${metroPort}` },
   ]);

@@ -7,6 +7,7 @@ const projectRoot = path.resolve(__dirname, '../..');
 /** URL prefixes, and the directories that they serve. */
 const STATIC_DIRECTORIES = [
   ['/bundled/', path.join(projectRoot, 'assets')],
+  ['/models/', path.resolve(projectRoot, process.env.MODELS_DIRECTORY ?? 'models')],
   ['/samples/', path.join(projectRoot, 'dev/samples')],
   ['/vendor/', path.join(projectRoot, 'node_modules')],
 ];

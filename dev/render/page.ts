@@ -2,6 +2,8 @@
 import { ASSET_CATALOG } from '../../src/domain/asset';
 import { createVideoComposition } from '../../src/domain/composition';
 import { parseEditStack, type EditStack } from '../../src/domain/editStack/editStack';
+import { isSegmentedKind } from '../../src/domain/editStack/selection';
+import { getSelectionChanges, getSelections } from '../../src/domain/editStack/stackSelections';
 import { getUserLookId } from '../../src/domain/look';
 import { DEFAULT_PHOTO_EXPORT_SETTINGS, PHOTO_FORMATS, type PhotoFormat } from '../../src/domain/photoExport';
 import type { Project } from '../../src/domain/project';
@@ -15,6 +17,7 @@ import { createPhotoExportTask } from '../../src/jobs/exportPhoto';
 import { createVideoExportTask } from '../../src/jobs/exportVideo';
 import { importLut } from '../../src/jobs/importLut';
 import { importMedia } from '../../src/jobs/importMedia';
+import { createSegmentedSelection } from '../../src/jobs/selection/createSegmentedSelection';
 import { deleteTemporaryFiles } from '../../src/storage/files';
 import { deleteProjects } from '../../src/storage/projectRepository';
 import { createBrowserServices } from '../standIns/createBrowserServices';
@@ -55,6 +58,17 @@ function createExportTask(
   return createPhotoExportTask(services, { project, editStack, settings, tier });
 }
 
+/** Runs the models for the Subject and Sky selections of `jobStack`, as adding them in the Editor does. */
+async function segmentSelections(services: AppServices, mediaSource: Project, jobStack: EditStack): Promise<EditStack> {
+  let editStack = jobStack;
+  for (const { id, kind } of getSelections(jobStack)) {
+    if (!isSegmentedKind(kind)) continue;
+    const { bitmapUri } = await createSegmentedSelection(services, { mediaSource, editStack }, kind);
+    editStack = { ...editStack, ...getSelectionChanges(editStack, id, { bitmapUri }) };
+  }
+  return editStack;
+}
+
 async function renderJob(services: AppServices, job: RenderJob): Promise<void> {
   await deleteTemporaryFiles(services.fileSystem);
   const look =
@@ -65,7 +79,8 @@ async function renderJob(services: AppServices, job: RenderJob): Promise<void> {
   const project = await importMedia(services, getInputFile());
   try {
     const source = { ...project, sourceEncoding: job.sourceEncoding ?? project.sourceEncoding };
-    const file = await createExportTask(services, job, source, editStack).renderFile({});
+    const segmentedStack = await segmentSelections(services, source, editStack);
+    const file = await createExportTask(services, job, source, segmentedStack).renderFile({});
     await downloadFile(file.path);
   } finally {
     await deleteProjects(services, [project.id]);

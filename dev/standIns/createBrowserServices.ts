@@ -10,6 +10,7 @@ import { browserFileSystem } from './fileSystem';
 import { createBrowserGallery, downloadFile, pickFiles } from './fileTransfer';
 import { openReader } from './imageReader';
 import { createWriter } from './imageWriter';
+import { browserModelRunner } from './modelRunner';
 import { openRawReader } from './rawReader';
 import { browserSecretStore } from './secretStore';
 import { browserVideoCodec } from './video/videoCodec';
@@ -46,6 +47,7 @@ export function createBrowserServices(): Services {
     haptics: { playTick: () => undefined },
     imageCodec: { openReader, createWriter, getEncodableFormats: () => ['jpeg', 'png'] },
     localization: { getPreferredLanguages: () => navigator.languages.map((tag) => new Intl.Locale(tag).language) },
+    modelRunner: browserModelRunner,
     rawDecoder: { openReader: openRawReader },
     secretStore: browserSecretStore,
     shareSheet: { shareFile: downloadFile },

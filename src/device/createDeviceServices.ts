@@ -2,6 +2,7 @@ import { CameraRoll } from '@react-native-camera-roll/camera-roll';
 import * as documents from '@react-native-documents/picker';
 import * as nativeFs from '@dr.pogodin/react-native-fs';
 import { Platform } from 'react-native';
+import { loadTensorflowModel } from 'react-native-fast-tflite';
 import HapticFeedback from 'react-native-haptic-feedback';
 import * as iap from 'react-native-iap';
 import * as keychain from 'react-native-keychain';
@@ -25,6 +26,7 @@ import { createCameraBrowser, createSystemCameraPicker } from './externalCamera'
 import { createFileSystem, toFileUri } from './fileSystem';
 import { createGallery } from './gallery';
 import { requestGalleryAccess } from './galleryAccess';
+import { createModelRunner } from './modelRunner';
 import { retainLatestReader } from './retainLatestReader';
 import { screenLock } from './screenLock';
 import { createSecretStore } from './secretStore';
@@ -52,6 +54,7 @@ export function createDeviceServices(): Services {
     haptics: { playTick: () => HapticFeedback.trigger('selection') },
     imageCodec: NitroModules.createHybridObject<PlatformImageCodec>('PlatformImageCodec'),
     localization: { getPreferredLanguages: () => getLocales().map((locale) => locale.languageCode) },
+    modelRunner: createModelRunner(loadTensorflowModel, nativeFs, fileSystem),
     rawDecoder: retainLatestReader(NitroModules.createHybridObject<PlatformRawDecoder>('PlatformRawDecoder')),
     secretStore: createSecretStore(keychain),
     shareSheet: {

@@ -5,6 +5,8 @@ export type UserErrorCode =
   | 'videoTrackMissing'
   | 'assetFailed'
   | 'assetOffline'
+  | 'modelMissing'
+  | 'noSubjectFound'
   | 'premiumRequired'
   | 'purchasePending'
   | 'serverTimeout'

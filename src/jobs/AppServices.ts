@@ -1,3 +1,4 @@
+import type { SkImage } from '@shopify/react-native-skia';
 import { ApiClient } from '../api/ApiClient';
 import { createEntitlementServer } from '../api/entitlementServer';
 import { Subscription } from '../api/Subscription';
@@ -5,6 +6,7 @@ import { ASSET_CATALOG } from '../domain/asset';
 import { AsyncCache } from '../domain/AsyncCache';
 import type { Lut } from '../domain/lut/lut';
 import type { LutTexture } from '../render/frame';
+import type { Segmentation } from '../render/selection/selectionTextures';
 import type { Services } from '../services/Services';
 import { deleteTemporaryFiles } from '../storage/files';
 import { openDatabase } from '../storage/openDatabase';
@@ -14,15 +16,19 @@ import { createAssetFetcher } from './assets/createAssetFetcher';
 import { RenderQueue } from './RenderQueue';
 
 const LUT_CACHE_CAPACITY = 24;
+const PAINT_CACHE_CAPACITY = 6;
+const SEGMENTATION_CACHE_CAPACITY = 4;
 
 /** The phone's services together with the long-lived objects that the app builds on them. Every job takes it. */
 export interface AppServices extends Services, Storage {
   api: ApiClient;
   assetStore: AssetStore;
   lutCache: AsyncCache<Lut<LutTexture>>;
+  paintCache: AsyncCache<SkImage>;
   /** Renders one proxy at a time, since each holds a hardware decoder and encoder. */
   proxyQueue: RenderQueue;
   renderQueue: RenderQueue;
+  segmentationCache: AsyncCache<Segmentation>;
   subscription: Subscription;
 }
 
@@ -45,8 +51,10 @@ export async function openAppServices(services: Services, catalog = ASSET_CATALO
     assetStore,
     database,
     lutCache: new AsyncCache(LUT_CACHE_CAPACITY),
+    paintCache: new AsyncCache(PAINT_CACHE_CAPACITY),
     proxyQueue: new RenderQueue(),
     renderQueue: new RenderQueue(),
+    segmentationCache: new AsyncCache(SEGMENTATION_CACHE_CAPACITY),
     subscription,
   };
 }

@@ -1,9 +1,11 @@
 import type { EditStack } from '../domain/editStack/editStack';
+import { getSelections } from '../domain/editStack/stackSelections';
 import { getLookInputEncoding, getLutPath, isUserLookId } from '../domain/look';
 import type { RenderResources } from '../render/frame';
 import { createLutTextures } from '../render/operations/look/lutTextures';
 import { getDocumentPath } from '../storage/files';
 import type { AppServices } from './AppServices';
+import { loadSelectionTextures } from './selection/loadSelectionTextures';
 
 function readLutFile({ assetStore, fileSystem }: AppServices, lookId: string): Promise<ArrayBuffer> {
   return isUserLookId(lookId)
@@ -22,5 +24,6 @@ async function loadLook(services: AppServices, lookId: string): Promise<RenderRe
 export async function loadRenderResources(services: AppServices, editStack: EditStack): Promise<RenderResources> {
   return {
     look: editStack.lookId === null ? null : await loadLook(services, editStack.lookId),
+    selections: await loadSelectionTextures(services, getSelections(editStack)),
   };
 }

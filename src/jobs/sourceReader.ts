@@ -43,8 +43,9 @@ export async function loadSourceRegion(
   services: AppServices,
   source: MediaSource,
   sourceRegion: SourceRegion,
+  timeMs = 0,
 ): Promise<SourceImage> {
-  const reader = await openSourceReader(services, source);
+  const reader = await openSourceReader(services, source, timeMs);
   try {
     return await reader.readRegion(sourceRegion);
   } finally {

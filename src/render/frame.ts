@@ -4,6 +4,8 @@ import type { EditStack } from '../domain/editStack/editStack';
 import type { Rect, Size } from '../domain/geometry';
 import type { Lut, LutTableLayout } from '../domain/lut/lut';
 import type { SignalRange } from '../domain/project';
+import type { Stroke } from '../domain/selection/stroke';
+import type { SelectionTextures } from './selection/selectionTextures';
 
 /** `linear` is scene-linear Rec.709 with middle gray at 0.18. */
 export type SourceEncoding = 'srgb' | 'linear' | CameraEncodingId;
@@ -37,9 +39,11 @@ export interface LookTextures extends Lut<LutTexture> {
 /** The files that an edit stack refers to, loaded and ready for the GPU. */
 export interface RenderResources {
   look: LookTextures | null;
+  /** By selection id, so a selection keeps its previous textures while new ones load. */
+  selections: Partial<Record<string, SelectionTextures>>;
 }
 
-export const NO_RENDER_RESOURCES: RenderResources = { look: null };
+export const NO_RENDER_RESOURCES: RenderResources = { look: null, selections: {} };
 
 export type OperationName =
   | 'detail'
@@ -63,6 +67,12 @@ export interface FrameTime {
   frameRate: number;
 }
 
+/** What the Editor tints while it is being edited: a selection of the stack, and strokes that are not stored. */
+export interface Highlight {
+  selectionId: string | null;
+  strokes: Stroke[];
+}
+
 /** Everything that `drawFrame` needs. It is plain data and raster images, so it can be sent to any runtime. */
 export interface Frame {
   /** The size, in output pixels, of the whole cropped frame. */
@@ -74,6 +84,7 @@ export interface Frame {
   resources: RenderResources;
   /** Absent for a still image. */
   time?: FrameTime;
+  highlight?: Highlight;
   /** Operations that stay in the shader at their neutral values, so that dragging their sliders compiles nothing. */
   pinnedOperations?: readonly OperationName[];
 }

@@ -9,6 +9,7 @@ import { createHslStage } from './operations/hsl/hsl';
 import { createLocalDetailStage } from './operations/localDetail/localDetail';
 import { createLocalToneStage } from './operations/localTone/localTone';
 import { createLookStage } from './operations/look/look';
+import { createMaskInputStage, createMasksStage } from './operations/masks/masks';
 import { createSaturationStage } from './operations/saturation/saturation';
 import { createSourceStage } from './operations/source/source';
 import { createSplitToneStage } from './operations/splitTone/splitTone';
@@ -20,6 +21,7 @@ import { SCENE_OPERATIONS } from './sceneOperations';
 const GRADE_OPERATIONS: readonly GradeOperation[] = [
   createSourceStage,
   createDetailStage,
+  createMaskInputStage,
   ...SCENE_OPERATIONS,
   createLocalDetailStage,
   createDehazeStage,
@@ -32,6 +34,7 @@ const GRADE_OPERATIONS: readonly GradeOperation[] = [
   createHslStage,
   createLookStage,
   createSplitToneStage,
+  createMasksStage,
 ];
 
 export function createGradeShader(frame: Frame): SkShader {

@@ -8,7 +8,7 @@ import {
   type SkImage,
   type SkShader,
 } from '@shopify/react-native-skia';
-import type { AffineTransform } from '../domain/affineTransform';
+import { createScaling, type AffineTransform } from '../domain/affineTransform';
 import type { Size } from '../domain/geometry';
 import { disposeAfterFrame } from './renderContext';
 
@@ -50,4 +50,10 @@ export function createImageShader(image: SkImage, sampling: Sampling, transform?
   const { filter, mipmap } = SAMPLING_OPTIONS[sampling];
   const matrix = transform && disposeAfterFrame(Skia.Matrix([...transform, 0, 0, 1]));
   return disposeAfterFrame(image.makeShaderOptions(TileMode.Clamp, TileMode.Clamp, filter, mipmap, matrix));
+}
+
+/** Returns a shader, valid for the current frame scope, of `image` stretched from the origin to `size`. */
+export function createStretchedShader(image: SkImage, { width, height }: Size): SkShader {
+  'worklet';
+  return createImageShader(image, 'linear', createScaling(width / image.width(), height / image.height()));
 }

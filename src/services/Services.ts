@@ -6,6 +6,7 @@ import type { ExternalCamera } from './ExternalCamera';
 import type { FileSystem } from './FileSystem';
 import type { Gallery } from './Gallery';
 import type { ImageCodec } from './ImageCodec';
+import type { ModelRunner } from './ModelRunner';
 import type { PickedFile } from './PickedFile';
 import type { RawDecoder } from './RawDecoder';
 import type { ScreenLock } from './ScreenLock';
@@ -54,6 +55,7 @@ export interface Services {
   haptics: Haptics;
   imageCodec: ImageCodec;
   localization: Localization;
+  modelRunner: ModelRunner;
   rawDecoder: RawDecoder;
   secretStore: SecretStore;
   shareSheet: ShareSheet;

@@ -13,6 +13,7 @@ import type { Services } from '../../src/services/Services';
 import { openDatabase } from '../../src/storage/openDatabase';
 import { createCubeText, invertColor } from '../support/cubeText';
 import { createSolidPng } from '../support/images';
+import { brightnessModelRunner } from './brightnessModelRunner';
 import { createFakeVideoCodec, fakeAudioOutput } from './fakeVideoCodec';
 import { grayRawDecoder } from './grayRawDecoder';
 import { createMemorySecretStore } from './memorySecretStore';
@@ -57,6 +58,7 @@ export function createTestServices(overrides = {}, rootDirectory = createStorage
     haptics: { playTick: jest.fn() },
     imageCodec: sharpImageCodec,
     localization: { getPreferredLanguages: () => ['en'] },
+    modelRunner: brightnessModelRunner,
     rawDecoder: grayRawDecoder,
     secretStore,
     shareSheet: { shareFile: jest.fn(async () => {}) },

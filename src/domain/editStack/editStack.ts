@@ -8,9 +8,10 @@ import { createRangeField, nullableStringField } from './fields';
 import { fxSchema } from './fx';
 import { HSL_BANDS, hslSchema } from './hsl';
 import { layerSchema } from './layer';
-import { maskSchema } from './mask';
+import { maskSchema, MAX_MASK_COUNT } from './mask';
 import { sourceOverrideSchema } from './sourceOverride';
 import { splitToneSchema } from './splitTone';
+import { getSelections } from './stackSelections';
 import { timelineSchema } from './timeline';
 import { trimSchema } from './trim';
 
@@ -26,7 +27,7 @@ const editFieldsSchema = v.strictObject({
   lookId: nullableStringField,
   lookStrength: createRangeField(0, 100, 100),
   splitTone: v.optional(splitToneSchema, {}),
-  masks: v.optional(v.array(maskSchema), []),
+  masks: v.optional(v.pipe(v.array(maskSchema), v.maxLength(MAX_MASK_COUNT)), []),
   fx: v.optional(v.array(fxSchema), []),
   layers: v.optional(v.array(layerSchema), []),
   crop: v.optional(cropSchema, {}),
@@ -72,7 +73,7 @@ export function getReferencedPaths({ lookId, masks = [], layers = [], clips = []
     ...clips.flatMap(({ source, editStack }) => [source.sourceUri, source.rawUri, ...getReferencedPaths(editStack)]),
     ...(timeline?.audioItems ?? []).map((item) => item.sourceUri),
     lookId && isUserLookId(lookId) ? getLutPath(lookId) : null,
-    ...masks.map((mask) => mask.bitmapUri),
+    ...getSelections({ masks, layers }).flatMap(({ bitmapUri, paintUri }) => [bitmapUri, paintUri]),
     ...layers.map((layer) => layer.occlusionMaskUri),
   ].filter((path) => path !== null);
 }

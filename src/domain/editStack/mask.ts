@@ -1,15 +1,35 @@
 import * as v from 'valibot';
-import { createId } from '../id';
+import type { Size } from '../geometry';
 import { adjustmentsSchema } from './adjustments';
-import { createRangeField, createRangeSchema, nullableStringField } from './fields';
+import { createSelection, selectionSchema, type Selection, type SelectionKind } from './selection';
 
-/** Masks use source coordinates, so a crop does not move them off their object. */
+/** Keeps the grade shader within the uniform and sampler limits of phone GPUs. */
+export const MAX_MASK_COUNT = 12;
+
+/** A fraction of the source's short edge. */
+const INITIAL_RADIUS_FRACTION = 0.35;
+
+const maskAdjustmentsSchema = v.omit(adjustmentsSchema, ['fade', 'vignette', 'sharpening', 'noiseReduction']);
+
+/** A selection with the adjustments that apply inside it. */
 export const maskSchema = v.strictObject({
-  id: v.optional(v.string(), createId),
-  kind: v.picklist(['sky', 'subject', 'colorRange', 'brush', 'linear']),
-  bitmapUri: nullableStringField,
-  hue: v.optional(v.nullable(createRangeSchema(0, 360)), null),
-  tolerance: createRangeField(0, 100, 30),
-  invert: v.optional(v.boolean(), false),
-  adjustments: v.optional(adjustmentsSchema, {}),
+  ...selectionSchema.entries,
+  adjustments: v.optional(maskAdjustmentsSchema, {}),
 });
+
+export type Mask = v.InferOutput<typeof maskSchema>;
+
+export function createMask(selection: Selection): Mask {
+  return v.parse(maskSchema, selection);
+}
+
+/** Returns the selection with which a mask of `kind` starts. A radial one is a centered circle. */
+export function createInitialSelection(kind: SelectionKind, { width, height }: Size): Selection {
+  if (kind !== 'radial') return createSelection({ kind });
+  const radius = INITIAL_RADIUS_FRACTION * Math.min(width, height);
+  return createSelection({
+    kind,
+    start: { x: 0.5, y: 0.5 },
+    end: { x: 0.5 + radius / width, y: 0.5 + radius / height },
+  });
+}

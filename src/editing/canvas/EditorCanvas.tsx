@@ -41,6 +41,7 @@ export function EditorCanvas({ mediaSource, preview, scene, viewSize, onSwipe }:
   const [showsOriginal, setShowsOriginal] = useState(false);
   const { sourceSize } = preview;
   const showsWholeSource = canvasOverlay?.showsWholeSource ?? false;
+  const highlight = canvasOverlay?.highlight;
   const pixelSize = scaleSize(viewSize, PIXEL_RATIO);
   const detailRegion = useDetailRegion({ mediaSource, preview, editStack, viewport: settledViewport, pixelSize });
   const detail = showsWholeSource ? null : detailRegion;
@@ -64,6 +65,7 @@ export function EditorCanvas({ mediaSource, preview, scene, viewSize, onSwipe }:
   const geometry = useDerivedValue(() =>
     getCanvasGeometry(getLayout(liveStack.get().crop, viewport.get()), sourceSize, viewSize),
   );
+  const timeMs = useDerivedValue(() => scene?.get().timeMs ?? 0);
   const picture = useDerivedValue(() => {
     const { crop, ...view } = getLayout(liveStack.get().crop, viewport.get());
     const shownStack = { ...(showsOriginal ? NEUTRAL_EDIT_STACK : liveStack.get()), crop };
@@ -76,6 +78,7 @@ export function EditorCanvas({ mediaSource, preview, scene, viewSize, onSwipe }:
           time: clip?.time,
           editStack: shownStack,
           resources,
+          highlight: highlight && { selectionId: highlight.selectionId, strokes: highlight.strokes?.get() ?? [] },
           pinnedOperations: pinnedOperations.get(),
         };
         drawViewport(canvas, { ...view, frame, detail, pixelSize });
@@ -97,7 +100,7 @@ export function EditorCanvas({ mediaSource, preview, scene, viewSize, onSwipe }:
           {showsOriginal && <CanvasLabel text={t('editor.original')} />}
         </View>
         {canvasOverlay && (
-          <View style={StyleSheet.absoluteFill}>{canvasOverlay.renderContent({ geometry, viewSize })}</View>
+          <View style={StyleSheet.absoluteFill}>{canvasOverlay.renderContent({ geometry, viewSize, timeMs })}</View>
         )}
       </View>
     </GestureDetector>

@@ -3,6 +3,7 @@ import { cropTool } from './crop/cropTool';
 import { curvesTool } from './curves/curvesTool';
 import { hslTool } from './hsl/hslTool';
 import { looksTool } from './looks/looksTool';
+import { masksTool } from './masks/masksTool';
 import { sourceTool } from './source/sourceTool';
 import { splitToneTool } from './splitTone/splitToneTool';
 import type { Tool } from './Tool';
@@ -14,6 +15,7 @@ export const EDITOR_TOOLS: readonly Tool[] = [
   curvesTool,
   hslTool,
   splitToneTool,
+  masksTool,
   cropTool,
   sourceTool,
 ];

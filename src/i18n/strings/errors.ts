@@ -2,6 +2,8 @@ import { defineStrings } from '../defineStrings';
 
 export const errors = defineStrings({
   en: {
+    modelMissing: 'This version of the app was built without the model {{fileName}}.',
+    noSubjectFound: 'No subject found',
     codecUnsupported:
       'This phone cannot decode {{codec}}. Convert the clip to H.264 with AAC sound and import it again.',
     encoderUnsupported:
@@ -34,6 +36,8 @@ export const errors = defineStrings({
     unexpected: 'That did not work: {{cause}}',
   },
   es: {
+    modelMissing: 'Esta versión de la app se creó sin el modelo {{fileName}}.',
+    noSubjectFound: 'No se encontró ningún sujeto',
     codecUnsupported:
       'Este teléfono no puede decodificar {{codec}}. Convierte el clip a H.264 con sonido AAC y vuelve a importarlo.',
     encoderUnsupported:
@@ -66,6 +70,8 @@ export const errors = defineStrings({
     unexpected: 'No se pudo completar: {{cause}}',
   },
   de: {
+    modelMissing: 'Diese Version der App wurde ohne das Modell {{fileName}} erstellt.',
+    noSubjectFound: 'Kein Motiv gefunden',
     codecUnsupported:
       'Dieses Gerät kann {{codec}} nicht dekodieren. Wandle den Clip in H.264 mit AAC-Ton um und importiere ihn erneut.',
     encoderUnsupported:
@@ -100,6 +106,8 @@ export const errors = defineStrings({
     unexpected: 'Das hat nicht geklappt: {{cause}}',
   },
   ja: {
+    modelMissing: 'このバージョンのアプリにはモデル {{fileName}} が含まれていません。',
+    noSubjectFound: '被写体が見つかりません',
     codecUnsupported: 'この端末では{{codec}}を再生できません。H.264とAAC音声に変換してから読み込んでください。',
     encoderUnsupported:
       'この端末では{{width}} × {{height}}の動画をこの形式で書き出せません。形式か解像度を変更してください。',

@@ -15,6 +15,7 @@ export { info } from './info';
 export { library } from './library';
 export { looks } from './looks';
 export { luts } from './luts';
+export { masks } from './masks';
 export { organize } from './organize';
 export { paywall } from './paywall';
 export { raw } from './raw';

@@ -18,7 +18,7 @@ export function getReducedFrame(frame: Omit<Frame, 'size'>, maxEdge: number): Fr
 }
 
 /** Returns the `float3x3` uniform that converts pixels of `frame` to pixels of its `reducedFrame`. */
-export function getReductionMatrix(frame: Frame, reducedFrame: Frame): number[] {
+export function getReductionMatrix(frame: Frame, reducedFrame: Pick<Frame, 'size'>): number[] {
   'worklet';
   const [scaleX, skewX, translateX, skewY, scaleY, translateY] = composeTransforms([
     createScaling(1 / frame.size.width, 1 / frame.size.height),

@@ -10,7 +10,7 @@ import type { AdjustmentGroup } from './adjustmentGroups';
 
 interface AdjustmentSlidersProps {
   groups: readonly AdjustmentGroup[];
-  adjustments: Adjustments;
+  adjustments: Partial<Adjustments>;
   /** A worklet that returns the changes that set the adjustment `name`, wherever `adjustments` is in the stack. */
   getChanges: (editStack: EditStack, name: AdjustmentName, value: number) => EditChanges;
   /** Shown above the sliders of a group. */
@@ -48,7 +48,7 @@ export function AdjustmentSliders({
             key={name}
             {...control}
             label={t(`adjust.${name}`)}
-            value={adjustments[name]}
+            value={adjustments[name] ?? 0}
             formatValue={valueFormats?.[name]}
             getChanges={(editStack, value) => {
               'worklet';

@@ -4,7 +4,7 @@ import { CHANNELS_SKSL } from '../../sksl/color';
 
 // Haze mixes the scene with white: color = mix(scene, 1, veil). The veil is estimated from the darkest channel of the
 // surroundings, after the dark channel prior (He, Sun and Tang, 2009).
-const DEHAZE_SKSL = `
+export const DEHAZE_SKSL = `
 const float MAX_REMOVED_FRACTION = 0.55;
 const float MAX_DARK_CHANNEL_LOSS = 0.9;
 const float2 ADDED_VEIL_RANGE = float2(0.25, 0.55);

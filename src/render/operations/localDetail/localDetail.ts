@@ -25,10 +25,11 @@ float getLocalDetail(float luma, float2 position) {
   return coefficients.y * (luma - coefficients.x);
 }`;
 
-export function usesLocalDetail({ adjustments }: EditStack): boolean {
+export function usesLocalDetail(editStack: EditStack): boolean {
   'worklet';
-  const { highlights, shadows, clarity, dehaze } = adjustments;
-  return [highlights, shadows, clarity, dehaze].some((amount) => amount !== 0);
+  return [editStack, ...editStack.masks].some(({ adjustments: { highlights, shadows, clarity, dehaze } }) =>
+    [highlights, shadows, clarity, dehaze].some((amount) => amount !== 0),
+  );
 }
 
 /**

@@ -3,7 +3,7 @@ import type { GradeStage } from '../../gradeStage';
 import { CHANNELS_SKSL, GAMUT_SKSL } from '../../sksl/color';
 
 // Every amount is from -1 to 1.
-const LOCAL_TONE_SKSL = `
+export const LOCAL_TONE_SKSL = `
 const float ZONE_GAIN = 0.8;
 const float CLARITY_GAIN = 2.0;
 const float SOFTENING_GAIN = 0.75;

@@ -2,7 +2,7 @@ import { isOperationActive, type Frame } from '../../frame';
 import type { GradeStage } from '../../gradeStage';
 import { CHANNELS_SKSL } from '../../sksl/color';
 
-const SATURATION_SKSL = `
+export const SATURATION_SKSL = `
 // The direction from gray toward typical skin, as a unit RGB offset.
 const float3 SKIN_DIRECTION = float3(0.7494, -0.1579, -0.6431);
 const float SKIN_COSINE_THRESHOLD = 0.75;

@@ -3,7 +3,7 @@ import type { GradeStage } from '../../gradeStage';
 import { CHANNELS_SKSL } from '../../sksl/color';
 
 // Every amount is from -1 to 1. Each gain keeps the slope of its curve positive, so their composition is monotonic.
-const TONE_SKSL = `
+export const TONE_SKSL = `
 const float MIDDLE_GRAY_SIGNAL = 0.4614;
 const float CONTRAST_GAIN = 1.15;
 const float ENDPOINT_GAIN = 0.16;

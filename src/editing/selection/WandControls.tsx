@@ -1,0 +1,29 @@
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '../../context/services';
+import type { Selection } from '../../domain/editStack/selection';
+import { storeWandFill } from '../../jobs/selection/refineSelection';
+import { Slider } from '../../ui/slider/Slider';
+import { PERCENT_RANGE } from '../../ui/slider/sliderRange';
+import { usePaintQueue } from './usePaintQueue';
+import { usePointPicker, type PickHandler } from './usePointPicker';
+
+const TOLERANCE_RANGE = { ...PERCENT_RANGE, resetValue: 20 };
+
+export function WandControls({ selection, isErasing }: { selection: Selection; isErasing: boolean }) {
+  const { t } = useTranslation();
+  const services = useServices();
+  const queuePaint = usePaintQueue(selection);
+  const [tolerance, setTolerance] = useState(TOLERANCE_RANGE.resetValue);
+
+  const fillArea = useCallback<PickHandler>(
+    (media, point) =>
+      void queuePaint((latestSelection) =>
+        storeWandFill(services, media, latestSelection, { point, tolerance, isErasing }),
+      ),
+    [services, queuePaint, tolerance, isErasing],
+  );
+  usePointPicker(selection.id, t(isErasing ? 'masks.wandEraseHint' : 'masks.wandAddHint'), fillArea);
+
+  return <Slider label={t('masks.tolerance')} value={tolerance} range={TOLERANCE_RANGE} onCommit={setTolerance} />;
+}

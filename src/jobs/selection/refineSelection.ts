@@ -1,0 +1,47 @@
+import type { Selection } from '../../domain/editStack/selection';
+import type { Size } from '../../domain/geometry';
+import type { Stroke } from '../../domain/selection/stroke';
+import { paintStroke, paintWandFill, WAND_MAX_EDGE, type WandFill } from '../../render/selection/paint';
+import { readEditFile, writeEditFile } from '../../storage/editFiles';
+import type { AppServices } from '../AppServices';
+import { getWholeRegion, runWithSourceFrame, type EditedMedia } from '../sourceFrame';
+
+/** Paint applies before the inversion, so adding to an inverted selection erases paint. */
+function applyInversion<Edit extends { isErasing: boolean }>({ invert }: Selection, edit: Edit): Edit {
+  return { ...edit, isErasing: edit.isErasing !== invert };
+}
+
+async function replacePaint(
+  { fileSystem }: AppServices,
+  { paintUri }: Selection,
+  renderPaint: (png: ArrayBuffer | null) => Promise<ArrayBuffer>,
+): Promise<string> {
+  const png = paintUri === null ? null : await readEditFile(fileSystem, paintUri);
+  return writeEditFile(fileSystem, 'png', await renderPaint(png));
+}
+
+/** Resolves with the `paintUri` that `selection` has after `stroke`. */
+export function storeStroke(
+  services: AppServices,
+  { width, height }: Size,
+  selection: Selection,
+  stroke: Stroke,
+): Promise<string> {
+  return replacePaint(services, selection, (png) =>
+    services.backgroundRuntime.runWorklet(paintStroke, png, { width, height }, applyInversion(selection, stroke)),
+  );
+}
+
+/** Resolves with the `paintUri` that `selection` has after a tap of the magic wand. */
+export function storeWandFill(
+  services: AppServices,
+  media: EditedMedia,
+  selection: Selection,
+  fill: WandFill,
+): Promise<string> {
+  return replacePaint(services, selection, (png) =>
+    runWithSourceFrame(services, media, getWholeRegion(media.mediaSource, WAND_MAX_EDGE), (frame) =>
+      services.backgroundRuntime.runWorklet(paintWandFill, png, frame, applyInversion(selection, fill)),
+    ),
+  );
+}

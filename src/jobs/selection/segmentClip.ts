@@ -1,0 +1,54 @@
+import type { TaskOptions } from '../../domain/async';
+import { resolveTrim } from '../../domain/editStack/trim';
+import { createSegmentationFile, writeSample } from '../../domain/segmentation/segmentationFile';
+import { getSampleTimes, smoothSample } from '../../domain/segmentation/sequence';
+import type { AppServices } from '../AppServices';
+import { loadRenderResources } from '../loadRenderResources';
+import { getWholeRegion, type EditedMedia } from '../sourceFrame';
+import { getVideoProxy } from '../video/createProxy';
+import { readVideoStill } from '../video/readVideoStill';
+import { getOriginalVideoFile, openVideoTrack } from '../video/videoTrack';
+import { segmentFrame, type FrameSegmentation, type SegmentationSettings } from './segmentFrame';
+
+const FRAME_MAX_EDGE = 640;
+
+/** Returns the segmentation file of a clip, or null if the model finds nothing in any frame. */
+export async function segmentClip(
+  services: AppServices,
+  { mediaSource, editStack }: EditedMedia,
+  settings: SegmentationSettings,
+  { signal, onProgress }: TaskOptions,
+): Promise<ArrayBuffer | null> {
+  const { durationMs, video } = mediaSource;
+  if (durationMs === null || !video) throw new Error(`${mediaSource.sourceUri} is not a video`);
+  const times = getSampleTimes(durationMs, video.frameRate, resolveTrim(editStack.trim, durationMs));
+  // Timestamps are rounded, so the exact start of a frame could select the one before it.
+  const halfFrameMs = 500 / video.frameRate;
+  const file = createSegmentationFile({ ...times, gridSize: settings.gridSize });
+  const resources = await loadRenderResources(services, editStack);
+  const proxy = await getVideoProxy(services, mediaSource, signal);
+  const track = await openVideoTrack(services, mediaSource, proxy ?? getOriginalVideoFile(services, mediaSource));
+
+  async function segmentSample(index: number): Promise<FrameSegmentation> {
+    const timeMs = times.startMs + index * times.intervalMs + halfFrameMs;
+    const source = await readVideoStill(services, track, timeMs, getWholeRegion(mediaSource, FRAME_MAX_EDGE));
+    return segmentFrame(services, { source, editStack, resources }, settings).finally(() => source.image.dispose());
+  }
+  const queueSample = (index: number) => services.renderQueue.runTask('export', () => segmentSample(index), signal);
+
+  try {
+    let current = await queueSample(0);
+    let previous = current;
+    let isFound = false;
+    for (let index = 0; index < times.sampleCount; index++) {
+      const next = index + 1 < times.sampleCount ? await queueSample(index + 1) : current;
+      writeSample(file, index, smoothSample(previous.coefficients, current.coefficients, next.coefficients));
+      isFound ||= current.isFound;
+      [previous, current] = [current, next];
+      onProgress?.((index + 1) / times.sampleCount);
+    }
+    return isFound ? file : null;
+  } finally {
+    track.close();
+  }
+}
