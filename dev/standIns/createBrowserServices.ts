@@ -3,14 +3,17 @@ import { urls } from '../../app.json';
 import { yieldToEventLoop } from '../../src/domain/async';
 import type { Services } from '../../src/services/Services';
 import { browserAudioOutput } from './audioOutput';
+import { browserConnectivity } from './connectivity';
 import { createFetchDownloader } from './downloader';
 import { createSampleCamera } from './externalCamera';
 import { createFakeBilling } from './fakeBilling';
+import { createFakeMusicCatalog } from './fakeMusicCatalog';
 import { browserFileSystem } from './fileSystem';
 import { createBrowserGallery, downloadFile, pickFiles } from './fileTransfer';
 import { openReader } from './imageReader';
 import { createWriter } from './imageWriter';
 import { browserModelRunner } from './modelRunner';
+import { browserMicrophone } from './microphone';
 import { openRawReader } from './rawReader';
 import { browserSecretStore } from './secretStore';
 import { browserVideoCodec } from './video/videoCodec';
@@ -21,9 +24,11 @@ declare const DEV_SERVER_URL: string;
 const AUTOSAVE_INTERVAL_MS = 50;
 
 export function createBrowserServices(): Services {
+  const serverUrl = new URLSearchParams(location.search).get('server');
   return {
     audioOutput: browserAudioOutput,
     backgroundRuntime: { runWorklet: (worklet, ...args) => yieldToEventLoop().then(() => worklet(...args)) },
+    connectivity: browserConnectivity,
     createBilling: (server) => createFakeBilling(server, browserSecretStore),
     databaseDriver: {
       filePaths: [],
@@ -48,10 +53,12 @@ export function createBrowserServices(): Services {
     imageCodec: { openReader, createWriter, getEncodableFormats: () => ['jpeg', 'png'] },
     localization: { getPreferredLanguages: () => navigator.languages.map((tag) => new Intl.Locale(tag).language) },
     modelRunner: browserModelRunner,
+    microphone: browserMicrophone,
+    musicCatalog: serverUrl === null ? createFakeMusicCatalog(browserFileSystem) : undefined,
     rawDecoder: { openReader: openRawReader },
     secretStore: browserSecretStore,
     shareSheet: { shareFile: downloadFile },
-    urls: { ...urls, server: new URLSearchParams(location.search).get('server') ?? DEV_SERVER_URL },
+    urls: { ...urls, server: serverUrl ?? DEV_SERVER_URL },
     screenLock: { setKeepAwake: () => undefined },
     videoCodec: browserVideoCodec,
   };

@@ -1,3 +1,4 @@
+import path from 'node:path';
 import * as v from 'valibot';
 
 const MAX_PORT = 65535;
@@ -13,6 +14,9 @@ const serverSchema = v.object({
   SMTP_URL: v.pipe(v.string(), v.regex(/^smtps?:\/\//, 'Expected an smtp:// or smtps:// URL')),
   MAIL_FROM: textSchema,
   ASSETS_DIRECTORY: textSchema,
+  MUSIC_DIRECTORY: textSchema,
+  MODELS_DIRECTORY: v.optional(textSchema, path.join(__dirname, '../../models')),
+  ERASE_WORKER_COUNT: v.optional(v.pipe(integerSchema, v.minValue(1)), '1'),
   PORT: v.optional(v.pipe(integerSchema, v.maxValue(MAX_PORT)), '3000'),
   PROXY_COUNT: v.optional(integerSchema, '0'),
   CORS_ORIGIN: v.optional(textSchema),
@@ -59,4 +63,9 @@ export function parseConfig(environment: Environment): Config {
     apple: hasAnyVariable(appleSchema.entries) ? parseVariables(appleSchema, environment) : undefined,
     google: hasAnyVariable(googleSchema.entries) ? parseVariables(googleSchema, environment) : undefined,
   };
+}
+
+/** Validates only the variables that the music import needs. */
+export function parseMusicConfig(environment: Environment): Pick<Config, 'DATABASE_URL' | 'MUSIC_DIRECTORY'> {
+  return parseVariables(v.pick(serverSchema, ['DATABASE_URL', 'MUSIC_DIRECTORY']), environment);
 }

@@ -5,8 +5,10 @@ import Koa from 'koa';
 import { addAssetRoutes } from './assets/assetRoutes';
 import { addAuthRoutes } from './auth/authRoutes';
 import { addBillingRoutes } from './billing/billingRoutes';
+import { addEraseRoutes } from './erase/eraseRoutes';
 import { addHealthRoutes } from './health/healthRoutes';
 import { handleErrors, logRequests } from './http/middleware';
+import { addMusicRoutes } from './music/musicRoutes';
 import type { ServerServices } from './ServerServices';
 import { addUserRoutes } from './users/userRoutes';
 
@@ -16,7 +18,9 @@ export function createServer(services: ServerServices): Koa {
   addAssetRoutes(router, services);
   addAuthRoutes(router, services);
   addBillingRoutes(router, services);
+  addEraseRoutes(router, services);
   addHealthRoutes(router, services);
+  addMusicRoutes(router, services);
   addUserRoutes(router, services);
 
   // Only the last PROXY_COUNT entries of X-Forwarded-For are trusted, since a client can write the others.

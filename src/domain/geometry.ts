@@ -101,3 +101,13 @@ export function turnSize({ width, height }: Size, degrees: number): Size {
   'worklet';
   return degrees % 180 === 0 ? { width, height } : { width: height, height: width };
 }
+
+/** Returns the smallest rectangle that contains all of `rects`, of which there must be at least one. */
+export function getBoundingRect(rects: Rect[]): Rect {
+  'worklet';
+  const x = Math.min(...rects.map((rect) => rect.x));
+  const y = Math.min(...rects.map((rect) => rect.y));
+  const width = Math.max(...rects.map((rect) => rect.x + rect.width)) - x;
+  const height = Math.max(...rects.map((rect) => rect.y + rect.height)) - y;
+  return { x, y, width, height };
+}

@@ -1,4 +1,6 @@
 export type UserErrorCode =
+  | 'audioTrackMissing'
+  | 'clipLimitExceeded'
   | 'codecUnsupported'
   | 'encoderUnsupported'
   | 'videoTooLarge'
@@ -7,6 +9,7 @@ export type UserErrorCode =
   | 'assetOffline'
   | 'modelMissing'
   | 'noSubjectFound'
+  | 'nothingToErase'
   | 'premiumRequired'
   | 'purchasePending'
   | 'serverTimeout'

@@ -1,12 +1,14 @@
 import type { SkImage } from '@shopify/react-native-skia';
 import { ApiClient } from '../api/ApiClient';
 import { createEntitlementServer } from '../api/entitlementServer';
+import { createMusicCatalog } from '../api/musicCatalog';
 import { Subscription } from '../api/Subscription';
 import { ASSET_CATALOG } from '../domain/asset';
 import { AsyncCache } from '../domain/AsyncCache';
 import type { Lut } from '../domain/lut/lut';
-import type { LutTexture } from '../render/frame';
 import type { Segmentation } from '../render/selection/selectionTextures';
+import type { LutTexture, SourceImage } from '../render/frame';
+import type { MusicCatalog } from '../services/MusicCatalog';
 import type { Services } from '../services/Services';
 import { deleteTemporaryFiles } from '../storage/files';
 import { openDatabase } from '../storage/openDatabase';
@@ -15,16 +17,21 @@ import { AssetStore } from './assets/AssetStore';
 import { createAssetFetcher } from './assets/createAssetFetcher';
 import { RenderQueue } from './RenderQueue';
 
+const FILMSTRIP_CACHE_CAPACITY = 160;
 const LUT_CACHE_CAPACITY = 24;
 const PAINT_CACHE_CAPACITY = 6;
+const PATCH_CACHE_CAPACITY = 64;
 const SEGMENTATION_CACHE_CAPACITY = 4;
 
 /** The phone's services together with the long-lived objects that the app builds on them. Every job takes it. */
 export interface AppServices extends Services, Storage {
   api: ApiClient;
   assetStore: AssetStore;
+  filmstripCache: AsyncCache<SourceImage>;
   lutCache: AsyncCache<Lut<LutTexture>>;
   paintCache: AsyncCache<SkImage>;
+  patchCache: AsyncCache<SkImage>;
+  musicCatalog: MusicCatalog;
   /** Renders one proxy at a time, since each holds a hardware decoder and encoder. */
   proxyQueue: RenderQueue;
   renderQueue: RenderQueue;
@@ -50,8 +57,11 @@ export async function openAppServices(services: Services, catalog = ASSET_CATALO
     api,
     assetStore,
     database,
+    filmstripCache: new AsyncCache(FILMSTRIP_CACHE_CAPACITY),
     lutCache: new AsyncCache(LUT_CACHE_CAPACITY),
     paintCache: new AsyncCache(PAINT_CACHE_CAPACITY),
+    musicCatalog: services.musicCatalog ?? createMusicCatalog(urls.server, downloader),
+    patchCache: new AsyncCache(PATCH_CACHE_CAPACITY),
     proxyQueue: new RenderQueue(),
     renderQueue: new RenderQueue(),
     segmentationCache: new AsyncCache(SEGMENTATION_CACHE_CAPACITY),

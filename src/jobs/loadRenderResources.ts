@@ -1,8 +1,12 @@
+import type { Composition, CompositionClip } from '../domain/composition';
 import type { EditStack } from '../domain/editStack/editStack';
+import { isPatchLayer } from '../domain/editStack/patchLayer';
 import { getSelections } from '../domain/editStack/stackSelections';
 import { getLookInputEncoding, getLutPath, isUserLookId } from '../domain/look';
-import type { RenderResources } from '../render/frame';
+import type { LookTextures, RenderResources } from '../render/frame';
 import { createLutTextures } from '../render/operations/look/lutTextures';
+import { decodeImage } from '../render/png';
+import { readEditFile } from '../storage/editFiles';
 import { getDocumentPath } from '../storage/files';
 import type { AppServices } from './AppServices';
 import { loadSelectionTextures } from './selection/loadSelectionTextures';
@@ -13,17 +17,45 @@ function readLutFile({ assetStore, fileSystem }: AppServices, lookId: string): P
     : assetStore.readBytes(lookId);
 }
 
-async function loadLook(services: AppServices, lookId: string): Promise<RenderResources['look']> {
+async function loadLook(services: AppServices, lookId: string): Promise<LookTextures> {
   const textures = await services.lutCache.getOrLoad(lookId, async () =>
     createLutTextures(await readLutFile(services, lookId)),
   );
   return { ...textures, inputEncoding: getLookInputEncoding(lookId) };
 }
 
+async function loadPatches(
+  { fileSystem, patchCache }: AppServices,
+  { layers }: EditStack,
+): Promise<RenderResources['patches']> {
+  const patches: RenderResources['patches'] = {};
+  for (const { bitmapUri } of layers.filter(isPatchLayer)) {
+    patches[bitmapUri] = await patchCache.getOrLoad(bitmapUri, () =>
+      readEditFile(fileSystem, bitmapUri).then(decodeImage),
+    );
+  }
+  return patches;
+}
+
 /** Does the I/O that `drawFrame` needs for `editStack`. The results are shared, so callers must not dispose them. */
 export async function loadRenderResources(services: AppServices, editStack: EditStack): Promise<RenderResources> {
   return {
     look: editStack.lookId === null ? null : await loadLook(services, editStack.lookId),
+    patches: await loadPatches(services, editStack),
     selections: await loadSelectionTextures(services, getSelections(editStack)),
+  };
+}
+
+/** Returns the resources of a clip's own edit, with the look that its composition puts over every clip. */
+export async function loadClipResources(
+  services: AppServices,
+  { sharedLook }: Composition,
+  clip: CompositionClip,
+): Promise<RenderResources> {
+  const resources = await loadRenderResources(services, clip.editStack);
+  if (!sharedLook?.lookId) return resources;
+  return {
+    ...resources,
+    sharedLook: { ...(await loadLook(services, sharedLook.lookId)), strength: sharedLook.lookStrength },
   };
 }

@@ -1,5 +1,4 @@
 import type { EditStack } from '../domain/editStack/editStack';
-import { limitLongEdge, type Size } from '../domain/geometry';
 import type { MediaSource } from '../domain/project';
 import type { SourceFrame } from '../render/analysis/sourcePixels';
 import type { SourceRegion } from '../render/sourceRegion';
@@ -12,11 +11,6 @@ export interface EditedMedia {
   editStack: EditStack;
   /** The frame of a clip that the user is looking at. By default the first one. */
   timeMs?: number;
-}
-
-export function getWholeRegion(sourceSize: Size, maxEdge: number): SourceRegion {
-  const scaledSize = limitLongEdge(sourceSize, maxEdge);
-  return { scaledSize, region: { x: 0, y: 0, ...scaledSize } };
 }
 
 /** Decodes `sourceRegion` for the duration of `task`, which runs in the render queue. */

@@ -1,8 +1,8 @@
-import { limitLongEdge, toFractionRect } from '../domain/geometry';
+import { toFractionRect } from '../domain/geometry';
 import type { MediaSource } from '../domain/project';
 import type { SourceImage } from '../render/frame';
 import { createRasterImage } from '../render/image';
-import type { SourceRegion } from '../render/sourceRegion';
+import { getWholeRegion, type SourceRegion } from '../render/sourceRegion';
 import { getDocumentPath } from '../storage/files';
 import type { AppServices } from './AppServices';
 import { describeSource } from './describeSource';
@@ -54,7 +54,11 @@ export async function loadSourceRegion(
 }
 
 /** Decodes all of `source` with a long edge of at most `maxEdge` pixels. */
-export function loadSourceImage(services: AppServices, source: MediaSource, maxEdge: number): Promise<SourceImage> {
-  const scaledSize = limitLongEdge(source, maxEdge);
-  return loadSourceRegion(services, source, { scaledSize, region: { x: 0, y: 0, ...scaledSize } });
+export function loadSourceImage(
+  services: AppServices,
+  source: MediaSource,
+  maxEdge: number,
+  timeMs = 0,
+): Promise<SourceImage> {
+  return loadSourceRegion(services, source, getWholeRegion(source, maxEdge), timeMs);
 }

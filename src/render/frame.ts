@@ -39,11 +39,15 @@ export interface LookTextures extends Lut<LutTexture> {
 /** The files that an edit stack refers to, loaded and ready for the GPU. */
 export interface RenderResources {
   look: LookTextures | null;
+  /** By `bitmapUri`. */
+  patches: Partial<Record<string, SkImage>>;
   /** By selection id, so a selection keeps its previous textures while new ones load. */
   selections: Partial<Record<string, SelectionTextures>>;
+  /** The look of the timeline or template that holds the source, with its strength from 0 to 100. */
+  sharedLook?: LookTextures & { strength: number };
 }
 
-export const NO_RENDER_RESOURCES: RenderResources = { look: null, selections: {} };
+export const NO_RENDER_RESOURCES: RenderResources = { look: null, patches: {}, selections: {} };
 
 export type OperationName =
   | 'detail'

@@ -8,8 +8,8 @@ import { createFadeStage } from './operations/fade/fade';
 import { createHslStage } from './operations/hsl/hsl';
 import { createLocalDetailStage } from './operations/localDetail/localDetail';
 import { createLocalToneStage } from './operations/localTone/localTone';
-import { createLookStage } from './operations/look/look';
 import { createMaskInputStage, createMasksStage } from './operations/masks/masks';
+import { createLookStage, createSharedLookStage } from './operations/look/look';
 import { createSaturationStage } from './operations/saturation/saturation';
 import { createSourceStage } from './operations/source/source';
 import { createSplitToneStage } from './operations/splitTone/splitTone';
@@ -35,6 +35,7 @@ const GRADE_OPERATIONS: readonly GradeOperation[] = [
   createLookStage,
   createSplitToneStage,
   createMasksStage,
+  createSharedLookStage,
 ];
 
 export function createGradeShader(frame: Frame): SkShader {

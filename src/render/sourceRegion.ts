@@ -25,6 +25,11 @@ export interface SourceRegion {
   region: Rect;
 }
 
+export function getWholeRegion(sourceSize: Size, maxEdge: number): SourceRegion {
+  const scaledSize = limitLongEdge(sourceSize, maxEdge);
+  return { scaledSize, region: { x: 0, y: 0, ...scaledSize } };
+}
+
 /** Returns the source pixels that `drawFrame` samples for `visibleRect` of a frame of `frameSize`. */
 export function getSourceRegion(
   sourceSize: Size,
@@ -46,6 +51,5 @@ export function getSourceRegion(
 /** Returns the region to decode as `Frame.overview`, or null if `editStack` has no low-resolution pass. */
 export function getOverviewRegion(sourceSize: Size, editStack: EditStack): SourceRegion | null {
   if (!usesLocalDetail(editStack)) return null;
-  const scaledSize = limitLongEdge(sourceSize, OVERVIEW_MAX_EDGE);
-  return { scaledSize, region: { x: 0, y: 0, ...scaledSize } };
+  return getWholeRegion(sourceSize, OVERVIEW_MAX_EDGE);
 }

@@ -37,6 +37,7 @@ export function createTestServices(overrides = {}, rootDirectory = createStorage
   return {
     audioOutput: fakeAudioOutput,
     backgroundRuntime: { runWorklet: async (worklet, ...args) => worklet(...args) },
+    connectivity: { observeIsOnline: () => () => {} },
     createBilling: (server) => createFakeBilling(server, secretStore),
     databaseDriver: {
       filePaths: [databasePath],
@@ -64,6 +65,10 @@ export function createTestServices(overrides = {}, rootDirectory = createStorage
     shareSheet: { shareFile: jest.fn(async () => {}) },
     // Nothing listens on port 0, so the app is offline.
     urls: { server: 'http://127.0.0.1:0', terms: '', privacy: '' },
+    microphone: {
+      requestPermission: async () => true,
+      startRecording: async () => ({ stop: async () => createPickedFile('voiceover.m4a', 'audio') }),
+    },
     screenLock: { setKeepAwake: jest.fn() },
     videoCodec: createFakeVideoCodec(),
     ...overrides,

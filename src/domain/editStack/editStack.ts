@@ -9,6 +9,7 @@ import { fxSchema } from './fx';
 import { HSL_BANDS, hslSchema } from './hsl';
 import { layerSchema } from './layer';
 import { maskSchema, MAX_MASK_COUNT } from './mask';
+import { isPatchLayer } from './patchLayer';
 import { sourceOverrideSchema } from './sourceOverride';
 import { splitToneSchema } from './splitTone';
 import { getSelections } from './stackSelections';
@@ -74,7 +75,7 @@ export function getReferencedPaths({ lookId, masks = [], layers = [], clips = []
     ...(timeline?.audioItems ?? []).map((item) => item.sourceUri),
     lookId && isUserLookId(lookId) ? getLutPath(lookId) : null,
     ...getSelections({ masks, layers }).flatMap(({ bitmapUri, paintUri }) => [bitmapUri, paintUri]),
-    ...layers.map((layer) => layer.occlusionMaskUri),
+    ...layers.map((layer) => (isPatchLayer(layer) ? layer.bitmapUri : layer.occlusionMaskUri)),
   ].filter((path) => path !== null);
 }
 
@@ -83,6 +84,6 @@ export function getAssetIds({ lookId, layers = [], clips = [] }: EditChanges): s
   return [
     ...clips.flatMap((clip) => getAssetIds(clip.editStack)),
     lookId && !isUserLookId(lookId) ? lookId : null,
-    ...layers.flatMap((layer) => [layer.assetId, layer.fontId]),
+    ...layers.flatMap((layer) => (isPatchLayer(layer) ? [] : [layer.assetId, layer.fontId])),
   ].filter((id) => id !== null);
 }

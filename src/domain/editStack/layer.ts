@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { createId } from '../id';
 import { createRangeField, nullableStringField } from './fields';
+import { patchLayerSchema } from './patchLayer';
 
 /** `x` and `y` locate the layer's center in fractions of the cropped frame; `rot` is in degrees. */
 const transformSchema = v.strictObject({
@@ -10,9 +11,9 @@ const transformSchema = v.strictObject({
   rot: v.optional(v.number(), 0),
 });
 
-export const layerSchema = v.strictObject({
+const frameLayerSchema = v.strictObject({
   id: v.optional(v.string(), createId),
-  kind: v.picklist(['overlay', 'text', 'patch']),
+  kind: v.picklist(['overlay', 'text']),
   assetId: nullableStringField,
   text: nullableStringField,
   fontId: nullableStringField,
@@ -25,5 +26,7 @@ export const layerSchema = v.strictObject({
   occlusionMaskUri: nullableStringField,
   transform: v.optional(transformSchema, {}),
 });
+
+export const layerSchema = v.variant('kind', [frameLayerSchema, patchLayerSchema]);
 
 export type Layer = v.InferOutput<typeof layerSchema>;

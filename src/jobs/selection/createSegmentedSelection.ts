@@ -7,10 +7,11 @@ import { PERSON_MODEL, SKY_MODEL, SUBJECT_MODEL } from '../../domain/segmentatio
 import { createSegmentationFile, writeSample } from '../../domain/segmentation/segmentationFile';
 import { STILL_SAMPLE_TIMES } from '../../domain/segmentation/sequence';
 import { UserError } from '../../domain/userError';
+import { getWholeRegion } from '../../render/sourceRegion';
 import { writeEditFile } from '../../storage/editFiles';
 import type { AppServices } from '../AppServices';
 import { runWhileAwake } from '../runWhileAwake';
-import { getWholeRegion, runWithSourceFrame, type EditedMedia } from '../sourceFrame';
+import { runWithSourceFrame, type EditedMedia } from '../sourceFrame';
 import { segmentClip } from './segmentClip';
 import { segmentFrame, type SegmentationSettings } from './segmentFrame';
 

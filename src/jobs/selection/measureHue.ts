@@ -4,8 +4,9 @@ import { mapVector } from '../../domain/color/matrix';
 import { encodeSrgb } from '../../domain/color/srgb';
 import type { Point } from '../../domain/geometry';
 import { readSourceColors } from '../../render/analysis/sourceColors';
+import { getWholeRegion } from '../../render/sourceRegion';
 import type { AppServices } from '../AppServices';
-import { getWholeRegion, runWithSourceFrame, type EditedMedia } from '../sourceFrame';
+import { runWithSourceFrame, type EditedMedia } from '../sourceFrame';
 
 const SOURCE_MAX_EDGE = 512;
 /** Half the side of the averaged area, as a fraction of the source. */

@@ -2,9 +2,10 @@ import type { Selection } from '../../domain/editStack/selection';
 import type { Size } from '../../domain/geometry';
 import type { Stroke } from '../../domain/selection/stroke';
 import { paintStroke, paintWandFill, WAND_MAX_EDGE, type WandFill } from '../../render/selection/paint';
+import { getWholeRegion } from '../../render/sourceRegion';
 import { readEditFile, writeEditFile } from '../../storage/editFiles';
 import type { AppServices } from '../AppServices';
-import { getWholeRegion, runWithSourceFrame, type EditedMedia } from '../sourceFrame';
+import { runWithSourceFrame, type EditedMedia } from '../sourceFrame';
 
 /** Paint applies before the inversion, so adding to an inverted selection erases paint. */
 function applyInversion<Edit extends { isErasing: boolean }>({ invert }: Selection, edit: Edit): Edit {

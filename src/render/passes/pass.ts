@@ -7,7 +7,11 @@ import { drawShader } from '../shader';
  * Returns what `draw` draws as an edge-clamped 8-bit texture of `size`, on the GPU and without a second surface. Skia
  * scales the texture by any local matrix, so use the result as a child shader and convert coordinates in SkSL.
  */
-export function recordPass(size: Size, sampling: 'nearest' | 'linear', draw: (canvas: SkCanvas) => void): SkShader {
+export function renderDrawingPass(
+  draw: (canvas: SkCanvas) => void,
+  size: Size,
+  sampling: 'nearest' | 'linear',
+): SkShader {
   'worklet';
   const bounds = Skia.XYWHRect(0, 0, size.width, size.height);
   const recorder = disposeAfterFrame(Skia.PictureRecorder());
@@ -17,8 +21,7 @@ export function recordPass(size: Size, sampling: 'nearest' | 'linear', draw: (ca
   return disposeAfterFrame(picture.makeShader(TileMode.Clamp, TileMode.Clamp, filter));
 }
 
-/** Returns `shader` as a pass of `size`. */
 export function renderPass(shader: SkShader, size: Size, sampling: 'nearest' | 'linear'): SkShader {
   'worklet';
-  return recordPass(size, sampling, (canvas) => drawShader(canvas, shader, size));
+  return renderDrawingPass((canvas) => drawShader(canvas, shader, size), size, sampling);
 }

@@ -9,6 +9,7 @@ import { getCropTransform } from '../../../domain/editStack/crop';
 import type { Frame } from '../../frame';
 import type { GradeStage } from '../../gradeStage';
 import { createImageShader, type Sampling } from '../../image';
+import { applyPatches } from '../patches/patches';
 import { getDecodeStage } from './decodeSource';
 
 const ALIGNMENT_TOLERANCE = 1e-6;
@@ -39,7 +40,7 @@ function selectSampling(transform: AffineTransform): Sampling {
   return scale < MIN_BILINEAR_SCALE ? 'mipmap' : 'linear';
 }
 
-/** Samples the source through the crop, and decodes it. */
+/** Samples the patched source through the crop, and decodes it. */
 export function createSourceStage(frame: Frame): GradeStage {
   'worklet';
   const transform = getImageTransform(frame);
@@ -48,7 +49,7 @@ export function createSourceStage(frame: Frame): GradeStage {
   const decode = getDecodeStage(frame);
   return {
     ...decode,
-    children: { sourceImage: createImageShader(frame.source.image, sampling, transform) },
+    children: { sourceImage: applyPatches(frame, createImageShader(frame.source.image, sampling, transform)) },
     statement: `color = sourceImage.eval(position).rgb; ${hasExactCodes ? RESTORE_CODE_VALUES : ''} ${decode.statement}`,
   };
 }
