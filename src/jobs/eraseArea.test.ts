@@ -36,6 +36,18 @@ test('a patch replaces only the brushed pixels', async () => {
   expect(renderMiddleRow(await loadFrame(services, media, { layers }))).toEqual(Array(48).fill(60).fill(200, 10, 14));
 });
 
+test('a monochrome look grades the patch as if it were part of the photo', async () => {
+  const png = await createChart(PHOTO_SIZE.width, PHOTO_SIZE.height, (x) =>
+    x >= 10 && x < 14 ? [0, 200, 0] : [60, 60, 60],
+  )
+    .png()
+    .toBuffer();
+  const mediaSource = await importMedia(services, createPickedFile('retouched.png', png));
+  const lookId = 'monochrome/silver';
+  const expectedRow = renderMiddleRow(await loadFrame(services, { mediaSource }, { lookId }));
+  expect(renderMiddleRow(await loadFrame(services, media, { layers, lookId }))).toEqual(expectedRow);
+});
+
 test('an edit keeps the files of its patches', () => {
   expect(getReferencedPaths({ layers })).toEqual([layers[0].bitmapUri]);
 });

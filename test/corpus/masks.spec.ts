@@ -43,3 +43,44 @@ test('no sky is found in the images that have none', async ({ renderFile }) => {
     );
   }
 });
+
+test('on a clip of a moving person, the mask of every frame has an IoU above 0.8', async ({ renderFile }) => {
+  // A labelled person is cut out and moved across half of a landscape in two seconds.
+  const personInputs = ['jpg', 'png'].flatMap((extension) => ['-i', getCorpusPath(`masks/subject/0790.${extension}`)]);
+  const inputs = [
+    '-loop',
+    '1',
+    '-framerate',
+    '30',
+    '-i',
+    'dev/samples/landscape_sunset.jpg',
+    ...personInputs,
+    '-t',
+    '2',
+  ];
+  const overlay = 'overlay=160*t-80:-20';
+  const grayOutput = ['-f', 'rawvideo', '-pix_fmt', 'gray', '-'];
+  const inputPath = test.info().outputPath('person.mp4');
+  runProgram('ffmpeg', [
+    ...inputs,
+    '-filter_complex',
+    `[0]scale=640:360[scene];[1][2]alphamerge[person];[scene][person]${overlay},format=yuv420p`,
+    inputPath,
+  ]);
+  const labels = runProgram('ffmpeg', [
+    ...inputs,
+    '-filter_complex',
+    `color=black:640x360:30[scene];[scene][2]${overlay}`,
+    ...grayOutput,
+  ]);
+  const mattePath = await renderFile({ inputPath, editStack: createMatteEdit({ kind: 'subject' }) }, 'mp4');
+  const mattes = runProgram('ffmpeg', ['-i', mattePath, ...grayOutput]);
+
+  const readFrameMask = (codes, index) =>
+    Array.from(codes.subarray(index * 640 * 360, (index + 1) * 640 * 360), (code) => code > 127);
+  const ious = Array.from({ length: 60 }, (_value, index) =>
+    getIntersectionOverUnion(readFrameMask(labels, index), readFrameMask(mattes, index)),
+  );
+  console.log(`Lowest IoU of ${ious.length} frames: ${Math.min(...ious).toFixed(3)}`);
+  expect(Math.min(...ious)).toBeGreaterThan(0.8);
+});
