@@ -41,27 +41,14 @@ for (const objectName of ['car_redcar', 'car_suv', 'plaza_bike', 'plaza_tower'])
       await readBinaryMask(maskFile),
     ];
     const findIndexes = (predicate) => [...mask.keys()].slice(0, -1).filter(predicate);
-    expect(
-      getMeanDifference(
-        original,
-        erased,
-        findIndexes((index) => mask[index]),
-      ),
-    ).toBeGreaterThan(10);
-    expect(
-      getMeanDifference(
-        erased,
-        erased,
-        findIndexes((index) => mask[index] !== mask[index + 1]),
-        1,
-      ),
-    ).toBeLessThan(10);
-    expect(
-      getMeanDifference(
-        original,
-        erased,
-        findIndexes((index) => !mask[index]),
-      ),
-    ).toBe(0);
+    const inside = findIndexes((index) => mask[index]);
+    const outside = findIndexes((index) => !mask[index]);
+    const outline = findIndexes((index) => mask[index] !== mask[index + 1]);
+    const getOutlineStep = (image) => getMeanDifference(image, image, outline, 1);
+    console.log(getMeanDifference(original, erased, inside), getOutlineStep(erased), getOutlineStep(original));
+    expect(getMeanDifference(original, erased, inside)).toBeGreaterThan(10);
+    // A seam would be a step across the outline that stands out from the photo's own texture there.
+    expect(getOutlineStep(erased)).toBeLessThan(1.5 * getOutlineStep(original));
+    expect(getMeanDifference(original, erased, outside)).toBe(0);
   });
 }

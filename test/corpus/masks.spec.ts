@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { createMatteEdit, getIntersectionOverUnion, readBinaryMask } from '../support/masks';
 import { test } from '../support/rendererTest';
-import { getCorpusPath, listCorpusFiles } from './corpus';
+import { getCorpusPath, listCorpusFiles, runProgram } from './corpus';
 
 test.describe.configure({ timeout: 600_000 });
 

@@ -1,6 +1,7 @@
 import { adjustTool } from './adjust/adjustTool';
 import { cropTool } from './crop/cropTool';
 import { curvesTool } from './curves/curvesTool';
+import { eraserTool } from './eraser/eraserTool';
 import { hslTool } from './hsl/hslTool';
 import { looksTool } from './looks/looksTool';
 import { masksTool } from './masks/masksTool';
@@ -16,6 +17,7 @@ export const EDITOR_TOOLS: readonly Tool[] = [
   hslTool,
   splitToneTool,
   masksTool,
+  eraserTool,
   cropTool,
   sourceTool,
 ];

@@ -1,5 +1,5 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import Contrast from 'lucide-react-native/icons/contrast';
+import SquaresExclude from 'lucide-react-native/icons/squares-exclude';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -60,7 +60,7 @@ export function MaskEditor({ mask, name, onClose }: MaskEditorProps) {
           role="switch"
           aria-checked={invert}
           label={t('masks.invert')}
-          icon={Contrast}
+          icon={SquaresExclude}
           color={invert ? 'accent' : 'text'}
           onPress={() => applyChanges(getSelectionChanges(editStack, id, { invert: !invert }))}
         />
