@@ -2,6 +2,7 @@ import { adjustTool } from './adjust/adjustTool';
 import { cropTool } from './crop/cropTool';
 import { curvesTool } from './curves/curvesTool';
 import { eraserTool } from './eraser/eraserTool';
+import { fxTool } from './fx/fxTool';
 import { hslTool } from './hsl/hslTool';
 import { looksTool } from './looks/looksTool';
 import { masksTool } from './masks/masksTool';
@@ -17,6 +18,7 @@ export const EDITOR_TOOLS: readonly Tool[] = [
   hslTool,
   splitToneTool,
   masksTool,
+  fxTool,
   eraserTool,
   cropTool,
   sourceTool,

@@ -10,6 +10,8 @@ export { editor } from './editor';
 export { eraser } from './eraser';
 export { errors } from './errors';
 export { exporting } from './exporting';
+export { fx } from './fx';
+export { fxPresets } from './fxPresets';
 export { hsl } from './hsl';
 export { importing } from './importing';
 export { info } from './info';
