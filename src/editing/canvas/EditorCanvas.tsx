@@ -69,6 +69,8 @@ export function EditorCanvas({ mediaSource, preview, scene, viewSize, onSwipe }:
   const picture = useDerivedValue(() => {
     const { crop, ...view } = getLayout(liveStack.get().crop, viewport.get());
     const shownStack = { ...(showsOriginal ? NEUTRAL_EDIT_STACK : liveStack.get()), crop };
+    // Effects that move pixels would put the highlight beside the finger.
+    if (highlight) shownStack.fx = [];
     const clip = scene?.get().clips.at(0);
     return recordPixelPicture(viewSize, (canvas) =>
       runInFrameScope(() => {

@@ -13,19 +13,19 @@ import type { CanvasOverlay } from '../canvas/CanvasOverlay';
 import { useEditSession } from '../session/EditSession';
 import { useCanvasOverlay } from '../session/useCanvasOverlay';
 import { BRUSH_SIZE_RANGE, BrushOverlay, type Brush } from './BrushOverlay';
-import { usePaintQueue } from './usePaintQueue';
+import type { QueuePaint } from './usePaintQueue';
 
 interface BrushControlsProps {
   selection: Selection;
+  queuePaint: QueuePaint;
   brush: Brush;
   onBrushChange: (brush: Brush) => void;
 }
 
-export function BrushControls({ selection, brush, onBrushChange }: BrushControlsProps) {
+export function BrushControls({ selection, queuePaint, brush, onBrushChange }: BrushControlsProps) {
   const { t } = useTranslation();
   const services = useServices();
   const { mediaSource } = useEditSession();
-  const queuePaint = usePaintQueue(selection);
   const strokes = useSharedValue<Stroke[]>([]);
   const selectionId = selection.id;
 

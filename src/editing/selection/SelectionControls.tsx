@@ -11,6 +11,7 @@ import { SliderList } from '../tools/SliderList';
 import { BrushControls } from './BrushControls';
 import { DEFAULT_BRUSH } from './BrushOverlay';
 import { SHAPE_CONTROLS } from './shapeControls';
+import { usePaintQueue } from './usePaintQueue';
 import { WandControls } from './WandControls';
 
 const PAINT_MODES = ['brush', 'wand'] as const;
@@ -18,6 +19,7 @@ const PAINT_MODES = ['brush', 'wand'] as const;
 /** Edits any selection of the session's stack, and highlights it on the canvas. Give it the selection's id as its key. */
 export function SelectionControls({ selection }: { selection: Selection }) {
   const { t } = useTranslation();
+  const queuePaint = usePaintQueue(selection);
   const shape = SHAPE_CONTROLS[selection.kind];
   const modes = shape ? [shape.name, ...PAINT_MODES] : PAINT_MODES;
   const [mode, setMode] = useState(modes[0]);
@@ -45,8 +47,10 @@ export function SelectionControls({ selection }: { selection: Selection }) {
       </View>
       <SliderList key={mode}>
         {mode === shape?.name && <shape.Controls selection={selection} />}
-        {mode === 'brush' && <BrushControls selection={selection} brush={brush} onBrushChange={setBrush} />}
-        {mode === 'wand' && <WandControls selection={selection} isErasing={brush.isErasing} />}
+        {mode === 'brush' && (
+          <BrushControls selection={selection} queuePaint={queuePaint} brush={brush} onBrushChange={setBrush} />
+        )}
+        {mode === 'wand' && <WandControls selection={selection} queuePaint={queuePaint} isErasing={brush.isErasing} />}
       </SliderList>
     </>
   );

@@ -5,15 +5,20 @@ import type { Selection } from '../../domain/editStack/selection';
 import { storeWandFill } from '../../jobs/selection/refineSelection';
 import { Slider } from '../../ui/slider/Slider';
 import { PERCENT_RANGE } from '../../ui/slider/sliderRange';
-import { usePaintQueue } from './usePaintQueue';
+import type { QueuePaint } from './usePaintQueue';
 import { usePointPicker, type PickHandler } from './usePointPicker';
 
 const TOLERANCE_RANGE = { ...PERCENT_RANGE, resetValue: 20 };
 
-export function WandControls({ selection, isErasing }: { selection: Selection; isErasing: boolean }) {
+interface WandControlsProps {
+  selection: Selection;
+  queuePaint: QueuePaint;
+  isErasing: boolean;
+}
+
+export function WandControls({ selection, queuePaint, isErasing }: WandControlsProps) {
   const { t } = useTranslation();
   const services = useServices();
-  const queuePaint = usePaintQueue(selection);
   const [tolerance, setTolerance] = useState(TOLERANCE_RANGE.resetValue);
 
   const fillArea = useCallback<PickHandler>(

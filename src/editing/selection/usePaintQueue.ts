@@ -10,8 +10,11 @@ import { useEditSession } from '../session/EditSession';
 /** Resolves with the `paintUri` that `selection` has after one refinement. */
 type StorePaint = (selection: Selection) => Promise<string>;
 
-/** Returns a function that applies refinements in order, each as one undo step. It shows a failure and never rejects. */
-export function usePaintQueue(selection: Selection): (storePaint: StorePaint) => Promise<void> {
+/** Applies refinements in order, each as one undo step. It shows a failure and never rejects. */
+export type QueuePaint = (storePaint: StorePaint) => Promise<void>;
+
+/** The brush and the wand must share one queue, because each refinement builds on the result of the previous one. */
+export function usePaintQueue(selection: Selection): QueuePaint {
   const services = useServices();
   const { showError } = useDialogs();
   const { liveStack, applyChanges } = useEditSession();
