@@ -10,6 +10,7 @@ runMain(async () => {
   const { result } = concurrently([
     { name: 'server', command: 'tsx server/dev/main.ts' },
     { name: 'assets', command: 'tsx dev/commands/generateServerAssets.ts' },
+    { name: 'models', command: 'tsx dev/commands/installModels.ts' },
     {
       name: 'music',
       command: `tsx dev/commands/generateMusic.ts ${MUSIC_SOURCE} && tsx server/dev/importMusic.ts ${MUSIC_SOURCE}`,

@@ -1,3 +1,4 @@
+import path from 'node:path';
 import * as v from 'valibot';
 
 const MAX_PORT = 65535;
@@ -14,6 +15,8 @@ const serverSchema = v.object({
   MAIL_FROM: textSchema,
   ASSETS_DIRECTORY: textSchema,
   MUSIC_DIRECTORY: textSchema,
+  MODELS_DIRECTORY: v.optional(textSchema, path.join(__dirname, '../../models')),
+  ERASE_WORKER_COUNT: v.optional(v.pipe(integerSchema, v.minValue(1)), '1'),
   PORT: v.optional(v.pipe(integerSchema, v.maxValue(MAX_PORT)), '3000'),
   PROXY_COUNT: v.optional(integerSchema, '0'),
   CORS_ORIGIN: v.optional(textSchema),

@@ -5,6 +5,8 @@ import type { FxType } from '../domain/editStack/fx';
 import type { Rect, Size } from '../domain/geometry';
 import type { Lut, LutTableLayout } from '../domain/lut/lut';
 import type { SignalRange } from '../domain/project';
+import type { Stroke } from '../domain/selection/stroke';
+import type { SelectionTextures } from './selection/selectionTextures';
 
 /** `linear` is scene-linear Rec.709 with middle gray at 0.18. */
 export type SourceEncoding = 'srgb' | 'linear' | CameraEncodingId;
@@ -38,11 +40,15 @@ export interface LookTextures extends Lut<LutTexture> {
 /** The files that an edit stack refers to, loaded and ready for the GPU. */
 export interface RenderResources {
   look: LookTextures | null;
+  /** By `bitmapUri`. */
+  patches: Partial<Record<string, SkImage>>;
+  /** By selection id, so a selection keeps its previous textures while new ones load. */
+  selections: Partial<Record<string, SelectionTextures>>;
   /** The look of the timeline or template that holds the source, with its strength from 0 to 100. */
   sharedLook?: LookTextures & { strength: number };
 }
 
-export const NO_RENDER_RESOURCES: RenderResources = { look: null };
+export const NO_RENDER_RESOURCES: RenderResources = { look: null, patches: {}, selections: {} };
 
 export type OperationName =
   | FxType
@@ -67,6 +73,12 @@ export interface FrameTime {
   frameRate: number;
 }
 
+/** What the Editor tints while it is being edited: a selection of the stack, and strokes that are not stored. */
+export interface Highlight {
+  selectionId: string | null;
+  strokes: Stroke[];
+}
+
 /** Everything that `drawFrame` needs. It is plain data and raster images, so it can be sent to any runtime. */
 export interface Frame {
   /** The size, in output pixels, of the whole cropped frame. */
@@ -78,6 +90,7 @@ export interface Frame {
   resources: RenderResources;
   /** Absent for a still image. */
   time?: FrameTime;
+  highlight?: Highlight;
   /** Operations that stay in the shader at their neutral values, so that dragging their sliders compiles nothing. */
   pinnedOperations?: readonly OperationName[];
 }

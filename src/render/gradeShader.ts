@@ -8,6 +8,7 @@ import { createFadeStage } from './operations/fade/fade';
 import { createHslStage } from './operations/hsl/hsl';
 import { createLocalDetailStage } from './operations/localDetail/localDetail';
 import { createLocalToneStage } from './operations/localTone/localTone';
+import { createMaskInputStage, createMasksStage } from './operations/masks/masks';
 import { createLookStage, createSharedLookStage } from './operations/look/look';
 import { createSaturationStage } from './operations/saturation/saturation';
 import { createSourceStage } from './operations/source/source';
@@ -20,6 +21,7 @@ import { SCENE_OPERATIONS } from './sceneOperations';
 const GRADE_OPERATIONS: readonly GradeOperation[] = [
   createSourceStage,
   createDetailStage,
+  createMaskInputStage,
   ...SCENE_OPERATIONS,
   createLocalDetailStage,
   createDehazeStage,
@@ -32,6 +34,7 @@ const GRADE_OPERATIONS: readonly GradeOperation[] = [
   createHslStage,
   createLookStage,
   createSplitToneStage,
+  createMasksStage,
   createSharedLookStage,
 ];
 

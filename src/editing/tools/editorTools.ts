@@ -1,9 +1,11 @@
 import { adjustTool } from './adjust/adjustTool';
 import { cropTool } from './crop/cropTool';
 import { curvesTool } from './curves/curvesTool';
+import { eraserTool } from './eraser/eraserTool';
 import { fxTool } from './fx/fxTool';
 import { hslTool } from './hsl/hslTool';
 import { looksTool } from './looks/looksTool';
+import { masksTool } from './masks/masksTool';
 import { sourceTool } from './source/sourceTool';
 import { splitToneTool } from './splitTone/splitToneTool';
 import type { Tool } from './Tool';
@@ -15,7 +17,9 @@ export const EDITOR_TOOLS: readonly Tool[] = [
   curvesTool,
   hslTool,
   splitToneTool,
+  masksTool,
   fxTool,
+  eraserTool,
   cropTool,
   sourceTool,
 ];

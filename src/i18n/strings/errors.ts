@@ -2,6 +2,9 @@ import { defineStrings } from '../defineStrings';
 
 export const errors = defineStrings({
   en: {
+    nothingToErase: 'Brush over a part of the image first.',
+    modelMissing: 'This version of the app was built without the model {{fileName}}.',
+    noSubjectFound: 'No subject found',
     clipLimitExceeded: 'Exporting more than {{limit}} clips needs Pro.',
     audioTrackMissing: 'This file has no sound that this phone can play.',
     codecUnsupported:
@@ -36,6 +39,9 @@ export const errors = defineStrings({
     unexpected: 'That did not work: {{cause}}',
   },
   es: {
+    nothingToErase: 'Primero pinta sobre una parte de la imagen.',
+    modelMissing: 'Esta versión de la app se creó sin el modelo {{fileName}}.',
+    noSubjectFound: 'No se encontró ningún sujeto',
     clipLimitExceeded: 'Exportar más de {{limit}} clips requiere Pro.',
     audioTrackMissing: 'Este archivo no tiene sonido que este teléfono pueda reproducir.',
     codecUnsupported:
@@ -70,6 +76,9 @@ export const errors = defineStrings({
     unexpected: 'No se pudo completar: {{cause}}',
   },
   de: {
+    nothingToErase: 'Übermale zuerst einen Teil des Bildes.',
+    modelMissing: 'Diese Version der App wurde ohne das Modell {{fileName}} erstellt.',
+    noSubjectFound: 'Kein Motiv gefunden',
     clipLimitExceeded: 'Für den Export von mehr als {{limit}} Clips brauchst du Pro.',
     audioTrackMissing: 'Diese Datei enthält keinen Ton, den dieses Gerät abspielen kann.',
     codecUnsupported:
@@ -106,6 +115,9 @@ export const errors = defineStrings({
     unexpected: 'Das hat nicht geklappt: {{cause}}',
   },
   ja: {
+    nothingToErase: '先に画像の一部を塗ってください。',
+    modelMissing: 'このバージョンのアプリにはモデル {{fileName}} が含まれていません。',
+    noSubjectFound: '被写体が見つかりません',
     clipLimitExceeded: '{{limit}}クリップを超える書き出しにはProが必要です。',
     audioTrackMissing: 'このファイルには再生できる音声がありません。',
     codecUnsupported: 'この端末では{{codec}}を再生できません。H.264とAAC音声に変換してから読み込んでください。',

@@ -2,6 +2,8 @@ import { defineStrings } from '../defineStrings';
 
 export const serverErrors = defineStrings({
   en: {
+    eraseRefused: "Couldn't erase this area",
+    eraserUnavailable: 'The eraser is not available on our server right now. Try again later.',
     unauthorized: 'Your session has ended. Sign in again.',
     invalidCredentials: 'The email or password is not right.',
     invalidCode: 'That code is wrong or has expired. Check it, or ask for a new one.',
@@ -11,6 +13,8 @@ export const serverErrors = defineStrings({
     internal: 'Our server has a problem. Try again later.',
   },
   es: {
+    eraseRefused: 'No se pudo borrar esta zona',
+    eraserUnavailable: 'El borrador no está disponible ahora en nuestro servidor. Inténtalo más tarde.',
     unauthorized: 'Tu sesión ha terminado. Vuelve a iniciar sesión.',
     invalidCredentials: 'El correo o la contraseña no son correctos.',
     invalidCode: 'El código es incorrecto o ha caducado. Revísalo o pide otro.',
@@ -20,6 +24,8 @@ export const serverErrors = defineStrings({
     internal: 'Nuestro servidor tiene un problema. Inténtalo más tarde.',
   },
   de: {
+    eraseRefused: 'Dieser Bereich konnte nicht entfernt werden',
+    eraserUnavailable: 'Der Radierer ist auf unserem Server gerade nicht verfügbar. Versuche es später erneut.',
     unauthorized: 'Deine Sitzung ist abgelaufen. Melde dich erneut an.',
     invalidCredentials: 'E-Mail oder Passwort stimmt nicht.',
     invalidCode: 'Der Code ist falsch oder abgelaufen. Prüfe ihn oder fordere einen neuen an.',
@@ -30,6 +36,8 @@ export const serverErrors = defineStrings({
     internal: 'Unser Server hat ein Problem. Versuche es später erneut.',
   },
   ja: {
+    eraseRefused: 'この範囲は消去できませんでした',
+    eraserUnavailable: '現在サーバーで消しゴムを利用できません。しばらくしてからお試しください。',
     unauthorized: 'セッションが終了しました。もう一度サインインしてください。',
     invalidCredentials: 'メールアドレスまたはパスワードが違います。',
     invalidCode: 'コードが違うか、期限が切れています。確認するか、新しいコードを送信してください。',
