@@ -13,6 +13,7 @@ import { createI18n } from '../../src/i18n/createI18n';
 import { describeError } from '../../src/i18n/describeError';
 import { openAppServices, type AppServices } from '../../src/jobs/AppServices';
 import type { ExportTask } from '../../src/jobs/exportFile';
+import { createLutExportTask } from '../../src/jobs/exportLut';
 import { createPhotoExportTask } from '../../src/jobs/exportPhoto';
 import { createVideoExportTask } from '../../src/jobs/exportVideo';
 import { importLut } from '../../src/jobs/importLut';
@@ -45,6 +46,15 @@ function createExportTask(
   project: Project,
   editStack: EditStack,
 ): ExportTask {
+  if (outputPath.toLowerCase().endsWith('.cube')) {
+    return createLutExportTask(services, {
+      project,
+      editStack,
+      size: 65,
+      includesConversion: editStack.logTo709,
+      tier,
+    });
+  }
   if (project.video && outputPath.toLowerCase().endsWith('.mp4')) {
     const composition = createVideoComposition(project, editStack);
     return createVideoExportTask(services, {

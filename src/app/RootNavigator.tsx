@@ -3,9 +3,11 @@ import { createNativeStackNavigator, type NativeStackNavigationOptions } from '@
 import type { RootRoutes } from '../context/routes';
 import { AccountScreen } from '../features/account/AccountScreen';
 import { EditorScreen } from '../features/editor/EditorScreen';
+import { BatchExportSheet } from '../features/export/BatchExportSheet';
 import { ExportSheet } from '../features/export/ExportSheet';
 import { InfoSheet } from '../features/info/InfoSheet';
 import { ApplyLookSheet } from '../features/library/ApplyLookSheet';
+import { MatchSetSheet } from '../features/library/MatchSetSheet';
 import { LutManagerScreen } from '../features/luts/LutManagerScreen';
 import { PaywallScreen } from '../features/paywall/PaywallScreen';
 import { LicensesScreen } from '../features/settings/LicensesScreen';
@@ -49,6 +51,8 @@ export function RootNavigator() {
         <Stack.Screen name="ApplyLook" component={ApplyLookSheet} options={SHEET_OPTIONS} />
         <Stack.Screen name="Editor" component={EditorScreen} options={WORKSPACE_OPTIONS} />
         <Stack.Screen name="Studio" component={StudioScreen} options={WORKSPACE_OPTIONS} />
+        <Stack.Screen name="MatchSet" component={MatchSetSheet} options={SHEET_OPTIONS} />
+        <Stack.Screen name="BatchExport" component={BatchExportSheet} options={SHEET_OPTIONS} />
         <Stack.Screen name="Export" component={ExportSheet} options={SHEET_OPTIONS} />
         <Stack.Screen name="Info" component={InfoSheet} options={SHEET_OPTIONS} />
         <Stack.Screen name="LutManager" component={LutManagerScreen} />

@@ -27,13 +27,16 @@ export type TabRoutes = {
 
 export type RootRoutes = {
   ApplyLook: { projectIds: string[] };
+  BatchExport: { projectIds: string[] } & ExportGateParams;
   /** `filter` selects the projects that the Editor can step through. */
   Editor: { projectId: string; filter?: ProjectFilter };
   Account: undefined;
-  Export: { projectId: string } & ExportGateParams;
+  /** With `isLut` the project's grade is exported as a .cube file. */
+  Export: { projectId: string; isLut?: boolean } & ExportGateParams;
   Info: { projectId: string };
   Licenses: undefined;
   LutManager: undefined;
+  MatchSet: { projectIds: string[] };
   Paywall: { reason: PaywallReason } | undefined;
   Settings: undefined;
   Studio: { projectId: string };

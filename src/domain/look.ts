@@ -18,6 +18,8 @@ export interface UserLut {
   /** Points per axis of the 3D table, or entries of the 1D table in a file without one. */
   size: number;
   importedAt: number;
+  /** The collection of the LUTs that were imported together. */
+  packName: string | null;
   /** The log encoding that the LUT expects, or null for a display image. */
   inputEncoding: CameraEncodingId | null;
   /** Offered to the user until they choose an input. */
@@ -25,6 +27,9 @@ export interface UserLut {
 }
 
 export const USER_COLLECTION = 'user';
+
+/** Precedes the user's name of a LUT pack in its collection id. */
+export const PACK_PREFIX = 'pack:';
 
 const INPUT_SEPARATOR = '@';
 
@@ -46,6 +51,12 @@ export function getLutPath(lookId: string): string {
   return `looks/${lookId.split(INPUT_SEPARATOR)[0]}.lut`;
 }
 
-export function toUserLook({ id, name, inputEncoding }: UserLut): Look {
-  return { id: getUserLookId(id, inputEncoding), collection: USER_COLLECTION, name, premium: false, source: 'user' };
+export function toUserLook({ id, name, inputEncoding, packName }: UserLut): Look {
+  return {
+    id: getUserLookId(id, inputEncoding),
+    collection: packName === null ? USER_COLLECTION : PACK_PREFIX + packName,
+    name,
+    premium: false,
+    source: 'user',
+  };
 }

@@ -1,6 +1,10 @@
 export type UserErrorCode =
   | 'audioTrackMissing'
   | 'clipLimitExceeded'
+  | 'packEmpty'
+  | 'packTooLarge'
+  | 'projectDeleted'
+  | 'referenceUnsupported'
   | 'codecUnsupported'
   | 'encoderUnsupported'
   | 'videoTooLarge'

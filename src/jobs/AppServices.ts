@@ -27,6 +27,8 @@ const SEGMENTATION_CACHE_CAPACITY = 4;
 export interface AppServices extends Services, Storage {
   api: ApiClient;
   assetStore: AssetStore;
+  /** Keeps two runs of the export queue from taking the same job. */
+  batchQueue: RenderQueue;
   filmstripCache: AsyncCache<SourceImage>;
   lutCache: AsyncCache<Lut<LutTexture>>;
   paintCache: AsyncCache<SkImage>;
@@ -57,6 +59,7 @@ export async function openAppServices(services: Services, catalog = ASSET_CATALO
     api,
     assetStore,
     database,
+    batchQueue: new RenderQueue(),
     filmstripCache: new AsyncCache(FILMSTRIP_CACHE_CAPACITY),
     lutCache: new AsyncCache(LUT_CACHE_CAPACITY),
     paintCache: new AsyncCache(PAINT_CACHE_CAPACITY),

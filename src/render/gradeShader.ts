@@ -18,7 +18,7 @@ import { createVignetteStage } from './operations/vignette/vignette';
 import { SCENE_OPERATIONS } from './sceneOperations';
 
 /** The operations of the grade, in the order in which they apply. */
-const GRADE_OPERATIONS: readonly GradeOperation[] = [
+export const GRADE_OPERATIONS: readonly GradeOperation[] = [
   createSourceStage,
   createDetailStage,
   createMaskInputStage,

@@ -3,15 +3,25 @@ import { UserError } from '../domain/userError';
 import type { Services } from '../services/Services';
 import { getBaseName, getDocumentPath } from './files';
 import { EditStackModel } from './models/EditStackModel';
+import { ExportJobModel } from './models/ExportJobModel';
 import { FileReferenceModel } from './models/FileReferenceModel';
 import { FolderModel } from './models/FolderModel';
+import { GradePresetModel } from './models/GradePresetModel';
 import { ProjectModel } from './models/ProjectModel';
 import { UserLutModel } from './models/UserLutModel';
 import { migrations, schema } from './schema';
 
 type DatabaseServices = Pick<Services, 'databaseDriver' | 'fileSystem'>;
 
-const MODEL_CLASSES = [EditStackModel, FileReferenceModel, FolderModel, ProjectModel, UserLutModel];
+const MODEL_CLASSES = [
+  EditStackModel,
+  ExportJobModel,
+  GradePresetModel,
+  FileReferenceModel,
+  FolderModel,
+  ProjectModel,
+  UserLutModel,
+];
 
 /** Holds, as one uint32, the newest schema version that has opened the database. */
 const VERSION_FILE_NAME = 'database-version';

@@ -14,6 +14,7 @@ import {
   getProjects,
   parseHistory,
   prepareProject,
+  queryProjectsById,
 } from './projectRecords';
 import { createLiveQuery, type LiveQuery, type Storage } from './Storage';
 
@@ -59,6 +60,12 @@ export function observeProjects(storage: Storage, limit: number, filter: Project
 /** Returns the ids of all projects that match `filter`, in the Library's order. */
 export function getProjectIds(storage: Storage, filter: ProjectFilter): Promise<string[]> {
   return queryProjects(storage, filter).fetchIds();
+}
+
+/** Returns the projects in the order of `projectIds`, without those that no longer exist. */
+export async function getProjectsById(storage: Storage, projectIds: string[]): Promise<Project[]> {
+  const records = new Map((await queryProjectsById(storage, projectIds).fetch()).map((record) => [record.id, record]));
+  return projectIds.flatMap((id) => records.get(id)?.toProject() ?? []);
 }
 
 /** Returns a project's edit stack with its undo history, or null if a newer release wrote it. */

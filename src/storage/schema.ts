@@ -52,6 +52,7 @@ export const schema = appSchema({
         { name: 'file_uri', type: 'string' },
         { name: 'size', type: 'number' },
         { name: 'imported_at', type: 'number' },
+        { name: 'pack_name', type: 'string', isOptional: true },
         { name: 'input_encoding', type: 'string', isOptional: true },
         { name: 'suggested_input', type: 'string', isOptional: true },
       ],
@@ -85,13 +86,21 @@ export const schema = appSchema({
       ],
     }),
     tableSchema({
+      name: 'grade_presets',
+      columns: [
+        { name: 'name', type: 'string' },
+        { name: 'grade_json', type: 'string' },
+        { name: 'created_at', type: 'number' },
+      ],
+    }),
+    tableSchema({
       name: 'export_jobs',
       columns: [
         { name: 'project_id', type: 'string', isIndexed: true },
-        { name: 'format', type: 'string' },
-        { name: 'max_edge', type: 'number' },
+        { name: 'project_name', type: 'string' },
+        { name: 'queue_index', type: 'number' },
+        { name: 'settings_json', type: 'string' },
         { name: 'state', type: 'string' },
-        { name: 'progress', type: 'number' },
         { name: 'error', type: 'string', isOptional: true },
       ],
     }),

@@ -23,8 +23,8 @@ const XYZ_TO_CONE: Matrix3 = [
   [-0.7502, 1.7135, 0.0367],
   [0.0389, -0.0685, 1.0296],
 ];
-const REC709_TO_CONE = multiplyMatrices(XYZ_TO_CONE, REC709_TO_XYZ);
-const CONE_TO_REC709 = invertMatrix(REC709_TO_CONE);
+export const REC709_TO_CONE = multiplyMatrices(XYZ_TO_CONE, REC709_TO_XYZ);
+export const CONE_TO_REC709 = invertMatrix(REC709_TO_CONE);
 const D65_CONE_RESPONSE = transformVector(REC709_TO_CONE, [1, 1, 1]);
 const CONE_TO_LUMINANCE = invertMatrix(XYZ_TO_CONE)[1];
 

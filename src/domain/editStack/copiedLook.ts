@@ -38,7 +38,18 @@ export function copyLook(editStack: EditStack, parts: readonly LookPart[]): Copi
     );
 }
 
-/** Returns the changes that paste `look` onto `editStack`. What the copy left out keeps its value. */
+/**
+ * Returns the changes that paste `look` onto `editStack`. What the copy left out keeps its value. A timeline or a
+ * template takes a plain look as its overall look, and any fuller grade on each of its clips.
+ */
 export function getPasteChanges(editStack: EditStack, look: CopiedLook): EditChanges {
+  if (editStack.clips.length > 0 && look.adjustments) {
+    return {
+      clips: editStack.clips.map((clip) => ({
+        ...clip,
+        editStack: { ...clip.editStack, ...getPasteChanges(clip.editStack, look) },
+      })),
+    };
+  }
   return { ...look, adjustments: { ...editStack.adjustments, ...look.adjustments } };
 }

@@ -37,6 +37,13 @@ async function parseRows(lines: string[], firstRowIndex: number): Promise<Float3
   return new Float32Array(values);
 }
 
+export function checkCubeByteCount(byteCount: number): void {
+  if (byteCount === 0) throw new CubeParseError('The file is empty');
+  if (byteCount > MAX_CUBE_BYTE_COUNT) {
+    throw new CubeParseError(`The file has ${byteCount} bytes, above the limit of ${MAX_CUBE_BYTE_COUNT / 2 ** 20} MB`);
+  }
+}
+
 /** Parses an Adobe Cube LUT 1.0 file, or Resolve's variant with a shaper. Rejects with `CubeParseError`. */
 export async function parseCube(text: string): Promise<Lut> {
   const lines = text.split(/\r\n?|\n/);

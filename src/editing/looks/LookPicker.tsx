@@ -5,7 +5,8 @@ import { StyleSheet } from 'react-native';
 import { useRootNavigation } from '../../context/routes';
 import { useServices } from '../../context/services';
 import { findAsset } from '../../domain/asset';
-import { USER_COLLECTION, type Look } from '../../domain/look';
+import type { PresetGrade } from '../../domain/editStack/gradePreset';
+import { PACK_PREFIX, USER_COLLECTION, type Look } from '../../domain/look';
 import { recordRecentLook } from '../../storage/lookLists';
 import { Button } from '../../ui/Button';
 import { ChipRow } from '../../ui/ChipRow';
@@ -14,9 +15,12 @@ import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme';
 import { useAssetSelection } from '../assets/useAssetSelection';
 import { LookStrip, type LookSelectionProps } from './LookStrip';
+import { PresetStrip } from './PresetStrip';
 import { useCollectionDownload } from './useCollectionDownload';
 import { useLookList } from './useLookList';
 import { useLooks } from './useLooks';
+
+const PRESET_COLLECTION = 'presets';
 
 function getInitialCollection(lookId: string | null): string {
   const asset = findAsset(lookId);
@@ -31,8 +35,13 @@ function EmptyHint({ text }: { text: string }) {
   );
 }
 
+interface LookPickerProps extends LookSelectionProps {
+  /** Adds the Presets collection. */
+  onSelectPreset?: (grade: PresetGrade) => void;
+}
+
 /** Collection chips above a strip of thumbnails of the user's image. */
-export function LookPicker({ onSelect, ...props }: LookSelectionProps) {
+export function LookPicker({ onSelect, onSelectPreset, ...props }: LookPickerProps) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const services = useServices();
@@ -57,10 +66,15 @@ export function LookPicker({ onSelect, ...props }: LookSelectionProps) {
   };
   const collections = new Set([
     ...Object.keys(smartCollections),
+    ...(onSelectPreset ? [PRESET_COLLECTION] : []),
     USER_COLLECTION,
+    ...looks.filter((look) => look.source === 'user').map((look) => look.collection),
     ...looks.map((look) => look.collection),
   ]);
-  const labels: Record<string, string> = t('looks.collections', { returnObjects: true });
+  const labels: Partial<Record<string, string>> = {
+    ...t('looks.collections', { returnObjects: true }),
+    [PRESET_COLLECTION]: t('shoot.presets.title'),
+  };
   const footers: Partial<Record<string, ReactElement>> = {
     favorites: favorites.length === 0 ? <EmptyHint text={t('looks.noFavorites')} /> : undefined,
     recent: recent.length === 0 ? <EmptyHint text={t('looks.noRecents')} /> : undefined,
@@ -78,17 +92,21 @@ export function LookPicker({ onSelect, ...props }: LookSelectionProps) {
   return (
     <>
       <ChipRow
-        options={[...collections].map((value) => ({ value, label: labels[value] }))}
+        options={[...collections].map((value) => ({ value, label: labels[value] ?? value.slice(PACK_PREFIX.length) }))}
         selectedValue={collection}
         onSelect={setCollection}
       />
-      <LookStrip
-        key={collection}
-        {...props}
-        looks={smartCollections[collection] ?? looks.filter((look) => look.collection === collection)}
-        footer={footers[collection]}
-        onSelect={selectLook}
-      />
+      {collection === PRESET_COLLECTION && onSelectPreset ? (
+        <PresetStrip {...props} onSelect={onSelectPreset} />
+      ) : (
+        <LookStrip
+          key={collection}
+          {...props}
+          looks={smartCollections[collection] ?? looks.filter((look) => look.collection === collection)}
+          footer={footers[collection]}
+          onSelect={selectLook}
+        />
+      )}
     </>
   );
 }

@@ -12,7 +12,7 @@ import { BuiltinLookImage } from './BuiltinLookImage';
 import { GradedImage } from './GradedImage';
 
 export const TILE_WIDTH = 76;
-const THUMBNAIL_MAX_EDGE = 288;
+export const THUMBNAIL_MAX_EDGE = 288;
 
 interface LookTileProps {
   /** Null is the tile that removes the look. */

@@ -3,6 +3,7 @@ import { createVideoComposition } from '../../domain/composition';
 import { NEUTRAL_EDIT_STACK } from '../../domain/editStack/editStack';
 import { EditorCanvas, type EditorCanvasProps } from '../canvas/EditorCanvas';
 import { usePlayer } from '../playback/usePlayer';
+import { Scopes } from '../scopes/Scopes';
 import { useEditSession } from '../session/EditSession';
 import { ClipControls } from '../video/ClipControls';
 import { Workspace } from './Workspace';
@@ -23,7 +24,12 @@ function ClipWorkspace({ canvas, children, ...props }: MediaWorkspaceProps) {
   return (
     <Workspace
       {...props}
-      renderCanvas={(viewSize) => <EditorCanvas {...canvas} viewSize={viewSize} scene={playerState.scene} />}
+      renderCanvas={(viewSize) => (
+        <>
+          <EditorCanvas {...canvas} viewSize={viewSize} scene={playerState.scene} />
+          <Scopes scene={playerState.scene} />
+        </>
+      )}
     >
       {props.tools.length > 0 && (
         <ClipControls source={mediaSource} motion={composition.motion} playerState={playerState} />
@@ -36,5 +42,15 @@ function ClipWorkspace({ canvas, children, ...props }: MediaWorkspaceProps) {
 /** The workspace of one photo or clip. A clip also gets playback and trim controls. */
 export function MediaWorkspace({ canvas, ...props }: MediaWorkspaceProps) {
   if (canvas.mediaSource.video) return <ClipWorkspace {...props} canvas={canvas} />;
-  return <Workspace {...props} renderCanvas={(viewSize) => <EditorCanvas {...canvas} viewSize={viewSize} />} />;
+  return (
+    <Workspace
+      {...props}
+      renderCanvas={(viewSize) => (
+        <>
+          <EditorCanvas {...canvas} viewSize={viewSize} />
+          <Scopes />
+        </>
+      )}
+    />
+  );
 }

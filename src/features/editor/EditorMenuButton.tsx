@@ -16,6 +16,7 @@ import { useCopyLook } from '../../editing/session/useCopyLook';
 import { getCopiedLook } from '../../storage/copiedLookRepository';
 import { useDialogs } from '../../ui/dialogs/useDialogs';
 import { IconButton } from '../../ui/IconButton';
+import { useGradeMenuItems } from './useGradeMenuItems';
 import type { ProjectStepper } from './useProjectStepper';
 
 interface EditorMenuButtonProps {
@@ -31,6 +32,7 @@ export function EditorMenuButton({ project, isReadOnly, stepper }: EditorMenuBut
   const navigation = useRootNavigation();
   const { showMenu, showError } = useDialogs();
   const { editStack, applyChanges } = useEditSession();
+  const gradeItems = useGradeMenuItems(project.id);
   const copyLook = useCopyLook();
   const deleteProjects = useDeleteProjects();
 
@@ -48,6 +50,7 @@ export function EditorMenuButton({ project, isReadOnly, stepper }: EditorMenuBut
         disabled: isReadOnly || !copiedLook,
         onSelect: () => applyChanges(getPasteChanges(editStack, copiedLook ?? {})),
       },
+      ...(isReadOnly ? [] : gradeItems),
       {
         label: t('editor.previousProject'),
         icon: ArrowLeft,

@@ -15,7 +15,7 @@ import { createExportMachine, getRequiredByteCount, type ExportDestination } fro
 import { ExportProgress } from './ExportProgress';
 
 /** The Save and Share buttons for `task`, replaced by its progress or its low-space warning while it runs. */
-export function ExportControls({ task }: { task: ExportTask }) {
+export function ExportControls({ task, isShareOnly = false }: { task: ExportTask; isShareOnly?: boolean }) {
   const { t, i18n } = useTranslation();
   const services = useServices();
   const [state, send] = useMachine(useMemo(() => createExportMachine(services), [services]));
@@ -61,14 +61,22 @@ export function ExportControls({ task }: { task: ExportTask }) {
         </Text>
       )}
       <View style={layout.row}>
-        <Button icon={Share} label={t('exporting.share')} onPress={() => startExport('share')} />
         <Button
-          variant="primary"
-          icon={Download}
-          label={t('exporting.save')}
-          style={layout.fill}
-          onPress={() => startExport('gallery')}
+          variant={isShareOnly ? 'primary' : 'secondary'}
+          style={isShareOnly && layout.fill}
+          icon={Share}
+          label={t('exporting.share')}
+          onPress={() => startExport('share')}
         />
+        {!isShareOnly && (
+          <Button
+            variant="primary"
+            icon={Download}
+            label={t('exporting.save')}
+            style={layout.fill}
+            onPress={() => startExport('gallery')}
+          />
+        )}
       </View>
     </>
   );

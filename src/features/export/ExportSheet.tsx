@@ -4,6 +4,7 @@ import type { ScreenProps } from '../../context/routes';
 import { useServices } from '../../context/services';
 import { useAsync } from '../../context/useAsync';
 import type { EditStack } from '../../domain/editStack/editStack';
+import { getGlobalGrade } from '../../domain/lut/lutExport';
 import type { Project } from '../../domain/project';
 import { createProjectComposition } from '../../domain/projectComposition';
 import { getPremiumItems } from '../../domain/tier';
@@ -12,6 +13,7 @@ import { ExportGate } from '../../editing/premium/ExportGate';
 import { getStoredProject } from '../../storage/projectRepository';
 import { PendingState } from '../../ui/PendingState';
 import { Sheet } from '../../ui/Sheet';
+import { LutExportForm } from './LutExportForm';
 import { PhotoExportForm } from './PhotoExportForm';
 import { VideoExportForm } from './VideoExportForm';
 
@@ -24,7 +26,8 @@ function ExportForm({ project, editStack }: { project: Project; editStack: EditS
 export function ExportSheet({ route, navigation }: ScreenProps<'Export'>) {
   const { t } = useTranslation();
   const services = useServices();
-  const { projectId } = route.params;
+  const { projectId, isLut } = route.params;
+  const Form = isLut ? LutExportForm : ExportForm;
   const loadEdit = useCallback(async () => {
     const { project, history } = await getStoredProject(services, projectId);
     if (!history) throw new UserError('editStackTooNew');
@@ -33,10 +36,10 @@ export function ExportSheet({ route, navigation }: ScreenProps<'Export'>) {
   const { value: edit, ...pendingResult } = useAsync(loadEdit);
 
   return (
-    <Sheet title={t('exporting.title')} onClose={() => navigation.goBack()}>
+    <Sheet title={t(isLut ? 'shoot.lut.title' : 'exporting.title')} onClose={() => navigation.goBack()}>
       {edit ? (
-        <ExportGate items={getPremiumItems([edit.editStack])}>
-          {(getExportedStack) => <ExportForm project={edit.project} editStack={getExportedStack(edit.editStack)} />}
+        <ExportGate items={getPremiumItems([isLut ? getGlobalGrade(edit.editStack, false) : edit.editStack])}>
+          {(getExportedStack) => <Form project={edit.project} editStack={getExportedStack(edit.editStack)} />}
         </ExportGate>
       ) : (
         <PendingState result={pendingResult} />

@@ -11,6 +11,7 @@ import { LookPicker } from '../../editing/looks/LookPicker';
 import { STRENGTH_RANGE } from '../../editing/tools/looks/looksTool';
 import { applyLook } from '../../jobs/applyLook';
 import type { AppServices } from '../../jobs/AppServices';
+import { loadSampleFrame } from '../../jobs/renderPreview';
 import { loadSourceImage } from '../../jobs/sourceReader';
 import { getCopiedLook } from '../../storage/copiedLookRepository';
 import { getStoredProject } from '../../storage/projectRepository';
@@ -25,8 +26,11 @@ const SOURCE_MAX_EDGE = 384;
 
 async function loadSheetContent(services: AppServices, projectId: string) {
   const { project, history } = await getStoredProject(services, projectId);
+  const source = history?.present.clips.at(0)?.source ?? project;
   return {
-    source: await loadSourceImage(services, project, SOURCE_MAX_EDGE),
+    source: await (source.sourceUri === ''
+      ? loadSampleFrame(services)
+      : loadSourceImage(services, source, SOURCE_MAX_EDGE)),
     editStack: history?.present ?? NEUTRAL_EDIT_STACK,
     copiedLook: await getCopiedLook(services),
   };
@@ -70,6 +74,7 @@ export function ApplyLookSheet({ route, navigation }: ScreenProps<'ApplyLook'>) 
         <View style={styles.picker}>
           <LookPicker
             source={source}
+            onSelectPreset={submitLook}
             editStack={{ ...editStack, lookId }}
             onSelect={(id) => setChosenLook({ lookId: id, lookStrength })}
           />

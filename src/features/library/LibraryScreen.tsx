@@ -23,6 +23,7 @@ import { PendingState } from '../../ui/PendingState';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { BatchEditBar } from './BatchEditBar';
+import { ExportQueueBar } from './ExportQueueBar';
 import { FilterBar } from './FilterBar';
 import { ProjectGrid } from './ProjectGrid';
 import { SelectionBar } from './SelectionBar';
@@ -116,6 +117,7 @@ export function LibraryScreen({ route, navigation: tabNavigation }: BottomTabScr
       {rows.value && !isEmpty && <FilterBar folders={folders} filter={filter} onChange={setFilter} />}
       {renderContent()}
       {progressBar}
+      <ExportQueueBar />
       {selectedIds && <SelectionBar actions={actions} projectIds={[...selectedIds]} />}
       {batchEdit && !selectedIds && (
         <BatchEditBar batchEdit={batchEdit} onClose={() => tabNavigation.setParams({ batchEdit: undefined })} />

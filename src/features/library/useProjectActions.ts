@@ -2,11 +2,13 @@ import Blend from 'lucide-react-native/icons/blend';
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import ClipboardCopy from 'lucide-react-native/icons/clipboard-copy';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
+import Download from 'lucide-react-native/icons/download';
 import FolderIcon from 'lucide-react-native/icons/folder';
 import FolderInput from 'lucide-react-native/icons/folder-input';
 import FolderMinus from 'lucide-react-native/icons/folder-minus';
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import Trash from 'lucide-react-native/icons/trash';
+import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { useTranslation } from 'react-i18next';
 import { useRootNavigation } from '../../context/routes';
 import { useServices } from '../../context/services';
@@ -72,6 +74,18 @@ export function useProjectActions(
       icon: Blend,
       appliesToFolder: true,
       runAction: (projectIds) => navigation.navigate('ApplyLook', { projectIds }),
+    },
+    {
+      label: t('shoot.matchSet'),
+      icon: WandSparkles,
+      appliesToFolder: true,
+      runAction: (projectIds) => navigation.navigate('MatchSet', { projectIds }),
+    },
+    {
+      label: t('exporting.title'),
+      icon: Download,
+      appliesToFolder: true,
+      runAction: (projectIds) => navigation.navigate('BatchExport', { projectIds }),
     },
     { label: t('copyLook.title'), icon: ClipboardCopy, maxProjectCount: 1, runAction: copyProjectLook },
     {

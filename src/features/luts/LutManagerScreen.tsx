@@ -8,6 +8,7 @@ import { useServices } from '../../context/services';
 import { useAsync } from '../../context/useAsync';
 import { useUserLuts } from '../../context/useUserLuts';
 import { useFileImport } from '../../editing/importing/useFileImport';
+import { expandLutPacks } from '../../jobs/expandLutPacks';
 import { importLut } from '../../jobs/importLut';
 import { loadSampleFrame } from '../../jobs/renderPreview';
 import { Button } from '../../ui/Button';
@@ -30,7 +31,9 @@ export function LutManagerScreen({ navigation }: ScreenProps<'LutManager'>) {
   const [selectedId, setSelectedId] = useState<string>();
 
   async function pickLuts() {
-    const importedLuts = await runImport(await services.documentPicker.pickFiles());
+    const importedLuts = await runImport(
+      await expandLutPacks(services.fileSystem, await services.documentPicker.pickFiles()),
+    );
     setSelectedId(importedLuts.at(-1)?.id ?? selectedId);
   }
 

@@ -1,6 +1,4 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../context/services';
@@ -9,7 +7,7 @@ import { toUserLook, type UserLut } from '../../domain/look';
 import { GradedImage } from '../../editing/looks/GradedImage';
 import type { SourceImage } from '../../render/frame';
 import { deleteUserLut, renameUserLut } from '../../storage/userLutRepository';
-import { useDialogs } from '../../ui/dialogs/useDialogs';
+import { useRenameDeleteMenu } from '../../ui/dialogs/useRenameDeleteMenu';
 import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
 import { layout, spacing } from '../../ui/theme';
@@ -27,32 +25,16 @@ interface LutRowProps {
 export function LutRow({ userLut, source, isSelected, onSelect }: LutRowProps) {
   const { t } = useTranslation();
   const services = useServices();
-  const { showMenu, requestName, requestConfirmation } = useDialogs();
+  const showRenameDeleteMenu = useRenameDeleteMenu();
   const { id, name, size } = userLut;
 
-  function requestNewName() {
-    requestName({
-      title: t('luts.renameTitle'),
-      initialName: name,
-      saveName: (text) => renameUserLut(services, id, text),
-    });
-  }
-
-  async function confirmDeletion() {
-    const isConfirmed = await requestConfirmation({
-      title: t('luts.deleteTitle', { name }),
-      message: t('luts.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) await deleteUserLut(services, id);
-  }
-
   function showActions() {
-    showMenu(name, [
-      { label: t('common.rename'), icon: Pencil, onSelect: requestNewName },
-      { label: t('common.delete'), icon: Trash, isDestructive: true, onSelect: confirmDeletion },
-    ]);
+    showRenameDeleteMenu({
+      name,
+      deleteMessage: t('luts.deleteMessage'),
+      saveName: (text) => renameUserLut(services, id, text),
+      deleteItem: () => deleteUserLut(services, id),
+    });
   }
 
   return (
@@ -75,7 +57,7 @@ export function LutRow({ userLut, source, isSelected, onSelect }: LutRowProps) {
             {name}
           </Text>
           <Text variant="caption" color="textMuted">
-            {t('luts.size', { size })}
+            {[userLut.packName, t('luts.size', { size })].filter(Boolean).join(' · ')}
           </Text>
         </View>
       </Touchable>

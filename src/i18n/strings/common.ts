@@ -2,6 +2,7 @@ import { defineStrings } from '../defineStrings';
 
 export const common = defineStrings({
   en: {
+    deleteTitle: 'Delete “{{name}}”?',
     actionsFor: 'Actions for {{name}}',
     back: 'Back',
     cancel: 'Cancel',
@@ -17,6 +18,7 @@ export const common = defineStrings({
     save: 'Save',
   },
   es: {
+    deleteTitle: '¿Eliminar «{{name}}»?',
     actionsFor: 'Acciones para {{name}}',
     back: 'Atrás',
     cancel: 'Cancelar',
@@ -32,6 +34,7 @@ export const common = defineStrings({
     save: 'Guardar',
   },
   de: {
+    deleteTitle: '„{{name}}“ löschen?',
     actionsFor: 'Aktionen für {{name}}',
     back: 'Zurück',
     cancel: 'Abbrechen',
@@ -47,6 +50,7 @@ export const common = defineStrings({
     save: 'Sichern',
   },
   ja: {
+    deleteTitle: '「{{name}}」を削除しますか?',
     actionsFor: '{{name}}の操作',
     back: '戻る',
     cancel: 'キャンセル',

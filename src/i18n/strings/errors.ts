@@ -2,6 +2,11 @@ import { defineStrings } from '../defineStrings';
 
 export const errors = defineStrings({
   en: {
+    packEmpty: 'This ZIP contains no .cube files.',
+    packTooLarge:
+      'A ZIP can have up to {{entryCount}} files and {{archiveMegabytes}} MB, or {{expandedMegabytes}} MB when unpacked.',
+    projectDeleted: 'This project was deleted.',
+    referenceUnsupported: 'A reference must be a JPEG, PNG, WebP or HEIC picture.',
     nothingToErase: 'Brush over a part of the image first.',
     modelMissing: 'This version of the app was built without the model {{fileName}}.',
     noSubjectFound: 'No subject found',
@@ -39,6 +44,11 @@ export const errors = defineStrings({
     unexpected: 'That did not work: {{cause}}',
   },
   es: {
+    packEmpty: 'Este ZIP no contiene archivos .cube.',
+    packTooLarge:
+      'Un ZIP puede tener hasta {{entryCount}} archivos y {{archiveMegabytes}} MB, o {{expandedMegabytes}} MB descomprimido.',
+    projectDeleted: 'Este proyecto se eliminó.',
+    referenceUnsupported: 'La referencia debe ser una imagen JPEG, PNG, WebP o HEIC.',
     nothingToErase: 'Primero pinta sobre una parte de la imagen.',
     modelMissing: 'Esta versión de la app se creó sin el modelo {{fileName}}.',
     noSubjectFound: 'No se encontró ningún sujeto',
@@ -76,6 +86,11 @@ export const errors = defineStrings({
     unexpected: 'No se pudo completar: {{cause}}',
   },
   de: {
+    packEmpty: 'Dieses ZIP enthält keine .cube-Dateien.',
+    packTooLarge:
+      'Ein ZIP darf bis zu {{entryCount}} Dateien und {{archiveMegabytes}} MB haben, entpackt {{expandedMegabytes}} MB.',
+    projectDeleted: 'Dieses Projekt wurde gelöscht.',
+    referenceUnsupported: 'Eine Referenz muss ein JPEG-, PNG-, WebP- oder HEIC-Bild sein.',
     nothingToErase: 'Übermale zuerst einen Teil des Bildes.',
     modelMissing: 'Diese Version der App wurde ohne das Modell {{fileName}} erstellt.',
     noSubjectFound: 'Kein Motiv gefunden',
@@ -115,6 +130,10 @@ export const errors = defineStrings({
     unexpected: 'Das hat nicht geklappt: {{cause}}',
   },
   ja: {
+    packEmpty: 'このZIPには.cubeファイルがありません。',
+    packTooLarge: 'ZIPは{{entryCount}}ファイル、{{archiveMegabytes}} MB（展開後{{expandedMegabytes}} MB）までです。',
+    projectDeleted: 'このプロジェクトは削除されました。',
+    referenceUnsupported: '参考画像にはJPEG、PNG、WebP、HEICを選んでください。',
     nothingToErase: '先に画像の一部を塗ってください。',
     modelMissing: 'このバージョンのアプリにはモデル {{fileName}} が含まれていません。',
     noSubjectFound: '被写体が見つかりません',

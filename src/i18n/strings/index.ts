@@ -25,6 +25,7 @@ export { raw } from './raw';
 export { serverErrors } from './serverErrors';
 export { settings } from './settings';
 export { splitTone } from './splitTone';
+export { shoot } from './shoot';
 export { studio } from './studio';
 export { tabs } from './tabs';
 export { usbCamera } from './usbCamera';

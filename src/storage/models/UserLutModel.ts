@@ -9,6 +9,7 @@ export class UserLutModel extends Model {
   @field('file_uri') fileUri!: string;
   @field('size') size!: number;
   @field('imported_at') importedAt!: number;
+  @field('pack_name') packName!: string | null;
   @field('input_encoding') inputEncoding!: UserLut['inputEncoding'];
   @field('suggested_input') suggestedInput!: UserLut['suggestedInput'];
 
@@ -19,6 +20,7 @@ export class UserLutModel extends Model {
       fileUri: this.fileUri,
       size: this.size,
       importedAt: this.importedAt,
+      packName: this.packName,
       inputEncoding: this.inputEncoding,
       suggestedInput: this.suggestedInput,
     };

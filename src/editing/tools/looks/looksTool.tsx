@@ -26,7 +26,7 @@ function LooksPanel() {
 
   return (
     <ScrollView alwaysBounceVertical={false}>
-      <LookPicker source={thumbnailSource} editStack={editStack} onSelect={selectLook} />
+      <LookPicker source={thumbnailSource} editStack={editStack} onSelect={selectLook} onSelectPreset={applyChanges} />
       {editStack.lookId !== null && (
         <View style={[layout.row, styles.strength]}>
           <View style={layout.fill}>

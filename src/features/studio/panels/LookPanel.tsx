@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useServices } from '../../../context/services';
 import { useAsync } from '../../../context/useAsync';
+import { getPasteChanges } from '../../../domain/editStack/copiedLook';
 import { LookPicker } from '../../../editing/looks/LookPicker';
 import { STRENGTH_RANGE } from '../../../editing/tools/looks/looksTool';
 import { THUMBNAIL_SOURCE_MAX_EDGE } from '../../../jobs/openProject';
@@ -38,6 +39,7 @@ export function LookPanel() {
     <ScrollView>
       <LookPicker
         source={image.value}
+        onSelectPreset={(grade) => editTimeline((stack) => getPasteChanges(stack, grade))}
         editStack={{ ...clipStack, lookId }}
         onSelect={(selectedId) => editTimeline(() => ({ lookId: selectedId, lookStrength: STRENGTH_RANGE.max }))}
       />

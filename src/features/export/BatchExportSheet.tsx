@@ -1,0 +1,77 @@
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScreenProps } from '../../context/routes';
+import { useServices } from '../../context/services';
+import { useAction } from '../../context/useAction';
+import { useAsync } from '../../context/useAsync';
+import { BATCH_BORDERS, BATCH_PRESET_SIZES, type BatchSettings } from '../../domain/batchExport';
+import { getPremiumItems } from '../../domain/tier';
+import { ExportGate } from '../../editing/premium/ExportGate';
+import { enqueueExportJobs } from '../../storage/exportJobRepository';
+import { getEditHistory, getProjectsById } from '../../storage/projectRepository';
+import { Button } from '../../ui/Button';
+import { useDialogs } from '../../ui/dialogs/useDialogs';
+import { PendingState } from '../../ui/PendingState';
+import { SegmentedControl } from '../../ui/SegmentedControl';
+import { Sheet } from '../../ui/Sheet';
+import { Text } from '../../ui/Text';
+
+const PRESETS = Object.keys(BATCH_PRESET_SIZES) as BatchSettings['preset'][];
+
+export function BatchExportSheet({ route, navigation }: ScreenProps<'BatchExport'>) {
+  const { t } = useTranslation();
+  const services = useServices();
+  const { showError } = useDialogs();
+  const { runTask, isPending } = useAction();
+  const { projectIds, omitsPremiumItems = false } = route.params;
+  const [preset, setPreset] = useState<BatchSettings['preset']>('portrait');
+  const [border, setBorder] = useState<BatchSettings['border']>('none');
+  const loadSelection = useCallback(async () => {
+    const projects = await getProjectsById(services, projectIds);
+    const histories = await Promise.all(projects.map((project) => getEditHistory(services, project)));
+    return { projects, premiumItems: getPremiumItems(histories.map((history) => history?.present ?? {})) };
+  }, [services, projectIds]);
+  const { value: selection, ...pendingResult } = useAsync(loadSelection);
+  const closeSheet = () => navigation.goBack();
+
+  return (
+    <Sheet title={t('exporting.title')} onClose={closeSheet}>
+      {selection ? (
+        <ExportGate items={selection.premiumItems}>
+          {() => (
+            <>
+              <SegmentedControl
+                label={t('exporting.format')}
+                options={PRESETS.map((value) => ({ value, label: t(`shoot.batch.presets.${value}`) }))}
+                selectedValue={preset}
+                onSelect={setPreset}
+              />
+              <SegmentedControl
+                label={t('shoot.batch.border')}
+                options={BATCH_BORDERS.map((value) => ({ value, label: t(`shoot.batch.borders.${value}`) }))}
+                selectedValue={border}
+                onSelect={setBorder}
+              />
+              <Text color="textMuted">{t('shoot.batch.hint')}</Text>
+              <Button
+                variant="primary"
+                label={t('shoot.batch.start', { total: selection.projects.length })}
+                disabled={isPending}
+                onPress={() =>
+                  runTask(() =>
+                    enqueueExportJobs(services, selection.projects, { preset, border, omitsPremiumItems }).then(
+                      closeSheet,
+                      showError,
+                    ),
+                  )
+                }
+              />
+            </>
+          )}
+        </ExportGate>
+      ) : (
+        <PendingState result={pendingResult} />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,15 @@
+import { Model } from '@nozbe/watermelondb';
+import { field, json } from '@nozbe/watermelondb/decorators';
+import type { GradePreset, PresetGrade } from '../../domain/editStack/gradePreset';
+
+export class GradePresetModel extends Model {
+  static table = 'grade_presets';
+
+  @field('name') name!: string;
+  @json('grade_json', (grade: PresetGrade) => grade) grade!: PresetGrade;
+  @field('created_at') createdAt!: number;
+
+  toGradePreset(): GradePreset {
+    return { id: this.id, name: this.name, grade: this.grade };
+  }
+}
