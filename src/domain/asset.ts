@@ -1,5 +1,7 @@
 import type { ManifestEntry } from '@color-grading/contract';
 import catalog from '../../assets/catalog.json';
+import type { TemplateFormat } from './editStack/template';
+import type { OverlayDefaults } from './layers/layerAssets';
 
 /** A look, overlay, font or template. The app knows all of them offline, whether or not it has their files. */
 export interface Asset {
@@ -15,6 +17,8 @@ export interface Asset {
   isBundled: boolean;
   /** A small picture of the asset, which always ships in the app. */
   thumbnailPath?: string;
+  overlay?: OverlayDefaults;
+  templateFormat?: TemplateFormat;
 }
 
 export const ASSET_CATALOG = catalog as readonly Asset[];

@@ -1,7 +1,8 @@
 import { CENTERED_FRAMING, type Framing, type Transition } from './editStack/clip';
 import { getCroppedSize } from './editStack/crop';
 import type { EditStack } from './editStack/editStack';
-import type { Layer } from './editStack/layer';
+import { isGraphicLayer, type Layer } from './editStack/layer';
+import type { Template } from './editStack/template';
 import { resolveTrim } from './editStack/trim';
 import { getCoverScale, toPixelRect, UNIT_RECT, type Rect, type Size } from './geometry';
 import type { MediaSource } from './project';
@@ -27,7 +28,7 @@ export interface CompositionClip {
   /** In fractions of the composition's size. */
   bounds: Rect;
   framing: Framing;
-  /** Null shows the clip for the whole composition. */
+  /** Null shows the clip for the whole composition: a video plays its trim and then holds its last frame. */
   timing: Timing | null;
   /** The transition from the previous clip. */
   transition: Transition | null;
@@ -62,6 +63,8 @@ export interface Composition {
   sharedLook: Pick<EditStack, 'lookId' | 'lookStrength'> | null;
   /** Text and overlays above all clips, from bottom to top. */
   layers: CompositionLayer[];
+  /** The artwork below and above the clips. */
+  template?: Template;
   audioItems: CompositionAudio[];
 }
 
@@ -115,14 +118,27 @@ export function getFadeLevel(item: Timing & Fades, timeMs: number): number {
   return Math.max(0, Math.min(1, fadeInLevel, fadeOutLevel));
 }
 
-export function isClipVisible({ timing }: CompositionClip, timeMs: number): boolean {
+export function isClipVisible({ timing }: Pick<CompositionClip, 'timing'>, timeMs: number): boolean {
   const shownTimeMs = timeMs + TIME_EPSILON_MS;
   return timing === null || (shownTimeMs >= timing.startMs && shownTimeMs < getEndMs(timing));
 }
 
+/** Returns the layers that are shown at `timeMs`, with their fades applied to their opacity. */
+export function getVisibleLayers({ layers }: Composition, timeMs: number): Layer[] {
+  return layers
+    .filter((item) => isClipVisible(item, timeMs))
+    .map(({ layer, timing, ...fades }) => {
+      const level = timing ? getFadeLevel({ ...timing, ...fades }, timeMs) : 1;
+      return level < 1 && isGraphicLayer(layer) ? { ...layer, opacity: layer.opacity * level } : layer;
+    });
+}
+
 /** Returns the time in a clip's source that is shown at the composition time `timeMs`. */
-export function getSourceTimeMs({ timing }: CompositionClip, timeMs: number): number {
-  return timing ? timing.inMs + timeMs - timing.startMs : timeMs;
+export function getSourceTimeMs({ timing, source, editStack }: CompositionClip, timeMs: number): number {
+  if (timing) return timing.inMs + timeMs - timing.startMs;
+  if (!source.video || source.durationMs === null) return timeMs;
+  const { inMs, outMs } = resolveTrim(editStack.trim, source.durationMs);
+  return Math.max(inMs, Math.min(inMs + timeMs, outMs - 1000 / source.video.frameRate));
 }
 
 /** Returns the rectangle, in pixels of an output of `outputSize`, of a clip's whole frame, including its overflow. */

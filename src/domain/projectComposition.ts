@@ -1,6 +1,7 @@
 import { createPhotoComposition, createVideoComposition, type Composition } from './composition';
 import type { EditStack } from './editStack/editStack';
 import type { MediaSource, Project } from './project';
+import { createTemplateComposition } from './template/templateComposition';
 import { createTimelineComposition } from './timeline/timelineComposition';
 
 /** Returns what a project of any type shows with `editStack`. */
@@ -9,6 +10,7 @@ export function createProjectComposition(
   editStack: EditStack,
 ): Composition {
   if (project.type === 'timeline') return createTimelineComposition(editStack);
+  if (project.type === 'template') return createTemplateComposition(editStack);
   if (project.type === 'video') return createVideoComposition(project, editStack);
   return createPhotoComposition(project, editStack);
 }

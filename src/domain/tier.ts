@@ -57,7 +57,7 @@ export function removePremiumItems(editStack: EditStack): EditStack {
     clips: editStack.clips.map((clip) => ({ ...clip, editStack: removePremiumItems(clip.editStack) })),
     lookId: isPremiumAsset(editStack.lookId) ? null : editStack.lookId,
     fx: editStack.fx.filter(({ type }) => PREMIUM_FX_TYPES.every((premiumType) => premiumType !== type)),
-    layers: editStack.layers.filter((layer) => !isPremiumAsset(layer.assetId)),
+    layers: editStack.layers.filter((layer) => layer.kind !== 'overlay' || !isPremiumAsset(layer.assetId)),
   };
 }
 

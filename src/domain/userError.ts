@@ -1,6 +1,7 @@
 export type UserErrorCode =
   | 'audioTrackMissing'
   | 'clipLimitExceeded'
+  | 'templateClipLimit'
   | 'codecUnsupported'
   | 'encoderUnsupported'
   | 'videoTooLarge'

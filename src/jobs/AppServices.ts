@@ -6,6 +6,7 @@ import { ASSET_CATALOG } from '../domain/asset';
 import { AsyncCache } from '../domain/AsyncCache';
 import type { Lut } from '../domain/lut/lut';
 import type { LutTexture, SourceImage } from '../render/frame';
+import type { LoadedFont, LoadedOverlay } from '../render/layers/layerResources';
 import type { MusicCatalog } from '../services/MusicCatalog';
 import type { Services } from '../services/Services';
 import { deleteTemporaryFiles } from '../storage/files';
@@ -16,15 +17,19 @@ import { createAssetFetcher } from './assets/createAssetFetcher';
 import { RenderQueue } from './RenderQueue';
 
 const FILMSTRIP_CACHE_CAPACITY = 160;
+const FONT_CACHE_CAPACITY = 32;
 const LUT_CACHE_CAPACITY = 24;
+const OVERLAY_CACHE_CAPACITY = 32;
 
 /** The phone's services together with the long-lived objects that the app builds on them. Every job takes it. */
 export interface AppServices extends Services, Storage {
   api: ApiClient;
   assetStore: AssetStore;
   filmstripCache: AsyncCache<SourceImage>;
+  fontCache: AsyncCache<LoadedFont>;
   lutCache: AsyncCache<Lut<LutTexture>>;
   musicCatalog: MusicCatalog;
+  overlayCache: AsyncCache<LoadedOverlay>;
   /** Renders one proxy at a time, since each holds a hardware decoder and encoder. */
   proxyQueue: RenderQueue;
   renderQueue: RenderQueue;
@@ -50,8 +55,10 @@ export async function openAppServices(services: Services, catalog = ASSET_CATALO
     assetStore,
     database,
     filmstripCache: new AsyncCache(FILMSTRIP_CACHE_CAPACITY),
+    fontCache: new AsyncCache(FONT_CACHE_CAPACITY),
     lutCache: new AsyncCache(LUT_CACHE_CAPACITY),
     musicCatalog: services.musicCatalog ?? createMusicCatalog(urls.server, downloader),
+    overlayCache: new AsyncCache(OVERLAY_CACHE_CAPACITY),
     proxyQueue: new RenderQueue(),
     renderQueue: new RenderQueue(),
     subscription,

@@ -1,4 +1,3 @@
-import { createPhotoComposition } from '../domain/composition';
 import type { EditStack } from '../domain/editStack/editStack';
 import { toFileName } from '../domain/name';
 import {
@@ -8,6 +7,7 @@ import {
   type PhotoExportSettings,
 } from '../domain/photoExport';
 import type { Project } from '../domain/project';
+import { createProjectComposition } from '../domain/projectComposition';
 import { assertExportAllowed, getPremiumItems, type Tier } from '../domain/tier';
 import type { AppServices } from './AppServices';
 import { createExportedFile, type ExportTask } from './exportFile';
@@ -20,12 +20,12 @@ interface PhotoExportRequest {
   tier: Tier;
 }
 
-/** Returns the task that renders a photo project from its original, within the limits of `tier`. */
+/** Returns the task that renders a project's first frame from its originals, within the limits of `tier`. */
 export function createPhotoExportTask(
   services: AppServices,
   { project, editStack, settings, tier }: PhotoExportRequest,
 ): ExportTask {
-  const composition = createPhotoComposition(project, editStack);
+  const composition = createProjectComposition(project, editStack);
   const size = getPhotoExportSize(composition.size, settings.maxEdge, tier);
   const { extension, mimeType } = PHOTO_FORMATS[settings.format];
   const encodeOptions = {

@@ -35,7 +35,11 @@ export function createVideoExportTask(
     composition,
     settings.resolution > maxResolution ? { ...settings, resolution: maxResolution } : settings,
   );
-  const sharedEdits = { ...composition.sharedLook, layers: composition.layers.map(({ layer }) => layer) };
+  const sharedEdits = {
+    ...composition.sharedLook,
+    template: composition.template,
+    layers: composition.layers.map(({ layer }) => layer),
+  };
   return {
     config,
     estimatedByteCount: estimateVideoByteCount(config, composition.motion.durationMs),

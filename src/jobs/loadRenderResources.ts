@@ -5,6 +5,7 @@ import type { LookTextures, RenderResources } from '../render/frame';
 import { createLutTextures } from '../render/operations/look/lutTextures';
 import { getDocumentPath } from '../storage/files';
 import type { AppServices } from './AppServices';
+import { loadLayerResources } from './layers/loadLayerResources';
 
 function readLutFile({ assetStore, fileSystem }: AppServices, lookId: string): Promise<ArrayBuffer> {
   return isUserLookId(lookId)
@@ -22,6 +23,7 @@ async function loadLook(services: AppServices, lookId: string): Promise<LookText
 /** Does the I/O that `drawFrame` needs for `editStack`. The results are shared, so callers must not dispose them. */
 export async function loadRenderResources(services: AppServices, editStack: EditStack): Promise<RenderResources> {
   return {
+    ...(await loadLayerResources(services, editStack.layers)),
     look: editStack.lookId === null ? null : await loadLook(services, editStack.lookId),
   };
 }

@@ -1,8 +1,8 @@
-import { Skia } from '@shopify/react-native-skia';
 import { getCroppedSize } from '../domain/editStack/crop';
 import type { EditStack } from '../domain/editStack/editStack';
-import { limitLongEdge, UNIT_RECT } from '../domain/geometry';
+import { limitLongEdge } from '../domain/geometry';
 import type { SourceImage } from '../render/frame';
+import { decodeImage, toSourceImage } from '../render/decodeImage';
 import { renderDataUri } from '../render/offscreen';
 import type { AppServices } from './AppServices';
 import { loadRenderResources } from './loadRenderResources';
@@ -29,8 +29,5 @@ export async function renderPreview(
 
 /** Loads the bundled photo on which looks are previewed where the user has no image open. */
 export async function loadSampleFrame({ fileSystem }: AppServices): Promise<SourceImage> {
-  const bytes = await fileSystem.readBundledBytes(SAMPLE_FRAME_PATH);
-  const image = Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(new Uint8Array(bytes)));
-  if (!image) throw new Error(`Cannot decode the bundled image ${SAMPLE_FRAME_PATH}`);
-  return { image, bounds: UNIT_RECT, sourceSize: { width: image.width(), height: image.height() } };
+  return toSourceImage(decodeImage(await fileSystem.readBundledBytes(SAMPLE_FRAME_PATH), SAMPLE_FRAME_PATH));
 }

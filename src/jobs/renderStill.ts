@@ -3,12 +3,14 @@ import { getClipFrameRect, isClipVisible, type Composition, type CompositionClip
 import { intersectRects, splitIntoTiles, toPixelRect, type Rect, type Size } from '../domain/geometry';
 import type { PositionedFrame } from '../render/drawFrame';
 import type { SourceImage } from '../render/frame';
+import type { Graphics } from '../render/layers/graphics';
 import { renderTile, TILE_EDGE } from '../render/offscreen';
 import { getOverviewRegion, getSourceRegion } from '../render/sourceRegion';
 import type { EncodeOptions, ImageWriter } from '../services/ImageCodec';
 import type { AppServices } from './AppServices';
+import { loadGraphics } from './layers/loadLayerResources';
 import { loadClipResources } from './loadRenderResources';
-import { openSourceReader } from './sourceReader';
+import { openSourceReader, type SourceReader } from './sourceReader';
 
 /** The share of the reported progress that rendering takes. Encoding takes the rest. */
 const RENDER_PROGRESS_SHARE = 0.85;
@@ -26,6 +28,7 @@ interface ClipReader {
   close(): void;
 }
 
+/** The source is open only from its first tile to its last, so a template never holds all of its originals at once. */
 async function openClipReader(
   services: AppServices,
   { composition, size }: StillRequest,
@@ -34,33 +37,50 @@ async function openClipReader(
   const { editStack } = clip;
   const { x, y, ...frameSize } = getClipFrameRect(composition, clip, size);
   const resources = await loadClipResources(services, composition, clip);
-  const reader = await openSourceReader(services, clip.source, editStack.trim.inMs);
+  const clipRect = toPixelRect(clip.bounds, size);
   const overviewRegion = getOverviewRegion(clip.source, editStack);
+  let remainingTileCount = splitIntoTiles(size, TILE_EDGE).filter((tile) => intersectRects(tile, clipRect)).length;
+  let reader: SourceReader | undefined;
   let overview: SourceImage | undefined;
+
+  function closeSource(): void {
+    reader?.close();
+    reader = undefined;
+  }
+
   return {
     async readFrame(tile) {
-      const visibleRect = intersectRects(tile, toPixelRect(clip.bounds, size));
+      const visibleRect = intersectRects(tile, clipRect);
       if (!visibleRect) return null;
+      reader ??= await openSourceReader(services, clip.source, editStack.trim.inMs);
       const rectInFrame = { ...visibleRect, x: visibleRect.x - x, y: visibleRect.y - y };
       if (overviewRegion) overview ??= await reader.readRegion(overviewRegion);
       const source = await reader.readRegion(getSourceRegion(clip.source, editStack, frameSize, rectInFrame));
+      remainingTileCount--;
+      if (remainingTileCount === 0) closeSource();
       return { frame: { size: frameSize, source, overview, editStack, resources }, origin: { x, y }, visibleRect };
     },
     close() {
       overview?.image.dispose();
-      reader.close();
+      closeSource();
     },
   };
 }
 
-async function writeTile(services: AppServices, readers: ClipReader[], tile: Rect, writer: ImageWriter): Promise<void> {
+async function renderTilePixels(
+  services: AppServices,
+  readers: ClipReader[],
+  graphics: Graphics,
+  size: Size,
+  tile: Rect,
+): Promise<ArrayBuffer> {
   const frames: PositionedFrame[] = [];
   try {
     for (const reader of readers) {
       const frame = await reader.readFrame(tile);
       if (frame) frames.push(frame);
     }
-    writer.writeRegion(await services.backgroundRuntime.runWorklet(renderTile, tile, [...frames]), tile);
+    return await services.backgroundRuntime.runWorklet(renderTile, tile, [...frames], graphics, size);
   } finally {
     for (const { frame } of frames) frame.source.image.dispose();
   }
@@ -71,9 +91,10 @@ async function writeTiles(services: AppServices, request: StillRequest, writer: 
   try {
     const clips = request.composition.clips.filter((clip) => isClipVisible(clip, 0));
     for (const clip of clips) readers.push(await openClipReader(services, request, clip));
+    const graphics = await loadGraphics(services, request.composition, 0);
     const tiles = splitIntoTiles(request.size, TILE_EDGE);
     for (const [index, tile] of tiles.entries()) {
-      await writeTile(services, readers, tile, writer);
+      writer.writeRegion(await renderTilePixels(services, readers, graphics, request.size, tile), tile);
       throwIfAborted(request.signal);
       request.onProgress?.((RENDER_PROGRESS_SHARE * (index + 1)) / tiles.length);
     }

@@ -2,6 +2,7 @@ import { ClipOp, type SkCanvas } from '@shopify/react-native-skia';
 import type { Point, Rect } from '../domain/geometry';
 import type { Frame } from './frame';
 import { createGradeShader } from './gradeShader';
+import { drawLayers } from './layers/drawLayers';
 import { runInFrameScope } from './renderContext';
 import { drawShader } from './shader';
 
@@ -11,7 +12,10 @@ import { drawShader } from './shader';
  */
 export function drawFrame(canvas: SkCanvas, frame: Frame): void {
   'worklet';
-  runInFrameScope(() => drawShader(canvas, createGradeShader(frame), frame.size));
+  runInFrameScope(() => {
+    drawShader(canvas, createGradeShader(frame), frame.size);
+    drawLayers(canvas, frame.editStack.layers, frame);
+  });
 }
 
 /** A frame with its top left corner at `origin`, of which only `visibleRect` is drawn. Both are in canvas pixels. */

@@ -4,6 +4,7 @@ import type { EditStack } from '../domain/editStack/editStack';
 import type { Rect, Size } from '../domain/geometry';
 import type { Lut, LutTableLayout } from '../domain/lut/lut';
 import type { SignalRange } from '../domain/project';
+import type { LayerResources } from './layers/layerResources';
 
 /** `linear` is scene-linear Rec.709 with middle gray at 0.18. */
 export type SourceEncoding = 'srgb' | 'linear' | CameraEncodingId;
@@ -35,13 +36,13 @@ export interface LookTextures extends Lut<LutTexture> {
 }
 
 /** The files that an edit stack refers to, loaded and ready for the GPU. */
-export interface RenderResources {
+export interface RenderResources extends LayerResources {
   look: LookTextures | null;
   /** The look of the timeline or template that holds the source, with its strength from 0 to 100. */
   sharedLook?: LookTextures & { strength: number };
 }
 
-export const NO_RENDER_RESOURCES: RenderResources = { look: null };
+export const NO_RENDER_RESOURCES: RenderResources = { fonts: {}, overlays: {}, look: null };
 
 export type OperationName =
   | 'detail'

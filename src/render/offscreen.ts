@@ -7,10 +7,11 @@ import {
   type SkCanvas,
   type SkSurface,
 } from '@shopify/react-native-skia';
-import type { Rect } from '../domain/geometry';
+import type { Rect, Size } from '../domain/geometry';
 import { drawFrame, drawPositionedFrame, type PositionedFrame } from './drawFrame';
 import type { Frame } from './frame';
 import { createRasterImage } from './image';
+import { drawWithGraphics, type Graphics } from './layers/graphics';
 import { disposeAfterFrame, getRenderContext, runInFrameScope } from './renderContext';
 
 /** The source region of a straightened tile is up to √2 times larger, and must fit a 4096 px texture. */
@@ -50,19 +51,32 @@ export function renderPixels(tile: Rect, draw: (canvas: SkCanvas) => void): Arra
   return pixels.buffer as ArrayBuffer;
 }
 
-export function renderTile(tile: Rect, frames: PositionedFrame[]): ArrayBuffer {
+/** `graphics` cover an output of `outputSize`, of which `tile` is a part. */
+export function renderTile(
+  tile: Rect,
+  frames: PositionedFrame[],
+  graphics?: Graphics,
+  outputSize: Size = tile,
+): ArrayBuffer {
   'worklet';
-  return renderPixels(tile, (canvas) => {
-    for (const frame of frames) drawPositionedFrame(canvas, frame);
+  return renderPixels(tile, (canvas) =>
+    drawWithGraphics(canvas, graphics, outputSize, () => {
+      for (const frame of frames) drawPositionedFrame(canvas, frame);
+    }),
+  );
+}
+
+/** Returns a small drawing, which runs in a frame scope, as a JPEG data URI for `<Image>`. */
+export function renderDrawingUri(size: Size, draw: (canvas: SkCanvas) => void): string {
+  'worklet';
+  return runInFrameScope(() => {
+    const pixels = renderPixels({ x: 0, y: 0, ...size }, draw);
+    const image = disposeAfterFrame(createRasterImage(pixels, size, 'rgba8'));
+    return `data:image/jpeg;base64,${image.encodeToBase64(ImageFormat.JPEG, THUMBNAIL_QUALITY)}`;
   });
 }
 
-/** Returns a small frame as a JPEG data URI for `<Image>`. */
 export function renderDataUri(frame: Frame): string {
   'worklet';
-  const pixels = renderPixels({ x: 0, y: 0, ...frame.size }, (canvas) => drawFrame(canvas, frame));
-  return runInFrameScope(() => {
-    const image = disposeAfterFrame(createRasterImage(pixels, frame.size, 'rgba8'));
-    return `data:image/jpeg;base64,${image.encodeToBase64(ImageFormat.JPEG, THUMBNAIL_QUALITY)}`;
-  });
+  return renderDrawingUri(frame.size, (canvas) => drawFrame(canvas, frame));
 }

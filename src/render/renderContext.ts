@@ -1,4 +1,4 @@
-import type { SkImage, SkRuntimeEffect, SkSurface } from '@shopify/react-native-skia';
+import type { SkImage, SkParagraph, SkRuntimeEffect, SkSurface } from '@shopify/react-native-skia';
 
 interface SkiaObject {
   dispose(): void;
@@ -9,6 +9,8 @@ interface RenderContext {
   /** Compiled shaders by their SkSL source. */
   effects: Map<string, SkRuntimeEffect>;
   frameObjects: SkiaObject[];
+  /** Shaped lines of text, from the least to the most recently used. */
+  paragraphs?: Map<string, SkParagraph>;
   offscreenSurface: SkSurface | null;
   videoSurface: SkSurface | null;
   /** The table of the latest curves, so that playback does not rebuild it for each frame. */

@@ -2,6 +2,7 @@ import type { SkCanvas } from '@shopify/react-native-skia';
 import { toPixelRect, type Rect, type Size } from '../domain/geometry';
 import { drawPositionedFrame } from './drawFrame';
 import type { Frame, SourceImage } from './frame';
+import { drawWithGraphics, type Graphics } from './layers/graphics';
 import { runInFrameScope } from './renderContext';
 import { drawTransition, type ActiveTransition } from './transitions/drawTransition';
 import { resolveSource, type VideoSource } from './videoSource';
@@ -21,6 +22,7 @@ export interface Scene {
   clips: SceneClip[];
   /** Between the two clips of the scene. */
   transition?: ActiveTransition;
+  graphics?: Graphics;
 }
 
 function drawSceneClip(canvas: SkCanvas, clip: SceneClip, outputSize: Size): void {
@@ -32,11 +34,16 @@ function drawSceneClip(canvas: SkCanvas, clip: SceneClip, outputSize: Size): voi
   drawPositionedFrame(canvas, { frame, origin: frameRect, visibleRect: toPixelRect(clip.visibleBounds, outputSize) });
 }
 
-export function drawScene(canvas: SkCanvas, scene: Scene, outputSize: Size): void {
+function drawSceneClips(canvas: SkCanvas, scene: Scene, outputSize: Size): void {
   'worklet';
   runInFrameScope(() => {
     const drawings = scene.clips.map((clip) => (target: SkCanvas) => drawSceneClip(target, clip, outputSize));
     if (scene.transition) drawTransition(canvas, scene.transition, outputSize, drawings);
     else for (const drawClip of drawings) drawClip(canvas);
   });
+}
+
+export function drawScene(canvas: SkCanvas, scene: Scene, outputSize: Size): void {
+  'worklet';
+  drawWithGraphics(canvas, scene.graphics, outputSize, () => drawSceneClips(canvas, scene, outputSize));
 }

@@ -7,10 +7,11 @@ import { curvesSchema } from './curves';
 import { createRangeField, nullableStringField } from './fields';
 import { fxSchema } from './fx';
 import { HSL_BANDS, hslSchema } from './hsl';
-import { layerSchema } from './layer';
+import { getLayerAssetId, isGraphicLayer, layerSchema } from './layer';
 import { maskSchema } from './mask';
 import { sourceOverrideSchema } from './sourceOverride';
 import { splitToneSchema } from './splitTone';
+import { templateSchema } from './template';
 import { timelineSchema } from './timeline';
 import { trimSchema } from './trim';
 
@@ -33,6 +34,8 @@ const editFieldsSchema = v.strictObject({
   trim: v.optional(trimSchema, {}),
   isMuted: v.optional(v.boolean(), false),
   timeline: v.optional(timelineSchema, {}),
+  /** A template project keeps a copy of its layout, so an update of the app cannot change it. */
+  template: v.optional(templateSchema),
 });
 
 /** A timeline clip or a template slot. */
@@ -73,15 +76,16 @@ export function getReferencedPaths({ lookId, masks = [], layers = [], clips = []
     ...(timeline?.audioItems ?? []).map((item) => item.sourceUri),
     lookId && isUserLookId(lookId) ? getLutPath(lookId) : null,
     ...masks.map((mask) => mask.bitmapUri),
-    ...layers.map((layer) => layer.occlusionMaskUri),
+    ...layers.filter(isGraphicLayer).flatMap((layer) => [layer.occlusionMaskUri, layer.occlusionPaintUri]),
   ].filter((path) => path !== null);
 }
 
-/** Returns the ids of the built-in looks, overlays and fonts that `fields` needs in order to render. */
-export function getAssetIds({ lookId, layers = [], clips = [] }: EditChanges): string[] {
+/** Returns the ids of the built-in looks, overlays, fonts and templates that `fields` needs in order to render. */
+export function getAssetIds({ lookId, layers = [], clips = [], template }: EditChanges): string[] {
   return [
     ...clips.flatMap((clip) => getAssetIds(clip.editStack)),
     lookId && !isUserLookId(lookId) ? lookId : null,
-    ...layers.flatMap((layer) => [layer.assetId, layer.fontId]),
+    ...layers.filter(isGraphicLayer).map(getLayerAssetId),
+    template?.id ?? null,
   ].filter((id) => id !== null);
 }

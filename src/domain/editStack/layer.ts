@@ -1,29 +1,19 @@
 import * as v from 'valibot';
-import { createId } from '../id';
-import { createRangeField, nullableStringField } from './fields';
+import { overlayLayerSchema, type OverlayLayer } from './overlayLayer';
+import { textLayerSchema, type TextLayer } from './textLayer';
 
-/** `x` and `y` locate the layer's center in fractions of the cropped frame; `rot` is in degrees. */
-const transformSchema = v.strictObject({
-  x: v.optional(v.number(), 0.5),
-  y: v.optional(v.number(), 0.5),
-  scale: v.optional(v.number(), 1),
-  rot: v.optional(v.number(), 0),
-});
-
-export const layerSchema = v.strictObject({
-  id: v.optional(v.string(), createId),
-  kind: v.picklist(['overlay', 'text', 'patch']),
-  assetId: nullableStringField,
-  text: nullableStringField,
-  fontId: nullableStringField,
-  blendMode: v.optional(v.string(), 'normal'),
-  opacity: createRangeField(0, 1, 1),
-  feather: createRangeField(0, 100),
-  temp: createRangeField(-100, 100),
-  tint: createRangeField(-100, 100),
-  behindSubject: v.optional(v.boolean(), false),
-  occlusionMaskUri: nullableStringField,
-  transform: v.optional(transformSchema, {}),
-});
+export const layerSchema = v.variant('kind', [overlayLayerSchema, textLayerSchema]);
 
 export type Layer = v.InferOutput<typeof layerSchema>;
+
+/** A layer that is drawn over the graded frame. */
+export type GraphicLayer = OverlayLayer | TextLayer;
+
+export function isGraphicLayer(layer: Layer): layer is GraphicLayer {
+  'worklet';
+  return ['overlay', 'text'].includes(layer.kind);
+}
+
+export function getLayerAssetId(layer: GraphicLayer): string {
+  return layer.kind === 'overlay' ? layer.assetId : layer.fontId;
+}

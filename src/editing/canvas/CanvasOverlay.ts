@@ -12,6 +12,8 @@ export interface CanvasOverlayProps {
 /** Controls that cover the canvas. They receive one-finger gestures, while two fingers still zoom and pan. */
 export interface CanvasOverlay {
   renderContent: (props: CanvasOverlayProps) => ReactNode;
+  /** Takes two-finger gestures too. */
+  handlesPinch?: boolean;
   /** Shows the uncropped source, without zoom, in place of the frame. */
   showsWholeSource?: boolean;
 }

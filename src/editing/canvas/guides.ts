@@ -1,19 +1,5 @@
-import { PaintStyle, Skia, StrokeCap, type SkCanvas, type SkPaint } from '@shopify/react-native-skia';
+import type { SkCanvas, SkPaint } from '@shopify/react-native-skia';
 import type { Rect } from '../../domain/geometry';
-import { disposeAfterFrame } from '../../render/renderContext';
-
-/** Returns a paint, valid for the current frame scope, that strokes if it has a `strokeWidth` and otherwise fills. */
-export function createPaint(color: string, strokeWidth?: number): SkPaint {
-  'worklet';
-  const paint = disposeAfterFrame(Skia.Paint());
-  paint.setColor(Skia.Color(color));
-  if (strokeWidth !== undefined) {
-    paint.setStyle(PaintStyle.Stroke);
-    paint.setStrokeCap(StrokeCap.Round);
-    paint.setStrokeWidth(strokeWidth);
-  }
-  return paint;
-}
 
 /** Outlines `rect` and divides it into `cellCount` rows and columns. */
 export function drawGrid(canvas: SkCanvas, { x, y, width, height }: Rect, cellCount: number, paint: SkPaint): void {

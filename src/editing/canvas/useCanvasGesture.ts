@@ -43,7 +43,7 @@ export function useCanvasGesture({
 }: CanvasGestureOptions) {
   const realPixelZoom = 1 / (getContainScale(frameSize, viewSize) * PixelRatio.get());
   const doubleTapZoom = Math.max(MIN_DOUBLE_TAP_ZOOM, realPixelZoom);
-  const isZoomable = !overlay?.showsWholeSource;
+  const isZoomable = !overlay?.showsWholeSource && !overlay?.handlesPinch;
   const hasOverlay = overlay !== null;
   const isSwipePossible = useSharedValue(false);
 

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useDerivedValue, type SharedValue } from 'react-native-reanimated';
+import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
 import { getContainScale, scaleSize, type Size } from '../../domain/geometry';
 import { drawScene, type Scene } from '../../render/scene';
 import { PIXEL_RATIO, PixelCanvas, recordPixelPicture } from '../canvas/PixelCanvas';
 
-interface SceneCanvasProps {
-  scene: SharedValue<Scene>;
+export interface SceneCanvasProps {
+  scene: DerivedValue<Scene>;
   compositionSize: Size;
   /** The space inside which the composition is fitted. */
   viewSize: Size;

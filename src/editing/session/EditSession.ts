@@ -1,6 +1,7 @@
 import { createContext } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
 import type { EditChanges, EditStack } from '../../domain/editStack/editStack';
+import type { MediaSource } from '../../domain/project';
 import type { OperationName, RenderResources, SourceImage } from '../../render/frame';
 import { useRequiredContext } from '../../ui/useRequiredContext';
 import type { CanvasOverlay } from '../canvas/CanvasOverlay';
@@ -11,6 +12,7 @@ export interface EditSession {
   editStack: EditStack;
   /** The stack that the canvas draws. During a gesture it runs ahead of `editStack`. */
   liveStack: SharedValue<EditStack>;
+  mediaSource: MediaSource;
   /** The operations whose controls are on screen. */
   pinnedOperations: SharedValue<readonly OperationName[]>;
   resources: RenderResources;

@@ -5,11 +5,20 @@ import type { CanvasOverlay } from '../canvas/CanvasOverlay';
 import { useRenderResources } from '../canvas/useRenderResources';
 import { EditSessionContext, type EditSession } from './EditSession';
 
-interface EditSessionProviderProps extends Pick<EditSession, 'editStack' | 'thumbnailSource' | 'applyChanges'> {
+interface EditSessionProviderProps extends Pick<
+  EditSession,
+  'editStack' | 'mediaSource' | 'thumbnailSource' | 'applyChanges'
+> {
   children: ReactNode;
 }
 
-export function EditSessionProvider({ editStack, thumbnailSource, applyChanges, children }: EditSessionProviderProps) {
+export function EditSessionProvider({
+  editStack,
+  mediaSource,
+  thumbnailSource,
+  applyChanges,
+  children,
+}: EditSessionProviderProps) {
   const liveStack = useSharedValue(editStack);
   const pinnedOperations = useSharedValue<readonly OperationName[]>([]);
   const resources = useRenderResources(editStack);
@@ -21,6 +30,7 @@ export function EditSessionProvider({ editStack, thumbnailSource, applyChanges, 
     () => ({
       editStack,
       liveStack,
+      mediaSource,
       pinnedOperations,
       resources,
       thumbnailSource,
@@ -28,7 +38,7 @@ export function EditSessionProvider({ editStack, thumbnailSource, applyChanges, 
       setCanvasOverlay,
       applyChanges,
     }),
-    [editStack, liveStack, pinnedOperations, resources, thumbnailSource, canvasOverlay, applyChanges],
+    [editStack, liveStack, mediaSource, pinnedOperations, resources, thumbnailSource, canvasOverlay, applyChanges],
   );
   return <EditSessionContext value={session}>{children}</EditSessionContext>;
 }

@@ -3,8 +3,10 @@ import { cropTool } from './crop/cropTool';
 import { curvesTool } from './curves/curvesTool';
 import { hslTool } from './hsl/hslTool';
 import { looksTool } from './looks/looksTool';
+import { overlaysTool } from './overlays/overlaysTool';
 import { sourceTool } from './source/sourceTool';
 import { splitToneTool } from './splitTone/splitToneTool';
+import { textTool } from './text/textTool';
 import type { Tool } from './Tool';
 
 /** The tool rail, from left to right. */
@@ -14,6 +16,8 @@ export const EDITOR_TOOLS: readonly Tool[] = [
   curvesTool,
   hslTool,
   splitToneTool,
+  overlaysTool,
+  textTool,
   cropTool,
   sourceTool,
 ];

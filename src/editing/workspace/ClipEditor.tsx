@@ -52,6 +52,7 @@ export function ClipEditor({ clip, controls, onClose }: ClipEditorProps) {
       {images.value ? (
         <EditSessionProvider
           editStack={clip.editStack}
+          mediaSource={mediaSource}
           thumbnailSource={images.value.thumbnailSource}
           applyChanges={applyClipChanges}
         >

@@ -43,6 +43,7 @@ export function ProjectEditor({ opened, stepper, onSourceChange, ...toolSelectio
   return (
     <EditSessionProvider
       editStack={controls.history.present}
+      mediaSource={project}
       thumbnailSource={thumbnailSource}
       applyChanges={controls.applyChanges}
     >

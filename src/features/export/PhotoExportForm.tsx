@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { useRootNavigation } from '../../context/routes';
 import { useServices } from '../../context/services';
 import { useTier } from '../../context/tier';
-import { getCroppedSize } from '../../domain/editStack/crop';
 import type { EditStack } from '../../domain/editStack/editStack';
 import { getLongEdge } from '../../domain/geometry';
 import {
@@ -14,6 +13,7 @@ import {
   type PhotoExportSettings,
 } from '../../domain/photoExport';
 import type { Project } from '../../domain/project';
+import { createProjectComposition } from '../../domain/projectComposition';
 import { getMaxPhotoEdge } from '../../domain/tier';
 import { formatByteCount } from '../../i18n/formatByteCount';
 import { createPhotoExportTask } from '../../jobs/exportPhoto';
@@ -33,7 +33,7 @@ export function PhotoExportForm({ project, editStack }: { project: Project; edit
   const [settings, setSettings] = useState(DEFAULT_PHOTO_EXPORT_SETTINGS);
   const changeSettings = (changes: Partial<PhotoExportSettings>) => setSettings({ ...settings, ...changes });
 
-  const fullSize = getCroppedSize(project, editStack.crop);
+  const fullSize = createProjectComposition(project, editStack).size;
   const size = getPhotoExportSize(fullSize, settings.maxEdge, tier);
   const task = createPhotoExportTask(services, { project, editStack, settings, tier });
   const tierMaxEdge = getMaxPhotoEdge(tier);

@@ -3,6 +3,7 @@ import { defineStrings } from '../defineStrings';
 export const errors = defineStrings({
   en: {
     clipLimitExceeded: 'Exporting more than {{limit}} clips needs Pro.',
+    templateClipLimit: 'A template takes up to {{limit}} clips. Choose photos for the other slots.',
     audioTrackMissing: 'This file has no sound that this phone can play.',
     codecUnsupported:
       'This phone cannot decode {{codec}}. Convert the clip to H.264 with AAC sound and import it again.',
@@ -37,6 +38,7 @@ export const errors = defineStrings({
   },
   es: {
     clipLimitExceeded: 'Exportar más de {{limit}} clips requiere Pro.',
+    templateClipLimit: 'Una plantilla admite hasta {{limit}} clips. Elige fotos para los demás huecos.',
     audioTrackMissing: 'Este archivo no tiene sonido que este teléfono pueda reproducir.',
     codecUnsupported:
       'Este teléfono no puede decodificar {{codec}}. Convierte el clip a H.264 con sonido AAC y vuelve a importarlo.',
@@ -71,6 +73,7 @@ export const errors = defineStrings({
   },
   de: {
     clipLimitExceeded: 'Für den Export von mehr als {{limit}} Clips brauchst du Pro.',
+    templateClipLimit: 'Eine Vorlage fasst bis zu {{limit}} Clips. Wähle Fotos für die übrigen Felder.',
     audioTrackMissing: 'Diese Datei enthält keinen Ton, den dieses Gerät abspielen kann.',
     codecUnsupported:
       'Dieses Gerät kann {{codec}} nicht dekodieren. Wandle den Clip in H.264 mit AAC-Ton um und importiere ihn erneut.',
@@ -107,6 +110,7 @@ export const errors = defineStrings({
   },
   ja: {
     clipLimitExceeded: '{{limit}}クリップを超える書き出しにはProが必要です。',
+    templateClipLimit: 'テンプレートに使えるクリップは{{limit}}本までです。残りの枠には写真を選んでください。',
     audioTrackMissing: 'このファイルには再生できる音声がありません。',
     codecUnsupported: 'この端末では{{codec}}を再生できません。H.264とAAC音声に変換してから読み込んでください。',
     encoderUnsupported:

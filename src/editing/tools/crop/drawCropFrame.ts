@@ -2,7 +2,8 @@ import { ClipOp, type SkCanvas } from '@shopify/react-native-skia';
 import type { Rect } from '../../../domain/geometry';
 import { runInFrameScope } from '../../../render/renderContext';
 import { colors } from '../../../ui/theme';
-import { createPaint, drawGrid } from '../../canvas/guides';
+import { createPaint } from '../../../render/paint';
+import { drawGrid } from '../../canvas/guides';
 
 const GRID_COLOR = 'rgba(255, 255, 255, 0.55)';
 const HANDLE_LENGTH = 18;

@@ -6,7 +6,8 @@ import { drawHistogram } from '../../../render/analysis/histogram';
 import type { Frame } from '../../../render/frame';
 import { runInFrameScope } from '../../../render/renderContext';
 import { colors } from '../../../ui/theme';
-import { createPaint, drawGrid } from '../../canvas/guides';
+import { createPaint } from '../../../render/paint';
+import { drawGrid } from '../../canvas/guides';
 import { PIXEL_RATIO } from '../../canvas/PixelCanvas';
 
 /** The space around the plot, in points, which the outermost curve points overlap. */

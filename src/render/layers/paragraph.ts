@@ -1,0 +1,54 @@
+import { Skia, StrokeJoin, TextAlign, TextDirection, type SkParagraph } from '@shopify/react-native-skia';
+import { FONT_SIZE } from '../../domain/layers/layerGeometry';
+import { createPaint } from '../paint';
+import { disposeAfterFrame, getRenderContext } from '../renderContext';
+import type { LoadedFont } from './layerResources';
+
+const CACHE_CAPACITY = 256;
+const UNWRAPPED_WIDTH = 2000 * FONT_SIZE;
+/** Matches text whose first letter is Hebrew or Arabic (UAX #9, rule P2). */
+const RIGHT_TO_LEFT_PATTERN = '^[^A-Za-z\\u00c0-\\u058f\\u0900-\\u1fff\\u3040-\\ud7ff]*[\\u0590-\\u08ff]';
+
+export interface LineStyle {
+  font: LoadedFont;
+  /** A percentage of the font size. */
+  letterSpacing: number;
+  color: string;
+  /** Draws the outline, in layer units, instead of the fill. */
+  strokeWidth?: number;
+}
+
+function shapeLine(text: string, { font, letterSpacing, color, strokeWidth }: LineStyle): SkParagraph {
+  'worklet';
+  const paint = createPaint(color, strokeWidth);
+  paint.setStrokeJoin(StrokeJoin.Round);
+  const textDirection = new RegExp(RIGHT_TO_LEFT_PATTERN).test(text) ? TextDirection.RTL : TextDirection.LTR;
+  const style = { fontFamilies: [font.family], fontSize: FONT_SIZE, letterSpacing: (FONT_SIZE * letterSpacing) / 100 };
+  const paragraph = Skia.ParagraphBuilder.Make({ textAlign: TextAlign.Left, textDirection }, font.provider)
+    .pushStyle(style, paint)
+    .addText(text)
+    .build();
+  paragraph.layout(UNWRAPPED_WIDTH);
+  return paragraph;
+}
+
+/**
+ * Returns one shaped line, valid for the current frame scope, from the runtime's least-recently-used cache. On a phone,
+ * characters that the font lacks come from the system's fonts.
+ */
+export function getParagraph(text: string, style: LineStyle): SkParagraph {
+  'worklet';
+  const context = getRenderContext();
+  context.paragraphs ??= new Map();
+  const cache = context.paragraphs;
+  const key = [style.font.family, style.letterSpacing, style.color, style.strokeWidth, text].join('\n');
+  const paragraph = cache.get(key) ?? shapeLine(text, style);
+  cache.delete(key);
+  cache.set(key, paragraph);
+  if (cache.size > CACHE_CAPACITY) {
+    const [[oldestKey, oldestParagraph]] = cache;
+    cache.delete(oldestKey);
+    disposeAfterFrame(oldestParagraph);
+  }
+  return paragraph;
+}
