@@ -11,6 +11,7 @@ import { PaywallScreen } from '../features/paywall/PaywallScreen';
 import { LicensesScreen } from '../features/settings/LicensesScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { StudioScreen } from '../features/studio/StudioScreen';
+import { TemplateEditorScreen } from '../features/templates/TemplateEditorScreen';
 import { colors } from '../ui/theme';
 import { TabNavigator } from './TabNavigator';
 
@@ -49,6 +50,7 @@ export function RootNavigator() {
         <Stack.Screen name="ApplyLook" component={ApplyLookSheet} options={SHEET_OPTIONS} />
         <Stack.Screen name="Editor" component={EditorScreen} options={WORKSPACE_OPTIONS} />
         <Stack.Screen name="Studio" component={StudioScreen} options={WORKSPACE_OPTIONS} />
+        <Stack.Screen name="TemplateEditor" component={TemplateEditorScreen} options={WORKSPACE_OPTIONS} />
         <Stack.Screen name="Export" component={ExportSheet} options={SHEET_OPTIONS} />
         <Stack.Screen name="Info" component={InfoSheet} options={SHEET_OPTIONS} />
         <Stack.Screen name="LutManager" component={LutManagerScreen} />

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { TabRoutes } from '../context/routes';
 import { LibraryScreen } from '../features/library/LibraryScreen';
+import { TemplatesScreen } from '../features/templates/TemplatesScreen';
 import { Icon, type IconGlyph } from '../ui/Icon';
 import { colors, typography } from '../ui/theme';
 import { UnavailableTab } from './UnavailableTab';
@@ -34,9 +35,11 @@ export function TabNavigator() {
       <Tab.Screen name="Camera" options={getTabOptions(t('tabs.camera'), Camera)}>
         {() => <UnavailableTab title={t('tabs.camera')} icon={Camera} />}
       </Tab.Screen>
-      <Tab.Screen name="Templates" options={getTabOptions(t('tabs.templates'), LayoutTemplate)}>
-        {() => <UnavailableTab title={t('tabs.templates')} icon={LayoutTemplate} />}
-      </Tab.Screen>
+      <Tab.Screen
+        name="Templates"
+        component={TemplatesScreen}
+        options={getTabOptions(t('tabs.templates'), LayoutTemplate)}
+      />
     </Tab.Navigator>
   );
 }

@@ -37,6 +37,7 @@ export type RootRoutes = {
   Paywall: { reason: PaywallReason } | undefined;
   Settings: undefined;
   Studio: { projectId: string };
+  TemplateEditor: { projectId: string };
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
 };
 

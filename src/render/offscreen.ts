@@ -13,6 +13,7 @@ import type { Frame } from './frame';
 import { createRasterImage } from './image';
 import { drawWithGraphics, type Graphics } from './layers/graphics';
 import { disposeAfterFrame, getRenderContext, runInFrameScope } from './renderContext';
+import { drawScene, type Scene } from './scene';
 
 /** The source region of a straightened tile is up to √2 times larger, and must fit a 4096 px texture. */
 export const TILE_EDGE = 2048;
@@ -79,4 +80,9 @@ export function renderDrawingUri(size: Size, draw: (canvas: SkCanvas) => void): 
 export function renderDataUri(frame: Frame): string {
   'worklet';
   return renderDrawingUri(frame.size, (canvas) => drawFrame(canvas, frame));
+}
+
+export function renderSceneUri(scene: Scene, size: Size): string {
+  'worklet';
+  return renderDrawingUri(size, (canvas) => drawScene(canvas, scene, size));
 }

@@ -89,11 +89,11 @@ export function LibraryScreen({ route, navigation: tabNavigation }: BottomTabScr
         rows={rows.value}
         selection={selection}
         actions={actions}
-        onOpenProject={({ id, type }) =>
-          type === 'timeline'
-            ? navigation.navigate('Studio', { projectId: id })
-            : navigation.navigate('Editor', { projectId: id, filter })
-        }
+        onOpenProject={({ id, type }) => {
+          if (type === 'timeline') navigation.navigate('Studio', { projectId: id });
+          else if (type === 'template') navigation.navigate('TemplateEditor', { projectId: id });
+          else navigation.navigate('Editor', { projectId: id, filter });
+        }}
         onEndReached={rows.loadNextPage}
       />
     );

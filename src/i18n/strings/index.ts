@@ -25,6 +25,7 @@ export { settings } from './settings';
 export { splitTone } from './splitTone';
 export { studio } from './studio';
 export { tabs } from './tabs';
+export { templates } from './templates';
 export { text } from './text';
 export { usbCamera } from './usbCamera';
 export { video } from './video';
