@@ -6,6 +6,8 @@ import type { LoadedFont } from './layerResources';
 
 const CACHE_CAPACITY = 256;
 const UNWRAPPED_WIDTH = 2000 * FONT_SIZE;
+/** Its contextual alternates cycle along a line, so its words would change shape when they are broken apart. */
+const CYCLING_FAMILY = 'caveat';
 /** Matches text whose first letter is Hebrew or Arabic (UAX #9, rule P2). */
 const RIGHT_TO_LEFT_PATTERN = '^[^A-Za-z\\u00c0-\\u058f\\u0900-\\u1fff\\u3040-\\ud7ff]*[\\u0590-\\u08ff]';
 
@@ -23,7 +25,13 @@ function shapeLine(text: string, { font, letterSpacing, color, strokeWidth }: Li
   const paint = createPaint(color, strokeWidth);
   paint.setStrokeJoin(StrokeJoin.Round);
   const textDirection = new RegExp(RIGHT_TO_LEFT_PATTERN).test(text) ? TextDirection.RTL : TextDirection.LTR;
-  const style = { fontFamilies: [font.family], fontSize: FONT_SIZE, letterSpacing: (FONT_SIZE * letterSpacing) / 100 };
+  const fontFeatures = font.family === CYCLING_FAMILY ? [{ name: 'calt', value: 0 }] : [];
+  const style = {
+    fontFamilies: [font.family],
+    fontFeatures,
+    fontSize: FONT_SIZE,
+    letterSpacing: (FONT_SIZE * letterSpacing) / 100,
+  };
   const paragraph = Skia.ParagraphBuilder.Make({ textAlign: TextAlign.Left, textDirection }, font.provider)
     .pushStyle(style, paint)
     .addText(text)

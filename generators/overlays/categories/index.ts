@@ -1,0 +1,16 @@
+export { bokeh } from './bokeh';
+export { doodles } from './doodles';
+export { dust } from './dust';
+export { flares } from './flares';
+export { fog } from './fog';
+export { frames } from './frames';
+export { leaks } from './leaks';
+export { paper } from './paper';
+export { plastic } from './plastic';
+export { prism } from './prism';
+export { rain } from './rain';
+export { shadows } from './shadows';
+export { snow } from './snow';
+export { sparkles } from './sparkles';
+export { sun } from './sun';
+export { tape } from './tape';
