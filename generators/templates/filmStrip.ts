@@ -96,7 +96,7 @@ function listEdgeCodeBars(gauge: FilmGauge, frameX: number, frameNumber: number)
 }
 
 function listEdgePrint(gauge: FilmGauge, frameX: number, frameNumber: number): (Point & { text: string })[] {
-  const y = gauge.width / 2 - (gauge.perforation ? 1 : 1.5);
+  const y = gauge.width / 2 - 0.62 * gauge.printSize;
   const labels = [
     { text: gauge.stockName, x: frameX - gauge.framePitch * 0.1, y: -y },
     { text: `${frameNumber}`, x: frameX + gauge.framePitch * 0.3, y: -y },
@@ -154,12 +154,11 @@ export function createFilmStrip(options: StripOptions): TemplatePart {
   return {
     background: shapes.filter(({ path }) => path !== ''),
     slots: frames.map((frame) => transformRect(filmToPage, frame)),
-    // The camera's gate has rounded corners and a soft edge.
+    // The camera's gate has rounded corners.
     foreground: frames.map((frame) => ({
       path: formatRects([expandRect(frame, gateWidth / 4)], 2 * gateWidth),
       color: FILM_COLOR,
       strokeWidth: 1.4 * gateWidth * unitsPerMm,
-      blurSigma: (gateWidth * unitsPerMm) / 8,
     })),
     labels: frameXs
       .flatMap((x, index) => listEdgePrint(gauge, x, firstFrameNumber + index))

@@ -1,6 +1,7 @@
 import { ClipOp, type SkCanvas } from '@shopify/react-native-skia';
 import type { Point, Rect } from '../domain/geometry';
 import type { Frame } from './frame';
+import { applyFx } from './fxShader';
 import { createGradeShader } from './gradeShader';
 import { drawLayers } from './layers/drawLayers';
 import { runInFrameScope } from './renderContext';
@@ -13,7 +14,7 @@ import { drawShader } from './shader';
 export function drawFrame(canvas: SkCanvas, frame: Frame): void {
   'worklet';
   runInFrameScope(() => {
-    drawShader(canvas, createGradeShader(frame), frame.size);
+    drawShader(canvas, applyFx(createGradeShader(frame), frame), frame.size);
     drawLayers(canvas, frame.editStack.layers, frame);
   });
 }

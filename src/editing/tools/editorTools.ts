@@ -1,6 +1,7 @@
 import { adjustTool } from './adjust/adjustTool';
 import { cropTool } from './crop/cropTool';
 import { curvesTool } from './curves/curvesTool';
+import { fxTool } from './fx/fxTool';
 import { hslTool } from './hsl/hslTool';
 import { looksTool } from './looks/looksTool';
 import { overlaysTool } from './overlays/overlaysTool';
@@ -16,6 +17,7 @@ export const EDITOR_TOOLS: readonly Tool[] = [
   curvesTool,
   hslTool,
   splitToneTool,
+  fxTool,
   overlaysTool,
   textTool,
   cropTool,

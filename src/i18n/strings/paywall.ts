@@ -9,14 +9,6 @@ export const paywall = defineStrings({
       videoSize: 'Free video exports are up to {{limit}}p.',
       clipCount: 'A free timeline holds up to {{limit}} clips.',
     },
-    fx: {
-      halation: 'Halation',
-      gate: 'Film gate',
-      leak: 'Light leak',
-      fisheye: 'Fisheye',
-      prism: 'Prism',
-      vhs: 'VHS',
-    },
     benefits: {
       looks: 'Every look in every collection',
       effects: 'Halation, light leaks and all overlays',
@@ -52,14 +44,6 @@ export const paywall = defineStrings({
       photoSize: 'Las exportaciones gratuitas llegan a {{limit}} px en el lado largo.',
       videoSize: 'Las exportaciones de vídeo gratuitas llegan a {{limit}}p.',
       clipCount: 'Una línea de tiempo gratuita admite hasta {{limit}} clips.',
-    },
-    fx: {
-      halation: 'Halación',
-      gate: 'Ventanilla de cine',
-      leak: 'Fuga de luz',
-      fisheye: 'Ojo de pez',
-      prism: 'Prisma',
-      vhs: 'VHS',
     },
     benefits: {
       looks: 'Todos los looks de cada colección',
@@ -97,14 +81,6 @@ export const paywall = defineStrings({
       videoSize: 'Kostenlose Videoexporte haben bis zu {{limit}}p.',
       clipCount: 'Eine kostenlose Timeline fasst bis zu {{limit}} Clips.',
     },
-    fx: {
-      halation: 'Halation',
-      gate: 'Bildfenster',
-      leak: 'Lichteinfall',
-      fisheye: 'Fischauge',
-      prism: 'Prisma',
-      vhs: 'VHS',
-    },
     benefits: {
       looks: 'Alle Looks aller Kollektionen',
       effects: 'Halation, Lichteinfall und alle Overlays',
@@ -140,14 +116,6 @@ export const paywall = defineStrings({
       photoSize: '無料版の書き出しは長辺{{limit}} pxまでです。',
       videoSize: '無料版の動画の書き出しは{{limit}}pまでです。',
       clipCount: '無料版のタイムラインは{{limit}}クリップまでです。',
-    },
-    fx: {
-      halation: 'ハレーション',
-      gate: 'フィルムゲート',
-      leak: '光漏れ',
-      fisheye: '魚眼',
-      prism: 'プリズム',
-      vhs: 'VHS',
     },
     benefits: {
       looks: '全コレクションのすべてのルック',

@@ -1,4 +1,4 @@
-import { BlurStyle, Skia, type SkCanvas } from '@shopify/react-native-skia';
+import { Skia, TileMode, type SkCanvas } from '@shopify/react-native-skia';
 import type { Layer } from '../../domain/editStack/layer';
 import type { Template, TemplateShape } from '../../domain/editStack/template';
 import type { Size } from '../../domain/geometry';
@@ -22,7 +22,7 @@ function drawShapes(canvas: SkCanvas, shapes: TemplateShape[], templateSize: Siz
     const path = Skia.Path.MakeFromSVGString(pathData);
     if (!path) throw new Error(`Invalid SVG path data in a template: ${pathData}`);
     const paint = createPaint(color, strokeWidth);
-    if (blurSigma) paint.setMaskFilter(disposeAfterFrame(Skia.MaskFilter.MakeBlur(BlurStyle.Normal, blurSigma, true)));
+    if (blurSigma) paint.setImageFilter(disposeAfterFrame(Skia.ImageFilter.MakeBlur(blurSigma, blurSigma, TileMode.Decal)));
     canvas.drawPath(disposeAfterFrame(path), paint);
   }
   canvas.restore();
