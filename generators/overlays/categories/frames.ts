@@ -81,15 +81,15 @@ export const frames: OverlaySet = {
         ]),
       ),
     'Photo Corners': (random) => {
-      const [inset, color] = random.pickByVariant<[number, string]>([
-        [0.022, '#1c1a18'],
-        [0.055, '#8a6238'],
+      const [inset, color, matColor] = random.pickByVariant<[number, string, string]>([
+        [0.022, '#1c1a18', '#f3ecdc'],
+        [0.05, '#e3cf9f', '#1c1a18'],
       ]);
       const corner = createElement('path', {
         d: `M${inset - 0.01} ${inset - 0.01}h0.14l-0.03 0.03h-0.03l-0.05 0.05v0.03l-0.03 0.03Z`,
         fill: color,
       });
-      return strokePath('M0 0H1V1H0Z', 2 * inset, '#f3ecdc') + drawInCorners(corner);
+      return strokePath('M0 0H1V1H0Z', 2 * inset, matColor) + drawInCorners(corner);
     },
     'Dry Brush': (random) => {
       const bristles = createNoise(random, 130, 3);

@@ -17,7 +17,7 @@ export const leaks: OverlaySet = {
     Edge: (random) => {
       const outward = createAxis(CENTER, random.pickByVariant([Math.PI, 0, 2.3, 0.8]) + random.getSigned(0.2));
       const noise = createNoise(random, 2.5, 2);
-      return (x, y) => exposeFilm(2.4 * getRamp(-0.1, 0.6, outward(x, y) + 0.3 * noise(x, y)) ** 1.5);
+      return (x, y) => exposeFilm(2.4 * getRamp(-0.1, 0.6, outward(x, y) + 0.5 * noise(x, y)) ** 1.5);
     },
     Bands: (random) => {
       const [start, width] = [random.getNumber(0.2, 0.8), random.getNumber(0.07, 0.14)];
@@ -37,7 +37,7 @@ export const leaks: OverlaySet = {
         random.pickByVariant([0, 1, 2, 3]) * (Math.PI / 2) + random.getSigned(0.1),
       );
       const [felt, waves] = [createNoise(random, 60, 3), createNoise(random, 4, 3)];
-      const position = random.getNumber(0.18, 0.3);
+      const position = random.getNumber(0.24, 0.34);
       return (x, y) => {
         const depth = outward(x, y) - position + 0.025 * felt(outward(x, y) / 8, along(x, y)) + 0.05 * waves(x, y);
         return exposeFilm(3.6 * getRamp(-0.03, 0.07, depth) + 0.9 * getFalloff(Math.min(0, depth), 0.09));

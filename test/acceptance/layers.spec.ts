@@ -1,0 +1,114 @@
+import { readFile } from 'node:fs/promises';
+import { expect } from '@playwright/test';
+import { brushCenter } from '../support/brush';
+import { createSolidPng, getMaxDifference, getPixel, readImage } from '../support/images';
+import { dragSlider, exportPng, getCanvas, openNewPhoto, pressControl, readCenterColor, test } from './app';
+
+const DARK_GRAY = [40, 40, 40];
+
+async function addText(page, photo, text) {
+  await openNewPhoto(page, await photo);
+  await pressControl(page, 'Text', 'tab');
+  await pressControl(page, 'Add text');
+  await page.getByLabel('Your text').fill(text);
+  await pressControl(page, 'Done');
+  await page.getByRole('button', { name: 'Edit text' }).waitFor();
+}
+
+async function addOverlay(page, category, name) {
+  await openNewPhoto(page, await createSolidPng(DARK_GRAY, 300, 300));
+  await pressControl(page, 'Overlays', 'tab');
+  await pressControl(page, category, 'tab');
+  await pressControl(page, name, 'radio');
+  await expect.poll(async () => (await readCenterColor(getCanvas(page)))[0]).toBeGreaterThan(60);
+}
+
+async function runLayerAction(page, name) {
+  await pressControl(page, 'Layer actions');
+  await pressControl(page, name);
+}
+
+/** Puts a black band of text across the astronaut's chest, behind her. */
+async function addTextBehindSubject(page) {
+  await addText(page, readFile('test/fixtures/portrait_astronaut.jpg'), '.'.repeat(30));
+  await pressControl(page, 'Background', 'tab');
+  await dragSlider(page, 'Opacity', 0.6);
+  await dragSlider(page, 'Opacity', 0.6);
+  await pressControl(page, 'Depth', 'tab');
+  await pressControl(page, 'Behind subject', 'switch');
+  await page.getByRole('button', { name: 'Refine subject' }).waitFor();
+}
+
+test('a light overlay is screened onto the export', async ({ page }) => {
+  await addOverlay(page, 'Sun', 'Golden Hour 1');
+  const image = await exportPng(page);
+  expect(getPixel(image, 240, 60)[0]).toBeGreaterThan(220);
+  expect(image.data.every((code) => code >= DARK_GRAY[0])).toBe(true);
+});
+
+test('a dragged layer is exported where the canvas shows it', async ({ page }) => {
+  await addOverlay(page, 'Tape', 'Masking 1');
+  const { x, y, width, height } = await getCanvas(page).boundingBox();
+  await page.mouse.move(x + width / 2, y + height / 2);
+  await page.mouse.down();
+  await page.mouse.move(x + width / 2, y + height / 2 - 0.3 * width, { steps: 12 });
+  await page.mouse.up();
+  const image = await exportPng(page);
+  expect(getPixel(image, 150, 62)[0]).toBeGreaterThan(150);
+  expect(getPixel(image, 150, 150)).toEqual(DARK_GRAY);
+});
+
+test('two fingers scale and rotate a layer', async ({ page }) => {
+  await addOverlay(page, 'Tape', 'Masking 1');
+  const { x, y, width, height } = await getCanvas(page).boundingBox();
+  const session = await page.context().newCDPSession(page);
+  for (let step = 0; step <= 20; step++) {
+    const [angle, radius] = [(step * Math.PI) / 40, 50 + 4 * step];
+    const touchPoints = [-radius, radius].map((distance) => ({
+      x: x + width / 2 + distance * Math.cos(angle),
+      y: y + height / 2 + distance * Math.sin(angle),
+    }));
+    await session.send('Input.dispatchTouchEvent', { type: step === 0 ? 'touchStart' : 'touchMove', touchPoints });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  const image = await exportPng(page);
+  expect(getPixel(image, 150, 65)[0]).toBeGreaterThan(150);
+  expect(getPixel(image, 65, 150)).toEqual(DARK_GRAY);
+});
+
+test('breaking text into words leaves the export unchanged', async ({ page }) => {
+  await addText(page, createSolidPng(DARK_GRAY, 900, 600), 'Golden hour\nin Lisbon');
+  const expected = await exportPng(page);
+  await runLayerAction(page, 'Break into words');
+  await expect(page.getByRole('button', { name: 'Layers' })).toHaveText('Golden');
+  expect(expected.data.includes(255)).toBe(true);
+  // An edge that moves by one pixel changes a code value by 215.
+  expect(getMaxDifference((await exportPng(page)).data, expected.data)).toBeLessThan(150);
+});
+
+test('one undo joins broken text', async ({ page }) => {
+  await addText(page, createSolidPng(DARK_GRAY), 'Golden hour');
+  await runLayerAction(page, 'Break into words');
+  await expect(page.getByRole('button', { name: 'Layers' })).toHaveText('Golden');
+  await pressControl(page, 'Undo');
+  await expect(page.getByRole('button', { name: 'Layers' })).toHaveText('Golden hour');
+});
+
+test('text behind the subject covers only the background', async ({ page }) => {
+  await addTextBehindSubject(page);
+  const image = await exportPng(page);
+  const original = await readImage('test/fixtures/portrait_astronaut.jpg');
+  const subjectPoint = [0.3 * image.width, image.height / 2];
+  expect(getMaxDifference(getPixel(image, ...subjectPoint), getPixel(original, ...subjectPoint))).toBeLessThan(8);
+  expect(Math.max(...getPixel(image, 0.85 * image.width, 0.46 * image.height))).toBeLessThan(12);
+});
+
+test('the brush removes an area from the subject', async ({ page }) => {
+  await addTextBehindSubject(page);
+  await pressControl(page, 'Refine subject');
+  await pressControl(page, 'Erase', 'radio');
+  await brushCenter(page);
+  await page.waitForTimeout(1500);
+  const image = await exportPng(page);
+  expect(Math.max(...getPixel(image, image.width / 2, image.height / 2))).toBeLessThan(3);
+});
