@@ -13,9 +13,11 @@ const LAYERS = [
 const PHONE_ONLY_PACKAGES = [
   '@dr.pogodin/react-native-fs',
   '@react-native-camera-roll/camera-roll',
+  '@react-native-community/netinfo',
   '@react-native-documents/picker',
   '@sayem314/react-native-keep-awake',
   'react-native-audio-api',
+  'react-native-fast-tflite',
   'react-native-haptic-feedback',
   'react-native-iap',
   'react-native-keychain',

@@ -10,9 +10,11 @@ export const ERROR_STATUSES = {
   preconditionFailed: 412,
   bodyTooLarge: 413,
   rangeNotSatisfiable: 416,
+  eraseRefused: 422,
   purchaseRefused: 422,
   rateLimited: 429,
   internal: 500,
+  eraserUnavailable: 503,
   mailUnavailable: 503,
 } as const;
 

@@ -2,6 +2,7 @@ export * from './assets';
 export * from './auth';
 export * from './billing';
 export * from './endpoint';
+export * from './erase';
 export * from './errors';
 export * from './health';
 export * from './music';

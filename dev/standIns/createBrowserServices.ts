@@ -3,6 +3,7 @@ import { urls } from '../../app.json';
 import { yieldToEventLoop } from '../../src/domain/async';
 import type { Services } from '../../src/services/Services';
 import { browserAudioOutput } from './audioOutput';
+import { browserConnectivity } from './connectivity';
 import { createFetchDownloader } from './downloader';
 import { createSampleCamera } from './externalCamera';
 import { createFakeBilling } from './fakeBilling';
@@ -11,6 +12,7 @@ import { browserFileSystem } from './fileSystem';
 import { createBrowserGallery, downloadFile, pickFiles } from './fileTransfer';
 import { openReader } from './imageReader';
 import { createWriter } from './imageWriter';
+import { browserModelRunner } from './modelRunner';
 import { browserMicrophone } from './microphone';
 import { openRawReader } from './rawReader';
 import { browserSecretStore } from './secretStore';
@@ -26,6 +28,7 @@ export function createBrowserServices(): Services {
   return {
     audioOutput: browserAudioOutput,
     backgroundRuntime: { runWorklet: (worklet, ...args) => yieldToEventLoop().then(() => worklet(...args)) },
+    connectivity: browserConnectivity,
     createBilling: (server) => createFakeBilling(server, browserSecretStore),
     databaseDriver: {
       filePaths: [],
@@ -49,6 +52,7 @@ export function createBrowserServices(): Services {
     haptics: { playTick: () => undefined },
     imageCodec: { openReader, createWriter, getEncodableFormats: () => ['jpeg', 'png'] },
     localization: { getPreferredLanguages: () => navigator.languages.map((tag) => new Intl.Locale(tag).language) },
+    modelRunner: browserModelRunner,
     microphone: browserMicrophone,
     musicCatalog: serverUrl === null ? createFakeMusicCatalog(browserFileSystem) : undefined,
     rawDecoder: { openReader: openRawReader },

@@ -1,4 +1,5 @@
 import { parseConfig } from '../src/config';
+import { createMiganInpainter } from '../src/erase/miganInpainter';
 import { startServer, stopOnSignal } from '../src/startServer';
 import { DEV_ENVIRONMENT } from './devEnvironment';
 import { fakePurchaseVerifier } from './fakePurchaseVerifier';
@@ -19,7 +20,11 @@ async function runDevServer(): Promise<void> {
     console.log(code ? `Sign-in code for ${recipient}: ${code}` : message),
   );
   const environment = { ...DEV_ENVIRONMENT, DATABASE_URL: databaseUrl, SMTP_URL: mailReceiver.url, ...process.env };
-  const server = await startServer(parseConfig(environment), { purchaseVerifiers: { apple: fakePurchaseVerifier } });
+  const config = parseConfig(environment);
+  const server = await startServer(config, {
+    inpainter: createMiganInpainter(config),
+    purchaseVerifiers: { apple: fakePurchaseVerifier },
+  });
   console.log(`Server: http://localhost:${server.port}`);
   await stopOnSignal(server);
   await mailReceiver.stop();

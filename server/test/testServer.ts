@@ -3,6 +3,7 @@ import { createTemporaryDatabase, runQuery } from '../dev/localDatabase';
 import { startMailReceiver } from '../dev/mailReceiver';
 import { parseConfig } from '../src/config';
 import { startServer } from '../src/startServer';
+import { fakeInpainter } from './fakeInpainter';
 import { createTestClient } from './testClient';
 
 /** Starts the server on a free port, with a new database and an SMTP server of its own. */
@@ -18,7 +19,11 @@ export async function startTestServer({ variables = {}, ...externalServices } = 
     LOG_LEVEL: 'silent',
     ...variables,
   };
-  const server = await startServer(parseConfig(environment), { purchaseVerifiers: {}, ...externalServices });
+  const server = await startServer(parseConfig(environment), {
+    inpainter: fakeInpainter,
+    purchaseVerifiers: {},
+    ...externalServices,
+  });
   const url = `http://127.0.0.1:${server.port}`;
   return {
     ...createTestClient(url, mails),

@@ -1,3 +1,4 @@
+import type { SkImage } from '@shopify/react-native-skia';
 import { ApiClient } from '../api/ApiClient';
 import { createEntitlementServer } from '../api/entitlementServer';
 import { createMusicCatalog } from '../api/musicCatalog';
@@ -7,6 +8,7 @@ import { AsyncCache } from '../domain/AsyncCache';
 import type { Lut } from '../domain/lut/lut';
 import type { LutTexture, SourceImage } from '../render/frame';
 import type { LoadedFont, LoadedOverlay } from '../render/layers/layerResources';
+import type { Segmentation } from '../render/selection/selectionTextures';
 import type { MusicCatalog } from '../services/MusicCatalog';
 import type { Services } from '../services/Services';
 import { deleteTemporaryFiles } from '../storage/files';
@@ -20,6 +22,9 @@ const FILMSTRIP_CACHE_CAPACITY = 160;
 const FONT_CACHE_CAPACITY = 32;
 const LUT_CACHE_CAPACITY = 24;
 const OVERLAY_CACHE_CAPACITY = 32;
+const PAINT_CACHE_CAPACITY = 6;
+const PATCH_CACHE_CAPACITY = 64;
+const SEGMENTATION_CACHE_CAPACITY = 4;
 
 /** The phone's services together with the long-lived objects that the app builds on them. Every job takes it. */
 export interface AppServices extends Services, Storage {
@@ -28,11 +33,14 @@ export interface AppServices extends Services, Storage {
   filmstripCache: AsyncCache<SourceImage>;
   fontCache: AsyncCache<LoadedFont>;
   lutCache: AsyncCache<Lut<LutTexture>>;
+  paintCache: AsyncCache<SkImage>;
+  patchCache: AsyncCache<SkImage>;
   musicCatalog: MusicCatalog;
   overlayCache: AsyncCache<LoadedOverlay>;
   /** Renders one proxy at a time, since each holds a hardware decoder and encoder. */
   proxyQueue: RenderQueue;
   renderQueue: RenderQueue;
+  segmentationCache: AsyncCache<Segmentation>;
   subscription: Subscription;
 }
 
@@ -57,10 +65,13 @@ export async function openAppServices(services: Services, catalog = ASSET_CATALO
     filmstripCache: new AsyncCache(FILMSTRIP_CACHE_CAPACITY),
     fontCache: new AsyncCache(FONT_CACHE_CAPACITY),
     lutCache: new AsyncCache(LUT_CACHE_CAPACITY),
+    paintCache: new AsyncCache(PAINT_CACHE_CAPACITY),
     musicCatalog: services.musicCatalog ?? createMusicCatalog(urls.server, downloader),
     overlayCache: new AsyncCache(OVERLAY_CACHE_CAPACITY),
+    patchCache: new AsyncCache(PATCH_CACHE_CAPACITY),
     proxyQueue: new RenderQueue(),
     renderQueue: new RenderQueue(),
+    segmentationCache: new AsyncCache(SEGMENTATION_CACHE_CAPACITY),
     subscription,
   };
 }

@@ -1,11 +1,16 @@
 import type { Composition, CompositionClip } from '../domain/composition';
 import type { EditStack } from '../domain/editStack/editStack';
+import { isPatchLayer } from '../domain/editStack/patchLayer';
+import { getSelections } from '../domain/editStack/stackSelections';
 import { getLookInputEncoding, getLutPath, isUserLookId } from '../domain/look';
 import type { LookTextures, RenderResources } from '../render/frame';
 import { createLutTextures } from '../render/operations/look/lutTextures';
+import { decodeImage } from '../render/png';
+import { readEditFile } from '../storage/editFiles';
 import { getDocumentPath } from '../storage/files';
 import type { AppServices } from './AppServices';
 import { loadLayerResources } from './layers/loadLayerResources';
+import { loadSelectionTextures } from './selection/loadSelectionTextures';
 
 function readLutFile({ assetStore, fileSystem }: AppServices, lookId: string): Promise<ArrayBuffer> {
   return isUserLookId(lookId)
@@ -20,11 +25,26 @@ async function loadLook(services: AppServices, lookId: string): Promise<LookText
   return { ...textures, inputEncoding: getLookInputEncoding(lookId) };
 }
 
+async function loadPatches(
+  { fileSystem, patchCache }: AppServices,
+  { layers }: EditStack,
+): Promise<RenderResources['patches']> {
+  const patches: RenderResources['patches'] = {};
+  for (const { bitmapUri } of layers.filter(isPatchLayer)) {
+    patches[bitmapUri] = await patchCache.getOrLoad(bitmapUri, () =>
+      readEditFile(fileSystem, bitmapUri).then(decodeImage),
+    );
+  }
+  return patches;
+}
+
 /** Does the I/O that `drawFrame` needs for `editStack`. The results are shared, so callers must not dispose them. */
 export async function loadRenderResources(services: AppServices, editStack: EditStack): Promise<RenderResources> {
   return {
     ...(await loadLayerResources(services, editStack.layers)),
     look: editStack.lookId === null ? null : await loadLook(services, editStack.lookId),
+    patches: await loadPatches(services, editStack),
+    selections: await loadSelectionTextures(services, getSelections(editStack)),
   };
 }
 

@@ -4,6 +4,7 @@ import type { Frame } from './frame';
 import { applyFx } from './fxShader';
 import { createGradeShader } from './gradeShader';
 import { drawLayers } from './layers/drawLayers';
+import { eraseSubject } from './layers/eraseSubject';
 import { runInFrameScope } from './renderContext';
 import { drawShader } from './shader';
 
@@ -15,7 +16,10 @@ export function drawFrame(canvas: SkCanvas, frame: Frame): void {
   'worklet';
   runInFrameScope(() => {
     drawShader(canvas, applyFx(createGradeShader(frame), frame), frame.size);
-    drawLayers(canvas, frame.editStack.layers, frame);
+    drawLayers(canvas, frame.editStack.layers, {
+      ...frame,
+      eraseSubject: (layer) => eraseSubject(canvas, frame, layer),
+    });
   });
 }
 

@@ -5,7 +5,9 @@ import type { FxType } from '../domain/editStack/fx';
 import type { Rect, Size } from '../domain/geometry';
 import type { Lut, LutTableLayout } from '../domain/lut/lut';
 import type { SignalRange } from '../domain/project';
+import type { Stroke } from '../domain/selection/stroke';
 import type { LayerResources } from './layers/layerResources';
+import type { SelectionTextures } from './selection/selectionTextures';
 
 /** `linear` is scene-linear Rec.709 with middle gray at 0.18. */
 export type SourceEncoding = 'srgb' | 'linear' | CameraEncodingId;
@@ -39,11 +41,21 @@ export interface LookTextures extends Lut<LutTexture> {
 /** The files that an edit stack refers to, loaded and ready for the GPU. */
 export interface RenderResources extends LayerResources {
   look: LookTextures | null;
+  /** By `bitmapUri`. */
+  patches: Partial<Record<string, SkImage>>;
+  /** By selection id, so a selection keeps its previous textures while new ones load. */
+  selections: Partial<Record<string, SelectionTextures>>;
   /** The look of the timeline or template that holds the source, with its strength from 0 to 100. */
   sharedLook?: LookTextures & { strength: number };
 }
 
-export const NO_RENDER_RESOURCES: RenderResources = { fonts: {}, overlays: {}, look: null };
+export const NO_RENDER_RESOURCES: RenderResources = {
+  look: null,
+  fonts: {},
+  overlays: {},
+  patches: {},
+  selections: {},
+};
 
 export type OperationName =
   | FxType
@@ -68,6 +80,12 @@ export interface FrameTime {
   frameRate: number;
 }
 
+/** What the Editor tints while it is being edited: a selection of the stack, and strokes that are not stored. */
+export interface Highlight {
+  selectionId: string | null;
+  strokes: Stroke[];
+}
+
 /** Everything that `drawFrame` needs. It is plain data and raster images, so it can be sent to any runtime. */
 export interface Frame {
   /** The size, in output pixels, of the whole cropped frame. */
@@ -79,6 +97,7 @@ export interface Frame {
   resources: RenderResources;
   /** Absent for a still image. */
   time?: FrameTime;
+  highlight?: Highlight;
   /** Operations that stay in the shader at their neutral values, so that dragging their sliders compiles nothing. */
   pinnedOperations?: readonly OperationName[];
 }

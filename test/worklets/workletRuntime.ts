@@ -1,8 +1,9 @@
+import { types } from 'node:util';
 import vm from 'node:vm';
 import { Skia } from '@shopify/react-native-skia';
 
 function isHostObject(value) {
-  return value === Skia || '__typename__' in value || ArrayBuffer.isView(value) || value instanceof ArrayBuffer;
+  return value === Skia || '__typename__' in value || ArrayBuffer.isView(value) || types.isArrayBuffer(value);
 }
 
 /** Copies `value` into `context` as react-native-worklets would, and throws for what a phone could not call or send. */

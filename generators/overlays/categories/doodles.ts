@@ -43,14 +43,12 @@ function drawByHand(random: Random, color: string, strokes: Stroke[]): string {
 }
 
 function joinCorners(corners: Point[]): Stroke {
-  return corners
-    .slice(1)
-    .flatMap((end, index) =>
-      sampleCurve(20, (fraction) => ({
-        x: mix(corners[index].x, end.x, fraction),
-        y: mix(corners[index].y, end.y, fraction),
-      })),
-    );
+  return corners.slice(1).flatMap((end, index) =>
+    sampleCurve(20, (fraction) => ({
+      x: mix(corners[index].x, end.x, fraction),
+      y: mix(corners[index].y, end.y, fraction),
+    })),
+  );
 }
 
 function tracePolar(center: Point, turnCount: number, getRadius: (angle: number) => number): Stroke {

@@ -8,7 +8,8 @@ import { createRangeField, nullableStringField } from './fields';
 import { fxSchema } from './fx';
 import { HSL_BANDS, hslSchema } from './hsl';
 import { getLayerAssetId, isGraphicLayer, layerSchema } from './layer';
-import { maskSchema } from './mask';
+import { maskSchema, MAX_MASK_COUNT } from './mask';
+import { isPatchLayer } from './patchLayer';
 import { sourceOverrideSchema } from './sourceOverride';
 import { splitToneSchema } from './splitTone';
 import { templateSchema } from './template';
@@ -27,7 +28,7 @@ const editFieldsSchema = v.strictObject({
   lookId: nullableStringField,
   lookStrength: createRangeField(0, 100, 100),
   splitTone: v.optional(splitToneSchema, {}),
-  masks: v.optional(v.array(maskSchema), []),
+  masks: v.optional(v.pipe(v.array(maskSchema), v.maxLength(MAX_MASK_COUNT)), []),
   fx: v.optional(v.array(fxSchema), []),
   layers: v.optional(v.array(layerSchema), []),
   crop: v.optional(cropSchema, {}),
@@ -75,8 +76,10 @@ export function getReferencedPaths({ lookId, masks = [], layers = [], clips = []
     ...clips.flatMap(({ source, editStack }) => [source.sourceUri, source.rawUri, ...getReferencedPaths(editStack)]),
     ...(timeline?.audioItems ?? []).map((item) => item.sourceUri),
     lookId && isUserLookId(lookId) ? getLutPath(lookId) : null,
-    ...masks.map((mask) => mask.bitmapUri),
-    ...layers.filter(isGraphicLayer).flatMap((layer) => [layer.occlusionMaskUri, layer.occlusionPaintUri]),
+    ...masks.flatMap(({ bitmapUri, paintUri }) => [bitmapUri, paintUri]),
+    ...layers.flatMap((layer) =>
+      isPatchLayer(layer) ? layer.bitmapUri : [layer.occlusionMaskUri, layer.occlusionPaintUri],
+    ),
   ].filter((path) => path !== null);
 }
 

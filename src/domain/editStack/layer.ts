@@ -1,8 +1,9 @@
 import * as v from 'valibot';
 import { overlayLayerSchema, type OverlayLayer } from './overlayLayer';
+import { patchLayerSchema } from './patchLayer';
 import { textLayerSchema, type TextLayer } from './textLayer';
 
-export const layerSchema = v.variant('kind', [overlayLayerSchema, textLayerSchema]);
+export const layerSchema = v.variant('kind', [overlayLayerSchema, textLayerSchema, patchLayerSchema]);
 
 export type Layer = v.InferOutput<typeof layerSchema>;
 
@@ -11,7 +12,7 @@ export type GraphicLayer = OverlayLayer | TextLayer;
 
 export function isGraphicLayer(layer: Layer): layer is GraphicLayer {
   'worklet';
-  return ['overlay', 'text'].includes(layer.kind);
+  return layer.kind !== 'patch';
 }
 
 export function getLayerAssetId(layer: GraphicLayer): string {

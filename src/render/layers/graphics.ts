@@ -22,7 +22,8 @@ function drawShapes(canvas: SkCanvas, shapes: TemplateShape[], templateSize: Siz
     const path = Skia.Path.MakeFromSVGString(pathData);
     if (!path) throw new Error(`Invalid SVG path data in a template: ${pathData}`);
     const paint = createPaint(color, strokeWidth);
-    if (blurSigma) paint.setImageFilter(disposeAfterFrame(Skia.ImageFilter.MakeBlur(blurSigma, blurSigma, TileMode.Decal)));
+    if (blurSigma)
+      paint.setImageFilter(disposeAfterFrame(Skia.ImageFilter.MakeBlur(blurSigma, blurSigma, TileMode.Decal)));
     canvas.drawPath(disposeAfterFrame(path), paint);
   }
   canvas.restore();

@@ -6,9 +6,11 @@ import {
   type AffineTransform,
 } from '../../../domain/affineTransform';
 import { getCropTransform } from '../../../domain/editStack/crop';
+import { resamplesImage } from '../../../domain/editStack/fx';
 import type { Frame } from '../../frame';
 import type { GradeStage } from '../../gradeStage';
 import { createImageShader, type Sampling } from '../../image';
+import { applyPatches } from '../patches/patches';
 import { getDecodeStage } from './decodeSource';
 
 const ALIGNMENT_TOLERANCE = 1e-6;
@@ -31,24 +33,24 @@ function getImageTransform({ source, editStack, size }: Frame): AffineTransform 
   ]);
 }
 
-function selectSampling(transform: AffineTransform): Sampling {
+function selectSampling(transform: AffineTransform, { editStack }: Frame): Sampling {
   'worklet';
   const scale = Math.hypot(transform[0], transform[3]);
   const isIntegral = transform.every((value) => Math.abs(value - Math.round(value)) < ALIGNMENT_TOLERANCE);
-  if (isIntegral && Math.round(scale) === 1) return 'nearest';
+  if (isIntegral && Math.round(scale) === 1 && !resamplesImage(editStack.fx)) return 'nearest';
   return scale < MIN_BILINEAR_SCALE ? 'mipmap' : 'linear';
 }
 
-/** Samples the source through the crop, and decodes it. */
+/** Samples the patched source through the crop, and decodes it. */
 export function createSourceStage(frame: Frame): GradeStage {
   'worklet';
   const transform = getImageTransform(frame);
-  const sampling = selectSampling(transform);
+  const sampling = selectSampling(transform, frame);
   const hasExactCodes = sampling === 'nearest' && !frame.source.hasHighBitDepth && frame.source.encoding !== 'linear';
   const decode = getDecodeStage(frame);
   return {
     ...decode,
-    children: { sourceImage: createImageShader(frame.source.image, sampling, transform) },
+    children: { sourceImage: applyPatches(frame, createImageShader(frame.source.image, sampling, transform)) },
     statement: `color = sourceImage.eval(position).rgb; ${hasExactCodes ? RESTORE_CODE_VALUES : ''} ${decode.statement}`,
   };
 }
