@@ -10,7 +10,7 @@ export type Artwork = Shader | string | [Shader, string];
 /** The overlays of one category. */
 export interface OverlaySet extends OverlayDefaults {
   variantCount: number;
-  /** Marks shaders without fine detail, which are evaluated at half the resolution. */
+  /** Marks designs without fine detail, which are sampled at half the resolution and interpolated. */
   isSmooth?: boolean;
   /** Magnifies the thumbnails of fine textures. */
   thumbnailZoom?: number;

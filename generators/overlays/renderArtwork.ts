@@ -3,7 +3,7 @@ import type { BlendModeName } from '../../src/domain/editStack/layerFields';
 import type { Artwork, OverlaySet, Shader } from './OverlaySet';
 import { createElement } from './svg';
 
-const SMOOTH_SHADER_MAX_EDGE = 1024;
+const SMOOTH_MAX_EDGE = 1024;
 /** SVG is drawn beyond the unit square, so that a blur does not fade at the edges. */
 const SVG_MARGIN = 1 / 32;
 
@@ -37,18 +37,19 @@ function renderSvg(elements: string, edge: number): Promise<Buffer> {
     .toBuffer();
 }
 
-/** Renders `artwork` as a square image. `edge` must be a multiple of 32. */
+/** Renders `artwork` as a square image. `outputEdge` must be a multiple of 32. */
 export async function renderArtwork(
   artwork: Artwork,
   { blendMode, isSmooth }: OverlaySet,
-  edge: number,
+  outputEdge: number,
 ): Promise<Sharp> {
+  const edge = isSmooth ? Math.min(outputEdge, SMOOTH_MAX_EDGE) : outputEdge;
   const shader = [artwork].flat().find((part) => typeof part === 'function');
   const elements = [artwork].flat().find((part) => typeof part === 'string');
   const raw = { width: edge, height: edge, channels: 4 } as const;
   const image = shader
-    ? renderShader(shader, isSmooth ? Math.min(edge, SMOOTH_SHADER_MAX_EDGE) : edge).resize(edge)
+    ? renderShader(shader, edge)
     : sharp({ create: { ...raw, background: NEUTRAL_COLORS[blendMode] ?? '#00000000' } });
   if (elements) image.composite([{ input: await renderSvg(elements, edge), raw }]);
-  return sharp(await image.raw().toBuffer(), { raw });
+  return sharp(await image.raw().toBuffer(), { raw }).resize(outputEdge);
 }

@@ -66,6 +66,7 @@ export const bokeh: OverlaySet = {
   blendMode: 'screen',
   fit: 'cover',
   variantCount: 4,
+  isSmooth: true,
   designs: {
     Champagne: (random) => {
       const side = random.getAngle();

@@ -45,7 +45,6 @@ export const snow: OverlaySet = {
   blendMode: 'screen',
   fit: 'cover',
   variantCount: 4,
-  isSmooth: true,
   designs: {
     Snowfall: (random) =>
       drawFlakes(random, 1100, 0.0017, 0.0006) +

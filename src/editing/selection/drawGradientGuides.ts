@@ -3,9 +3,9 @@ import { transformPoint, type AffineTransform } from '../../domain/affineTransfo
 import type { Selection } from '../../domain/editStack/selection';
 import type { Point } from '../../domain/geometry';
 import { getGradientHandles } from '../../domain/selection/gradientHandles';
+import { createPaint } from '../../render/paint';
 import { runInFrameScope } from '../../render/renderContext';
 import { colors } from '../../ui/theme';
-import { createPaint } from '../canvas/guides';
 
 const { text: GUIDE_COLOR, scrim: OUTLINE_COLOR } = colors;
 const ELLIPSE_SEGMENT_COUNT = 96;
