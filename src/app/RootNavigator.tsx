@@ -13,6 +13,7 @@ import { PaywallScreen } from '../features/paywall/PaywallScreen';
 import { LicensesScreen } from '../features/settings/LicensesScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { StudioScreen } from '../features/studio/StudioScreen';
+import { TemplateEditorScreen } from '../features/templates/TemplateEditorScreen';
 import { colors } from '../ui/theme';
 import { TabNavigator } from './TabNavigator';
 
@@ -53,6 +54,7 @@ export function RootNavigator() {
         <Stack.Screen name="Studio" component={StudioScreen} options={WORKSPACE_OPTIONS} />
         <Stack.Screen name="MatchSet" component={MatchSetSheet} options={SHEET_OPTIONS} />
         <Stack.Screen name="BatchExport" component={BatchExportSheet} options={SHEET_OPTIONS} />
+        <Stack.Screen name="TemplateEditor" component={TemplateEditorScreen} options={WORKSPACE_OPTIONS} />
         <Stack.Screen name="Export" component={ExportSheet} options={SHEET_OPTIONS} />
         <Stack.Screen name="Info" component={InfoSheet} options={SHEET_OPTIONS} />
         <Stack.Screen name="LutManager" component={LutManagerScreen} />

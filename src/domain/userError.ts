@@ -5,6 +5,7 @@ export type UserErrorCode =
   | 'packTooLarge'
   | 'projectDeleted'
   | 'referenceUnsupported'
+  | 'templateClipLimit'
   | 'codecUnsupported'
   | 'encoderUnsupported'
   | 'videoTooLarge'

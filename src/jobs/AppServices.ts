@@ -7,6 +7,7 @@ import { ASSET_CATALOG } from '../domain/asset';
 import { AsyncCache } from '../domain/AsyncCache';
 import type { Lut } from '../domain/lut/lut';
 import type { LutTexture, SourceImage } from '../render/frame';
+import type { LoadedFont, LoadedOverlay } from '../render/layers/layerResources';
 import type { Segmentation } from '../render/selection/selectionTextures';
 import type { MusicCatalog } from '../services/MusicCatalog';
 import type { Services } from '../services/Services';
@@ -18,7 +19,9 @@ import { createAssetFetcher } from './assets/createAssetFetcher';
 import { RenderQueue } from './RenderQueue';
 
 const FILMSTRIP_CACHE_CAPACITY = 160;
+const FONT_CACHE_CAPACITY = 32;
 const LUT_CACHE_CAPACITY = 24;
+const OVERLAY_CACHE_CAPACITY = 32;
 const PAINT_CACHE_CAPACITY = 6;
 const PATCH_CACHE_CAPACITY = 64;
 const SEGMENTATION_CACHE_CAPACITY = 4;
@@ -30,10 +33,12 @@ export interface AppServices extends Services, Storage {
   /** Keeps two runs of the export queue from taking the same job. */
   batchQueue: RenderQueue;
   filmstripCache: AsyncCache<SourceImage>;
+  fontCache: AsyncCache<LoadedFont>;
   lutCache: AsyncCache<Lut<LutTexture>>;
   paintCache: AsyncCache<SkImage>;
   patchCache: AsyncCache<SkImage>;
   musicCatalog: MusicCatalog;
+  overlayCache: AsyncCache<LoadedOverlay>;
   /** Renders one proxy at a time, since each holds a hardware decoder and encoder. */
   proxyQueue: RenderQueue;
   renderQueue: RenderQueue;
@@ -61,9 +66,11 @@ export async function openAppServices(services: Services, catalog = ASSET_CATALO
     database,
     batchQueue: new RenderQueue(),
     filmstripCache: new AsyncCache(FILMSTRIP_CACHE_CAPACITY),
+    fontCache: new AsyncCache(FONT_CACHE_CAPACITY),
     lutCache: new AsyncCache(LUT_CACHE_CAPACITY),
     paintCache: new AsyncCache(PAINT_CACHE_CAPACITY),
     musicCatalog: services.musicCatalog ?? createMusicCatalog(urls.server, downloader),
+    overlayCache: new AsyncCache(OVERLAY_CACHE_CAPACITY),
     patchCache: new AsyncCache(PATCH_CACHE_CAPACITY),
     proxyQueue: new RenderQueue(),
     renderQueue: new RenderQueue(),

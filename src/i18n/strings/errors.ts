@@ -11,6 +11,7 @@ export const errors = defineStrings({
     modelMissing: 'This version of the app was built without the model {{fileName}}.',
     noSubjectFound: 'No subject found',
     clipLimitExceeded: 'Exporting more than {{limit}} clips needs Pro.',
+    templateClipLimit: 'A template takes up to {{limit}} clips. Choose photos for the other slots.',
     audioTrackMissing: 'This file has no sound that this phone can play.',
     codecUnsupported:
       'This phone cannot decode {{codec}}. Convert the clip to H.264 with AAC sound and import it again.',
@@ -53,6 +54,7 @@ export const errors = defineStrings({
     modelMissing: 'Esta versión de la app se creó sin el modelo {{fileName}}.',
     noSubjectFound: 'No se encontró ningún sujeto',
     clipLimitExceeded: 'Exportar más de {{limit}} clips requiere Pro.',
+    templateClipLimit: 'Una plantilla admite hasta {{limit}} clips. Elige fotos para los demás huecos.',
     audioTrackMissing: 'Este archivo no tiene sonido que este teléfono pueda reproducir.',
     codecUnsupported:
       'Este teléfono no puede decodificar {{codec}}. Convierte el clip a H.264 con sonido AAC y vuelve a importarlo.',
@@ -95,6 +97,7 @@ export const errors = defineStrings({
     modelMissing: 'Diese Version der App wurde ohne das Modell {{fileName}} erstellt.',
     noSubjectFound: 'Kein Motiv gefunden',
     clipLimitExceeded: 'Für den Export von mehr als {{limit}} Clips brauchst du Pro.',
+    templateClipLimit: 'Eine Vorlage fasst bis zu {{limit}} Clips. Wähle Fotos für die übrigen Felder.',
     audioTrackMissing: 'Diese Datei enthält keinen Ton, den dieses Gerät abspielen kann.',
     codecUnsupported:
       'Dieses Gerät kann {{codec}} nicht dekodieren. Wandle den Clip in H.264 mit AAC-Ton um und importiere ihn erneut.',
@@ -138,6 +141,7 @@ export const errors = defineStrings({
     modelMissing: 'このバージョンのアプリにはモデル {{fileName}} が含まれていません。',
     noSubjectFound: '被写体が見つかりません',
     clipLimitExceeded: '{{limit}}クリップを超える書き出しにはProが必要です。',
+    templateClipLimit: 'テンプレートに使えるクリップは{{limit}}本までです。残りの枠には写真を選んでください。',
     audioTrackMissing: 'このファイルには再生できる音声がありません。',
     codecUnsupported: 'この端末では{{codec}}を再生できません。H.264とAAC音声に変換してから読み込んでください。',
     encoderUnsupported:

@@ -1,0 +1,84 @@
+import { Fragment, useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getOcclusion } from '../../domain/editStack/stackSelections';
+import { Button } from '../../ui/Button';
+import { ChipRow } from '../../ui/ChipRow';
+import type { CanvasOverlay } from '../canvas/CanvasOverlay';
+import { SelectionControls } from '../selection/SelectionControls';
+import { useEditSession } from '../session/EditSession';
+import { useCanvasOverlay } from '../session/useCanvasOverlay';
+import { PanelHeader } from '../tools/PanelHeader';
+import { BlendControls } from './BlendControls';
+import { DepthControls } from './DepthControls';
+import { LayerBar, type LayerBarProps } from './LayerBar';
+import { LayerHandles } from './LayerHandles';
+import { TransformControls } from './TransformControls';
+
+export interface LayerTab {
+  label: string;
+  content: ReactNode;
+}
+
+interface LayerEditorProps extends LayerBarProps {
+  /** The tool's own tabs. The first one opens first. */
+  tabs: LayerTab[];
+}
+
+/** Puts the layer gestures on the canvas while it is mounted. */
+function LayerCanvasOverlay({ layer: { id, kind }, selectLayer }: LayerBarProps) {
+  const overlay = useMemo<CanvasOverlay>(
+    () => ({
+      handlesPinch: true,
+      renderContent: (props) => <LayerHandles {...props} kind={kind} selectedId={id} onSelect={selectLayer} />,
+    }),
+    [id, kind, selectLayer],
+  );
+  useCanvasOverlay(overlay);
+  return null;
+}
+
+/** The panel of the selected overlay or text. */
+export function LayerEditor({ tabs: [firstTab, ...otherTabs], ...barProps }: LayerEditorProps) {
+  const { t } = useTranslation();
+  const { mediaSource } = useEditSession();
+  const [tabIndex, setTabIndex] = useState(0);
+  const [isRefining, setIsRefining] = useState(false);
+  const { layer } = barProps;
+  const occlusion = useMemo(() => getOcclusion(layer), [layer]);
+
+  if (isRefining && layer.behindSubject) {
+    return (
+      <>
+        <PanelHeader text={t('layers.refineHint')}>
+          <Button isCompact label={t('studio.done')} onPress={() => setIsRefining(false)} />
+        </PanelHeader>
+        <SelectionControls key={layer.id} selection={occlusion} />
+      </>
+    );
+  }
+
+  const depthTab = {
+    label: t('layers.tabs.depth'),
+    content: <DepthControls layer={layer} onRefine={() => setIsRefining(true)} />,
+  };
+  const tabs = [
+    firstTab,
+    { label: t('layers.tabs.transform'), content: <TransformControls layer={layer} /> },
+    // A timeline or a template has no single source in which to find a subject.
+    ...(mediaSource.sourceUri === '' ? [] : [depthTab]),
+    ...otherTabs,
+    { label: t('layers.tabs.blend'), content: <BlendControls layer={layer} /> },
+  ];
+  return (
+    <>
+      <LayerCanvasOverlay {...barProps} />
+      <LayerBar {...barProps} />
+      <ChipRow
+        options={tabs.map(({ label }, value) => ({ value, label }))}
+        selectedValue={tabIndex}
+        onSelect={setTabIndex}
+      />
+      <Fragment key={tabIndex}>{tabs[tabIndex].content}</Fragment>
+    </>
+  );
+}
