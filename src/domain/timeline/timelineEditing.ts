@@ -1,6 +1,5 @@
 import { getEndMs } from '../composition';
 import type { Clip, EditChanges, EditStack } from '../editStack/editStack';
-import type { Layer } from '../editStack/layer';
 import type { AudioItem } from '../editStack/timeline';
 import { createId } from '../id';
 import { clamp } from '../math';
@@ -10,7 +9,6 @@ import { replaceItem, type TimelineItem } from './timelineItems';
 
 export const MIN_ITEM_DURATION_MS = 100;
 
-const DEFAULT_TITLE_TIMING = { inMs: 0, outMs: 3000, fadeInMs: 0, fadeOutMs: 0 };
 const DEFAULT_MUSIC_FADE_OUT_MS = 1500;
 
 export type ItemEdge = 'start' | 'end';
@@ -84,18 +82,6 @@ export function addAudioItem(
   const levels = { volume: 1, fadeInMs: 0, fadeOutMs: track === 'music' ? DEFAULT_MUSIC_FADE_OUT_MS : 0 };
   const item = { ...source, ...levels, id: createId(), track, startMs, inMs: 0, outMs: source.sourceDurationMs };
   return { timeline: { ...timeline, audioItems: [...timeline.audioItems, item] } };
-}
-
-/** Replaces the titles. A new one starts at `startMs`, unless it replaces another, as the parts of a broken text do. */
-export function setTitles(
-  { layers: previousLayers, timeline }: EditStack,
-  layers: Layer[],
-  startMs: number,
-): EditChanges {
-  const replacedLayer = previousLayers.find((previous) => layers.every(({ id }) => id !== previous.id));
-  const newTiming = replacedLayer ? timeline.layerTimings[replacedLayer.id] : { ...DEFAULT_TITLE_TIMING, startMs };
-  const layerTimings = Object.fromEntries(layers.map(({ id }) => [id, timeline.layerTimings[id] ?? newTiming]));
-  return { layers, timeline: { ...timeline, layerTimings } };
 }
 
 /** Returns `offsetMs`, adjusted by at most `toleranceMs` so that one of the moved `edgesMs` meets one of `targetsMs`. */
