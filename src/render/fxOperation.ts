@@ -8,6 +8,7 @@ import { CHANNELS_SKSL } from './sksl/color';
 
 /** Larger coordinates would cost the noise its precision. */
 const MAX_NOISE_OFFSET = 2048;
+const RESAMPLING_FX_TYPES: readonly FxType[] = ['gate', 'fisheye', 'prism', 'vhs', 'zoom'];
 
 const FX_SKSL = `
 const float PI = 3.14159265;
@@ -30,6 +31,12 @@ export function getActiveFxParams<Type extends FxType>(frame: Frame, type: Type)
   'worklet';
   const params = getFxParams(frame.editStack.fx, type);
   return isOperationActive(frame, type, [params.amount]) ? params : null;
+}
+
+/** Returns whether an effect samples the image between its pixels, so that the source must be filtered. */
+export function hasResamplingFx(frame: Frame): boolean {
+  'worklet';
+  return RESAMPLING_FX_TYPES.some((type) => getActiveFxParams(frame, type) !== null);
 }
 
 /**

@@ -27,7 +27,7 @@ export const golden: LookCollection = {
       gamma: 0.94,
       contrast: 0.45,
       levels: [0.02, 0.98],
-      saturation: 1.12,
+      saturation: 1.04,
       bands: { orange: [-4, 0.9], yellow: [-8, 1.1], green: [-24, 1] },
       shadows: [70, 0.02],
       highlights: [84, 0.046],

@@ -30,7 +30,7 @@ export const night: LookCollection = {
       contrast: 0.3,
       levels: [0.03, 0.92],
       saturation: 0.85,
-      bands: { orange: [0, 1.45] },
+      bands: { orange: [0, 1.6] },
       shadows: [262, 0.034],
       highlights: [250, 0.02],
     },

@@ -8,8 +8,6 @@ export const GATE_FORMATS = ['8mm', '16mm', '35mm', 'square', 'wide'] as const;
 export const ZOOM_EASINGS = ['linear', 'easeIn', 'easeOut', 'easeInOut'] as const;
 export const MAX_ZOOM_PERCENT = 300;
 
-const RESAMPLING_FX_TYPES = ['gate', 'fisheye', 'prism', 'vhs', 'zoom'];
-
 const seedField = v.optional(v.pipe(v.number(), v.integer()), 1);
 
 function createPercentField(defaultValue: number) {
@@ -110,14 +108,7 @@ export const DEFAULT_FX_PARAMS = Object.fromEntries(
 ) as FxParams;
 
 export function isFxActive({ params }: Fx): boolean {
-  'worklet';
   return params.amount > 0;
-}
-
-/** Returns whether one of `effects` samples the image between its pixels. */
-export function resamplesImage(effects: readonly Fx[]): boolean {
-  'worklet';
-  return effects.some((effect) => isFxActive(effect) && RESAMPLING_FX_TYPES.includes(effect.type));
 }
 
 /** Returns the parameters of the effect `type`. If `effects` lacks it, they are the defaults with an `amount` of 0. */

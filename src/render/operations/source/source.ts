@@ -6,8 +6,8 @@ import {
   type AffineTransform,
 } from '../../../domain/affineTransform';
 import { getCropTransform } from '../../../domain/editStack/crop';
-import { resamplesImage } from '../../../domain/editStack/fx';
 import type { Frame } from '../../frame';
+import { hasResamplingFx } from '../../fxOperation';
 import type { GradeStage } from '../../gradeStage';
 import { createImageShader, type Sampling } from '../../image';
 import { getDecodeStage } from './decodeSource';
@@ -32,11 +32,11 @@ function getImageTransform({ source, editStack, size }: Frame): AffineTransform 
   ]);
 }
 
-function selectSampling(transform: AffineTransform, { editStack }: Frame): Sampling {
+function selectSampling(transform: AffineTransform, frame: Frame): Sampling {
   'worklet';
   const scale = Math.hypot(transform[0], transform[3]);
   const isIntegral = transform.every((value) => Math.abs(value - Math.round(value)) < ALIGNMENT_TOLERANCE);
-  if (isIntegral && Math.round(scale) === 1 && !resamplesImage(editStack.fx)) return 'nearest';
+  if (isIntegral && Math.round(scale) === 1 && !hasResamplingFx(frame)) return 'nearest';
   return scale < MIN_BILINEAR_SCALE ? 'mipmap' : 'linear';
 }
 
