@@ -20,6 +20,26 @@ const OTHER_LICENSES: License[] = [
     identifier: 'CDDL-1.0',
     text: 'The Android app includes LibRaw, copyright LibRaw LLC, unmodified and under https://spdx.org/licenses/CDDL-1.0. Its source code is available at https://www.libraw.org/download',
   },
+  {
+    name: 'U²-Net',
+    identifier: 'Apache-2.0',
+    text: 'The subject model is U²-Net-p by Xuebin Qin and others, converted to TensorFlow Lite, licensed under https://spdx.org/licenses/Apache-2.0',
+  },
+  {
+    name: 'MOSAIC',
+    identifier: 'Apache-2.0',
+    text: 'The sky model is MOSAIC by Weijun Wang and Andrew Howard, as released by MLCommons, licensed under https://spdx.org/licenses/Apache-2.0',
+  },
+  {
+    name: 'MediaPipe Selfie Segmentation',
+    identifier: 'Apache-2.0',
+    text: 'The person model is copyright Google LLC, licensed under https://spdx.org/licenses/Apache-2.0',
+  },
+  {
+    name: 'MI-GAN',
+    identifier: 'MIT',
+    text: 'The eraser runs MI-GAN on the server, copyright Picsart AI Research, licensed under https://spdx.org/licenses/MIT',
+  },
 ];
 
 async function readManifest(directory: string): Promise<PackageManifest> {

@@ -5,6 +5,7 @@ import Koa from 'koa';
 import { addAssetRoutes } from './assets/assetRoutes';
 import { addAuthRoutes } from './auth/authRoutes';
 import { addBillingRoutes } from './billing/billingRoutes';
+import { addEraseRoutes } from './erase/eraseRoutes';
 import { addHealthRoutes } from './health/healthRoutes';
 import { handleErrors, logRequests } from './http/middleware';
 import { addMusicRoutes } from './music/musicRoutes';
@@ -17,6 +18,7 @@ export function createServer(services: ServerServices): Koa {
   addAssetRoutes(router, services);
   addAuthRoutes(router, services);
   addBillingRoutes(router, services);
+  addEraseRoutes(router, services);
   addHealthRoutes(router, services);
   addMusicRoutes(router, services);
   addUserRoutes(router, services);

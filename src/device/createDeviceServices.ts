@@ -1,7 +1,9 @@
 import { CameraRoll } from '@react-native-camera-roll/camera-roll';
+import NetInfo from '@react-native-community/netinfo';
 import * as documents from '@react-native-documents/picker';
 import * as nativeFs from '@dr.pogodin/react-native-fs';
 import { Platform } from 'react-native';
+import { loadTensorflowModel } from 'react-native-fast-tflite';
 import HapticFeedback from 'react-native-haptic-feedback';
 import * as iap from 'react-native-iap';
 import * as keychain from 'react-native-keychain';
@@ -25,6 +27,7 @@ import { createCameraBrowser, createSystemCameraPicker } from './externalCamera'
 import { createFileSystem, toFileUri } from './fileSystem';
 import { createGallery } from './gallery';
 import { requestGalleryAccess } from './galleryAccess';
+import { createModelRunner } from './modelRunner';
 import { createMicrophone } from './microphone';
 import { retainLatestReader } from './retainLatestReader';
 import { screenLock } from './screenLock';
@@ -33,10 +36,15 @@ import { createVideoCodec } from './videoCodec';
 
 export function createDeviceServices(): Services {
   const fileSystem = createFileSystem(nativeFs, NitroModules.createHybridObject<PlatformFiles>('PlatformFiles'));
+  // By default the library polls a Google address to test reachability.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
   const workletRuntime = createWorkletRuntime({ name: 'background-render' });
   return {
     audioOutput,
     backgroundRuntime: { runWorklet: (worklet, ...args) => runOnRuntimeAsync(workletRuntime, worklet, ...args) },
+    connectivity: {
+      observeIsOnline: (listener) => NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)),
+    },
     createBilling: (server) => createStoreBilling(iap, Platform.OS === 'ios' ? 'apple' : 'google', server),
     databaseDriver: createDatabaseDriver(fileSystem.documentsDirectory),
     documentPicker: createDocumentPicker(documents, fileSystem),
@@ -53,6 +61,7 @@ export function createDeviceServices(): Services {
     haptics: { playTick: () => HapticFeedback.trigger('selection') },
     imageCodec: NitroModules.createHybridObject<PlatformImageCodec>('PlatformImageCodec'),
     localization: { getPreferredLanguages: () => getLocales().map((locale) => locale.languageCode) },
+    modelRunner: createModelRunner(loadTensorflowModel, nativeFs, fileSystem),
     microphone: createMicrophone(fileSystem),
     rawDecoder: retainLatestReader(NitroModules.createHybridObject<PlatformRawDecoder>('PlatformRawDecoder')),
     secretStore: createSecretStore(keychain),

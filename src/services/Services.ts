@@ -1,11 +1,13 @@
 import type { AudioOutput } from './AudioOutput';
 import type { Billing, EntitlementServer } from './Billing';
+import type { Connectivity } from './Connectivity';
 import type { DatabaseDriver } from './DatabaseDriver';
 import type { Downloader } from './Downloader';
 import type { ExternalCamera } from './ExternalCamera';
 import type { FileSystem } from './FileSystem';
 import type { Gallery } from './Gallery';
 import type { ImageCodec } from './ImageCodec';
+import type { ModelRunner } from './ModelRunner';
 import type { Microphone } from './Microphone';
 import type { MusicCatalog } from './MusicCatalog';
 import type { PickedFile } from './PickedFile';
@@ -46,6 +48,7 @@ export type PublisherUrls = Record<'server' | 'terms' | 'privacy', string>;
 export interface Services {
   audioOutput: AudioOutput;
   backgroundRuntime: BackgroundRuntime;
+  connectivity: Connectivity;
   createBilling: (server: EntitlementServer) => Billing;
   databaseDriver: DatabaseDriver;
   documentPicker: DocumentPicker;
@@ -56,6 +59,7 @@ export interface Services {
   haptics: Haptics;
   imageCodec: ImageCodec;
   localization: Localization;
+  modelRunner: ModelRunner;
   microphone: Microphone;
   /** By default the server's catalog. */
   musicCatalog?: MusicCatalog;

@@ -8,9 +8,11 @@ import { createRangeField, nullableStringField } from './fields';
 import { fxSchema } from './fx';
 import { HSL_BANDS, hslSchema } from './hsl';
 import { layerSchema } from './layer';
-import { maskSchema } from './mask';
+import { maskSchema, MAX_MASK_COUNT } from './mask';
+import { isPatchLayer } from './patchLayer';
 import { sourceOverrideSchema } from './sourceOverride';
 import { splitToneSchema } from './splitTone';
+import { getSelections } from './stackSelections';
 import { timelineSchema } from './timeline';
 import { trimSchema } from './trim';
 
@@ -26,7 +28,7 @@ const editFieldsSchema = v.strictObject({
   lookId: nullableStringField,
   lookStrength: createRangeField(0, 100, 100),
   splitTone: v.optional(splitToneSchema, {}),
-  masks: v.optional(v.array(maskSchema), []),
+  masks: v.optional(v.pipe(v.array(maskSchema), v.maxLength(MAX_MASK_COUNT)), []),
   fx: v.optional(v.array(fxSchema), []),
   layers: v.optional(v.array(layerSchema), []),
   crop: v.optional(cropSchema, {}),
@@ -72,8 +74,8 @@ export function getReferencedPaths({ lookId, masks = [], layers = [], clips = []
     ...clips.flatMap(({ source, editStack }) => [source.sourceUri, source.rawUri, ...getReferencedPaths(editStack)]),
     ...(timeline?.audioItems ?? []).map((item) => item.sourceUri),
     lookId && isUserLookId(lookId) ? getLutPath(lookId) : null,
-    ...masks.map((mask) => mask.bitmapUri),
-    ...layers.map((layer) => layer.occlusionMaskUri),
+    ...getSelections({ masks, layers }).flatMap(({ bitmapUri, paintUri }) => [bitmapUri, paintUri]),
+    ...layers.map((layer) => (isPatchLayer(layer) ? layer.bitmapUri : layer.occlusionMaskUri)),
   ].filter((path) => path !== null);
 }
 
@@ -82,6 +84,6 @@ export function getAssetIds({ lookId, layers = [], clips = [] }: EditChanges): s
   return [
     ...clips.flatMap((clip) => getAssetIds(clip.editStack)),
     lookId && !isUserLookId(lookId) ? lookId : null,
-    ...layers.flatMap((layer) => [layer.assetId, layer.fontId]),
+    ...layers.flatMap((layer) => (isPatchLayer(layer) ? [] : [layer.assetId, layer.fontId])),
   ].filter((id) => id !== null);
 }

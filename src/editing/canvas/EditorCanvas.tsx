@@ -41,6 +41,7 @@ export function EditorCanvas({ mediaSource, preview, scene, viewSize, onSwipe }:
   const [showsOriginal, setShowsOriginal] = useState(false);
   const { sourceSize } = preview;
   const showsWholeSource = canvasOverlay?.showsWholeSource ?? false;
+  const highlight = canvasOverlay?.highlight;
   const pixelSize = scaleSize(viewSize, PIXEL_RATIO);
   const detailRegion = useDetailRegion({ mediaSource, preview, editStack, viewport: settledViewport, pixelSize });
   const detail = showsWholeSource ? null : detailRegion;
@@ -64,9 +65,12 @@ export function EditorCanvas({ mediaSource, preview, scene, viewSize, onSwipe }:
   const geometry = useDerivedValue(() =>
     getCanvasGeometry(getLayout(liveStack.get().crop, viewport.get()), sourceSize, viewSize),
   );
+  const timeMs = useDerivedValue(() => scene?.get().timeMs ?? 0);
   const picture = useDerivedValue(() => {
     const { crop, ...view } = getLayout(liveStack.get().crop, viewport.get());
     const shownStack = { ...(showsOriginal ? NEUTRAL_EDIT_STACK : liveStack.get()), crop };
+    // Effects that move pixels would put the highlight beside the finger.
+    if (highlight) shownStack.fx = [];
     const clip = scene?.get().clips.at(0);
     return recordPixelPicture(viewSize, (canvas) =>
       runInFrameScope(() => {
@@ -76,6 +80,7 @@ export function EditorCanvas({ mediaSource, preview, scene, viewSize, onSwipe }:
           time: clip?.time,
           editStack: shownStack,
           resources,
+          highlight: highlight && { selectionId: highlight.selectionId, strokes: highlight.strokes?.get() ?? [] },
           pinnedOperations: pinnedOperations.get(),
         };
         drawViewport(canvas, { ...view, frame, detail, pixelSize });
@@ -97,7 +102,7 @@ export function EditorCanvas({ mediaSource, preview, scene, viewSize, onSwipe }:
           {showsOriginal && <CanvasLabel text={t('editor.original')} />}
         </View>
         {canvasOverlay && (
-          <View style={StyleSheet.absoluteFill}>{canvasOverlay.renderContent({ geometry, viewSize })}</View>
+          <View style={StyleSheet.absoluteFill}>{canvasOverlay.renderContent({ geometry, viewSize, timeMs })}</View>
         )}
       </View>
     </GestureDetector>

@@ -1,0 +1,50 @@
+import { ApiError, eraseEndpoint } from '@color-grading/contract';
+import type Router from '@koa/router';
+import type { Middleware } from 'koa';
+import sharp from 'sharp';
+import { requireSession, type SessionState } from '../auth/sessions';
+import { addEndpoint } from '../http/addEndpoint';
+import type { RateLimit } from '../http/rateLimiter';
+import type { ServerServices } from '../ServerServices';
+import { decodeEraseRequest } from './decodeEraseRequest';
+
+const MAX_BODY_BYTE_COUNT = 16 * 1024 * 1024;
+/** What a worker finishes within the app's timeout of 30 seconds. */
+const MAX_REQUESTS_PER_WORKER = 8;
+const ERASES_PER_USER: RateLimit = { name: 'erase', maxRequestCount: 120, windowMinutes: 60 };
+
+/** Applies the limits before the body is read, which bounds memory. Every limit gives `eraseRefused`. */
+function limitRequests({ config, rateLimiter }: ServerServices): Middleware<SessionState> {
+  const maxRequestCount = config.ERASE_WORKER_COUNT * MAX_REQUESTS_PER_WORKER;
+  let requestCount = 0;
+  return async ({ state }, next) => {
+    if (requestCount >= maxRequestCount)
+      throw new ApiError('eraseRefused', `The queue of ${maxRequestCount} requests is full`);
+    requestCount++;
+    try {
+      await rateLimiter.countRequest(ERASES_PER_USER, state.userId);
+      await next();
+    } catch (error) {
+      const isLimit = error instanceof ApiError && ['bodyTooLarge', 'rateLimited'].includes(error.code);
+      throw isLimit ? new ApiError('eraseRefused', error.message) : error;
+    } finally {
+      requestCount--;
+    }
+  };
+}
+
+export function addEraseRoutes(router: Router, services: ServerServices): void {
+  router.post(eraseEndpoint.path, requireSession(services));
+  addEndpoint(router, eraseEndpoint, {
+    middleware: limitRequests(services),
+    maxBodyByteCount: MAX_BODY_BYTE_COUNT,
+    async handleRequest(request) {
+      const input = await decodeEraseRequest(request);
+      const patch = await services.inpainter.createPatch(input);
+      const png = await sharp(patch, { raw: { width: input.width, height: input.height, channels: 4 } })
+        .png()
+        .toBuffer();
+      return { patchBase64: png.toString('base64') };
+    },
+  });
+}
