@@ -13,8 +13,8 @@ import { createHighlightShader, LIGHT_ENCODING_SKSL } from './highlights';
 
 /** Halation's finest pass is twice as large. */
 const BLOOM_PASS_EDGE = 200;
-const HALATION_LEVEL_COUNT = 5;
-const BLOOM_LEVEL_COUNT = 6;
+/** Each level nests two passes, and a sixth level overflows the stack of CanvasKit. */
+const LEVEL_COUNT = 5;
 const MAX_HALATION_GAIN = 2.4;
 const MAX_BLOOM_GAIN = 1.1;
 /** The share of each primary that passes through the emulsion and is reflected by the film base. */
@@ -39,9 +39,9 @@ interface GlowCode extends ShaderCode {
 }
 
 /** `levelRatio` is the weight of each blur relative to the next narrower one. */
-function spreadHighlights(passFrame: Frame, threshold: number, levelCount: number, levelRatio: number): SkShader {
+function spreadHighlights(passFrame: Frame, threshold: number, levelRatio: number): SkShader {
   'worklet';
-  const weights = Array.from({ length: levelCount }, (_value, index) => levelRatio ** index);
+  const weights = Array.from({ length: LEVEL_COUNT }, (_value, index) => levelRatio ** index);
   return averageBlurs(createHighlightShader(passFrame, threshold), passFrame.size, weights);
 }
 
@@ -56,8 +56,8 @@ function createHalationCode(passFrame: Frame, params: FxParams['halation']): Glo
       halation: spreadHighlights(
         passFrame,
         params.threshold,
-        HALATION_LEVEL_COUNT,
-        mix(0.5, 1.45, params.radius / 100),
+
+        mix(0.45, 1.4, params.radius / 100),
       ),
     },
     statement: 'light += haloColor * dot(decodeLight(halation.eval(position)), penetration);',
@@ -67,7 +67,7 @@ function createHalationCode(passFrame: Frame, params: FxParams['halation']): Glo
 /** Spreads highlights widely in their own color, as a diffusion filter does. */
 function createBloomCode(passFrame: Frame, params: FxParams['bloom']): GlowCode {
   'worklet';
-  const light = spreadHighlights(passFrame, params.threshold, BLOOM_LEVEL_COUNT, mix(0.7, 1.6, params.radius / 100));
+  const light = spreadHighlights(passFrame, params.threshold, mix(0.9, 2.5, params.radius / 100));
   return {
     uniforms: { bloomGain: (MAX_BLOOM_GAIN * params.amount) / 100 },
     children: { bloom: renderPass(light, passFrame.size, 'linear') },
