@@ -6,6 +6,7 @@ import type { Rect, Size } from '../domain/geometry';
 import type { Lut, LutTableLayout } from '../domain/lut/lut';
 import type { SignalRange } from '../domain/project';
 import type { Stroke } from '../domain/selection/stroke';
+import type { LayerResources } from './layers/layerResources';
 import type { SelectionTextures } from './selection/selectionTextures';
 
 /** `linear` is scene-linear Rec.709 with middle gray at 0.18. */
@@ -38,7 +39,7 @@ export interface LookTextures extends Lut<LutTexture> {
 }
 
 /** The files that an edit stack refers to, loaded and ready for the GPU. */
-export interface RenderResources {
+export interface RenderResources extends LayerResources {
   look: LookTextures | null;
   /** By `bitmapUri`. */
   patches: Partial<Record<string, SkImage>>;
@@ -48,7 +49,13 @@ export interface RenderResources {
   sharedLook?: LookTextures & { strength: number };
 }
 
-export const NO_RENDER_RESOURCES: RenderResources = { look: null, patches: {}, selections: {} };
+export const NO_RENDER_RESOURCES: RenderResources = {
+  look: null,
+  fonts: {},
+  overlays: {},
+  patches: {},
+  selections: {},
+};
 
 export type OperationName =
   | FxType

@@ -5,6 +5,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { useDerivedValue, useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { getCroppedSize, type Crop } from '../../domain/editStack/crop';
 import { NEUTRAL_EDIT_STACK } from '../../domain/editStack/editStack';
+import { isPatchLayer } from '../../domain/editStack/patchLayer';
 import { scaleSize, type Size } from '../../domain/geometry';
 import type { MediaSource } from '../../domain/project';
 import type { SourceImage } from '../../render/frame';
@@ -71,6 +72,8 @@ export function EditorCanvas({ mediaSource, preview, scene, viewSize, onSwipe }:
     const shownStack = { ...(showsOriginal ? NEUTRAL_EDIT_STACK : liveStack.get()), crop };
     // Effects that move pixels would put the highlight beside the finger.
     if (highlight) shownStack.fx = [];
+    // Overlays and text are positioned in the cropped frame, which the whole source does not show.
+    if (showsWholeSource) shownStack.layers = shownStack.layers.filter(isPatchLayer);
     const clip = scene?.get().clips.at(0);
     return recordPixelPicture(viewSize, (canvas) =>
       runInFrameScope(() => {

@@ -6,8 +6,10 @@ import { fxTool } from './fx/fxTool';
 import { hslTool } from './hsl/hslTool';
 import { looksTool } from './looks/looksTool';
 import { masksTool } from './masks/masksTool';
+import { overlaysTool } from './overlays/overlaysTool';
 import { sourceTool } from './source/sourceTool';
 import { splitToneTool } from './splitTone/splitToneTool';
+import { textTool } from './text/textTool';
 import type { Tool } from './Tool';
 
 /** The tool rail, from left to right. */
@@ -19,6 +21,8 @@ export const EDITOR_TOOLS: readonly Tool[] = [
   splitToneTool,
   masksTool,
   fxTool,
+  overlaysTool,
+  textTool,
   eraserTool,
   cropTool,
   sourceTool,

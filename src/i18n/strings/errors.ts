@@ -2,10 +2,16 @@ import { defineStrings } from '../defineStrings';
 
 export const errors = defineStrings({
   en: {
+    packEmpty: 'This ZIP contains no .cube files.',
+    packTooLarge:
+      'A ZIP can have up to {{entryCount}} files and {{archiveMegabytes}} MB, or {{expandedMegabytes}} MB when unpacked.',
+    projectDeleted: 'This project was deleted.',
+    referenceUnsupported: 'A reference must be a JPEG, PNG, WebP or HEIC picture.',
     nothingToErase: 'Brush over a part of the image first.',
     modelMissing: 'This version of the app was built without the model {{fileName}}.',
     noSubjectFound: 'No subject found',
     clipLimitExceeded: 'Exporting more than {{limit}} clips needs Pro.',
+    templateClipLimit: 'A template takes up to {{limit}} clips. Choose photos for the other slots.',
     audioTrackMissing: 'This file has no sound that this phone can play.',
     codecUnsupported:
       'This phone cannot decode {{codec}}. Convert the clip to H.264 with AAC sound and import it again.',
@@ -39,10 +45,16 @@ export const errors = defineStrings({
     unexpected: 'That did not work: {{cause}}',
   },
   es: {
+    packEmpty: 'Este ZIP no contiene archivos .cube.',
+    packTooLarge:
+      'Un ZIP puede tener hasta {{entryCount}} archivos y {{archiveMegabytes}} MB, o {{expandedMegabytes}} MB descomprimido.',
+    projectDeleted: 'Este proyecto se eliminó.',
+    referenceUnsupported: 'La referencia debe ser una imagen JPEG, PNG, WebP o HEIC.',
     nothingToErase: 'Primero pinta sobre una parte de la imagen.',
     modelMissing: 'Esta versión de la app se creó sin el modelo {{fileName}}.',
     noSubjectFound: 'No se encontró ningún sujeto',
     clipLimitExceeded: 'Exportar más de {{limit}} clips requiere Pro.',
+    templateClipLimit: 'Una plantilla admite hasta {{limit}} clips. Elige fotos para los demás huecos.',
     audioTrackMissing: 'Este archivo no tiene sonido que este teléfono pueda reproducir.',
     codecUnsupported:
       'Este teléfono no puede decodificar {{codec}}. Convierte el clip a H.264 con sonido AAC y vuelve a importarlo.',
@@ -76,10 +88,16 @@ export const errors = defineStrings({
     unexpected: 'No se pudo completar: {{cause}}',
   },
   de: {
+    packEmpty: 'Dieses ZIP enthält keine .cube-Dateien.',
+    packTooLarge:
+      'Ein ZIP darf bis zu {{entryCount}} Dateien und {{archiveMegabytes}} MB haben, entpackt {{expandedMegabytes}} MB.',
+    projectDeleted: 'Dieses Projekt wurde gelöscht.',
+    referenceUnsupported: 'Eine Referenz muss ein JPEG-, PNG-, WebP- oder HEIC-Bild sein.',
     nothingToErase: 'Übermale zuerst einen Teil des Bildes.',
     modelMissing: 'Diese Version der App wurde ohne das Modell {{fileName}} erstellt.',
     noSubjectFound: 'Kein Motiv gefunden',
     clipLimitExceeded: 'Für den Export von mehr als {{limit}} Clips brauchst du Pro.',
+    templateClipLimit: 'Eine Vorlage fasst bis zu {{limit}} Clips. Wähle Fotos für die übrigen Felder.',
     audioTrackMissing: 'Diese Datei enthält keinen Ton, den dieses Gerät abspielen kann.',
     codecUnsupported:
       'Dieses Gerät kann {{codec}} nicht dekodieren. Wandle den Clip in H.264 mit AAC-Ton um und importiere ihn erneut.',
@@ -115,10 +133,15 @@ export const errors = defineStrings({
     unexpected: 'Das hat nicht geklappt: {{cause}}',
   },
   ja: {
+    packEmpty: 'このZIPには.cubeファイルがありません。',
+    packTooLarge: 'ZIPは{{entryCount}}ファイル、{{archiveMegabytes}} MB（展開後{{expandedMegabytes}} MB）までです。',
+    projectDeleted: 'このプロジェクトは削除されました。',
+    referenceUnsupported: '参考画像にはJPEG、PNG、WebP、HEICを選んでください。',
     nothingToErase: '先に画像の一部を塗ってください。',
     modelMissing: 'このバージョンのアプリにはモデル {{fileName}} が含まれていません。',
     noSubjectFound: '被写体が見つかりません',
     clipLimitExceeded: '{{limit}}クリップを超える書き出しにはProが必要です。',
+    templateClipLimit: 'テンプレートに使えるクリップは{{limit}}本までです。残りの枠には写真を選んでください。',
     audioTrackMissing: 'このファイルには再生できる音声がありません。',
     codecUnsupported: 'この端末では{{codec}}を再生できません。H.264とAAC音声に変換してから読み込んでください。',
     encoderUnsupported:
