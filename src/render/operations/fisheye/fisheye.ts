@@ -4,8 +4,7 @@ import { clamp } from '../../../domain/math';
 import type { Frame } from '../../frame';
 import { createEffectShader, getActiveFxParams } from '../../fxOperation';
 
-/** Half the diagonal angle of view, in radians. The minimum avoids a division by zero. */
-const MIN_HALF_ANGLE = 0.001;
+/** Half the diagonal angle of view, in radians. */
 const MAX_HALF_ANGLE = 1.2;
 /** Up to this `amount` the vignette fades in. */
 const OPAQUE_AMOUNT = 20;
@@ -16,7 +15,8 @@ const float OPEN_CIRCLE_RADIUS = 1.25;
 // Reprojects a rectilinear image as an equidistant one. The corners stay where they are.
 float3 applyEffect(float2 point) {
   float radius = clamp(length(point) / length(halfSize), EPSILON, 1.0);
-  float3 color = sampleImage(point * tan(radius * halfAngle) / (radius * tan(halfAngle)));
+  float scale = halfAngle > 0.0 ? tan(radius * halfAngle) / (radius * tan(halfAngle)) : 1.0;
+  float3 color = sampleImage(point * scale);
   float circleRadius = mix(OPEN_CIRCLE_RADIUS, min(halfSize.x, halfSize.y) / length(halfSize), vignette);
   float falloff = 1.0 - 0.55 * smoothstep(0.8, 1.0, radius / circleRadius);
   float barrel = 1.0 - smoothstep(0.96, 1.0, radius / circleRadius);
@@ -26,7 +26,7 @@ float3 applyEffect(float2 point) {
 function getHalfAngle(amount: number): number {
   'worklet';
   // The distortion grows with the square of the angle.
-  return Math.max(MIN_HALF_ANGLE, MAX_HALF_ANGLE * Math.sqrt(amount / 100));
+  return MAX_HALF_ANGLE * Math.sqrt(amount / 100);
 }
 
 export function applyFisheye(image: SkShader, frame: Frame): SkShader {

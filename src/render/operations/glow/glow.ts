@@ -57,7 +57,7 @@ function createHalationCode(passFrame: Frame, params: FxParams['halation']): Glo
         passFrame,
         params.threshold,
 
-        mix(0.45, 1.4, params.radius / 100),
+        mix(0.4, 1.35, params.radius / 100),
       ),
     },
     statement: 'light += haloColor * dot(decodeLight(halation.eval(position)), penetration);',
@@ -67,7 +67,7 @@ function createHalationCode(passFrame: Frame, params: FxParams['halation']): Glo
 /** Spreads highlights widely in their own color, as a diffusion filter does. */
 function createBloomCode(passFrame: Frame, params: FxParams['bloom']): GlowCode {
   'worklet';
-  const light = spreadHighlights(passFrame, params.threshold, mix(0.9, 2.5, params.radius / 100));
+  const light = spreadHighlights(passFrame, params.threshold, mix(0.9, 2.7, params.radius / 100));
   return {
     uniforms: { bloomGain: (MAX_BLOOM_GAIN * params.amount) / 100 },
     children: { bloom: renderPass(light, passFrame.size, 'linear') },
