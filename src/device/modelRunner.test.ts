@@ -4,12 +4,12 @@ import { createModelRunner } from './modelRunner';
 /** Like the library's, this model has one output buffer, which every run overwrites. */
 function createCopyingRunner() {
   const output = new Float32Array(1);
-  async function run([input]) {
+  async function copyInput([input]) {
     output.set(new Float32Array(input));
     await yieldToEventLoop();
     return [output.buffer];
   }
-  const loadModel = jest.fn(async () => ({ inputs: [{ shape: [1, 1] }], run }));
+  const loadModel = jest.fn(async () => ({ inputs: [{ shape: [1, 1] }], run: copyInput }));
   const fileSystem = {
     cacheDirectory: '/cache',
     readBundledBytes: jest.fn(),

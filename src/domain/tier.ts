@@ -1,6 +1,7 @@
 import { findAsset, type Asset } from './asset';
 import { getAssetIds, type EditChanges, type EditStack } from './editStack/editStack';
 import { isFxActive, type FxType } from './editStack/fx';
+import { isPatchLayer } from './editStack/patchLayer';
 import { UserError } from './userError';
 import type { VideoResolution } from './video/videoExport';
 

@@ -3,8 +3,8 @@ import type { Size } from '../geometry';
 import { adjustmentsSchema } from './adjustments';
 import { createSelection, selectionSchema, type Selection, type SelectionKind } from './selection';
 
-/** Keeps the grade shader within the uniform and sampler limits of phone GPUs. */
-export const MAX_MASK_COUNT = 12;
+/** Keeps the grade, with every effect around it, within Metal's 16 samplers. */
+export const MAX_MASK_COUNT = 9;
 
 /** A fraction of the source's short edge. */
 const INITIAL_RADIUS_FRACTION = 0.35;

@@ -72,8 +72,8 @@ test('the magic wand stops at a different color', async () => {
   expect(await getSelectedColumns({ ...selection, paintUri })).toEqual([0, 1, 2, 3]);
 });
 
-test('twelve masks painted side by side equal one full-frame mask', async () => {
+test('nine masks of one stroke each equal one mask of all the strokes', async () => {
   const strokes = Array.from({ length: MAX_MASK_COUNT }, (_value, index) => createColumnStroke(2 + 4 * index));
   const selections = await Promise.all(strokes.map((stroke) => paintSelection([stroke])));
-  expect(await renderBrightenedRow(selections)).toEqual(await renderBrightenedRow([{ kind: 'brush', invert: true }]));
+  expect(await renderBrightenedRow(selections)).toEqual(await renderBrightenedRow([await paintSelection(strokes)]));
 });

@@ -1,5 +1,5 @@
 import { Skia, type SkCanvas } from '@shopify/react-native-skia';
-import { getLongEdge, limitLongEdge, type Point, type Size } from '../../domain/geometry';
+import { limitLongEdge, type Point, type Size } from '../../domain/geometry';
 import { floodFill } from '../../domain/selection/floodFill';
 import type { Stroke } from '../../domain/selection/stroke';
 import { readDisplayPixels, type SourceFrame } from '../analysis/sourcePixels';
