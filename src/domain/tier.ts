@@ -69,7 +69,7 @@ export function removePremiumItems(editStack: EditStack): EditStack {
     clips: editStack.clips.map((clip) => ({ ...clip, editStack: removePremiumItems(clip.editStack) })),
     lookId: isPremiumAsset(editStack.lookId) ? null : editStack.lookId,
     fx: editStack.fx.filter(({ type }) => !isPremiumFx(type)),
-    layers: editStack.layers.filter((layer) => !isPremiumAsset(layer.assetId)),
+    layers: editStack.layers.filter((layer) => isPatchLayer(layer) || !isPremiumAsset(layer.assetId)),
   };
 }
 
