@@ -1,7 +1,6 @@
 import { findAsset, type Asset } from './asset';
 import { getAssetIds, type EditChanges, type EditStack } from './editStack/editStack';
 import { isFxActive, type FxType } from './editStack/fx';
-import { isPatchLayer } from './editStack/patchLayer';
 import { UserError } from './userError';
 import type { VideoResolution } from './video/videoExport';
 
@@ -69,7 +68,7 @@ export function removePremiumItems(editStack: EditStack): EditStack {
     clips: editStack.clips.map((clip) => ({ ...clip, editStack: removePremiumItems(clip.editStack) })),
     lookId: isPremiumAsset(editStack.lookId) ? null : editStack.lookId,
     fx: editStack.fx.filter(({ type }) => !isPremiumFx(type)),
-    layers: editStack.layers.filter((layer) => isPatchLayer(layer) || !isPremiumAsset(layer.assetId)),
+    layers: editStack.layers.filter((layer) => layer.kind !== 'overlay' || !isPremiumAsset(layer.assetId)),
   };
 }
 

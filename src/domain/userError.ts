@@ -1,6 +1,11 @@
 export type UserErrorCode =
   | 'audioTrackMissing'
   | 'clipLimitExceeded'
+  | 'packEmpty'
+  | 'packTooLarge'
+  | 'projectDeleted'
+  | 'referenceUnsupported'
+  | 'templateClipLimit'
   | 'codecUnsupported'
   | 'encoderUnsupported'
   | 'videoTooLarge'

@@ -9,6 +9,7 @@ import { decodeImage } from '../render/png';
 import { readEditFile } from '../storage/editFiles';
 import { getDocumentPath } from '../storage/files';
 import type { AppServices } from './AppServices';
+import { loadLayerResources } from './layers/loadLayerResources';
 import { loadSelectionTextures } from './selection/loadSelectionTextures';
 
 function readLutFile({ assetStore, fileSystem }: AppServices, lookId: string): Promise<ArrayBuffer> {
@@ -40,6 +41,7 @@ async function loadPatches(
 /** Does the I/O that `drawFrame` needs for `editStack`. The results are shared, so callers must not dispose them. */
 export async function loadRenderResources(services: AppServices, editStack: EditStack): Promise<RenderResources> {
   return {
+    ...(await loadLayerResources(services, editStack.layers)),
     look: editStack.lookId === null ? null : await loadLook(services, editStack.lookId),
     patches: await loadPatches(services, editStack),
     selections: await loadSelectionTextures(services, getSelections(editStack)),

@@ -3,6 +3,8 @@ import type { Point, Rect } from '../domain/geometry';
 import type { Frame } from './frame';
 import { applyFx } from './fxShader';
 import { createGradeShader } from './gradeShader';
+import { drawLayers } from './layers/drawLayers';
+import { eraseSubject } from './layers/eraseSubject';
 import { runInFrameScope } from './renderContext';
 import { drawShader } from './shader';
 
@@ -12,7 +14,13 @@ import { drawShader } from './shader';
  */
 export function drawFrame(canvas: SkCanvas, frame: Frame): void {
   'worklet';
-  runInFrameScope(() => drawShader(canvas, applyFx(createGradeShader(frame), frame), frame.size));
+  runInFrameScope(() => {
+    drawShader(canvas, applyFx(createGradeShader(frame), frame), frame.size);
+    drawLayers(canvas, frame.editStack.layers, {
+      ...frame,
+      eraseSubject: (layer) => eraseSubject(canvas, frame, layer),
+    });
+  });
 }
 
 /** A frame with its top left corner at `origin`, of which only `visibleRect` is drawn. Both are in canvas pixels. */

@@ -7,12 +7,12 @@ import { curvesSchema } from './curves';
 import { createRangeField, nullableStringField } from './fields';
 import { fxSchema } from './fx';
 import { HSL_BANDS, hslSchema } from './hsl';
-import { layerSchema } from './layer';
+import { getLayerAssetId, isGraphicLayer, layerSchema } from './layer';
 import { maskSchema, MAX_MASK_COUNT } from './mask';
 import { isPatchLayer } from './patchLayer';
 import { sourceOverrideSchema } from './sourceOverride';
 import { splitToneSchema } from './splitTone';
-import { getSelections } from './stackSelections';
+import { templateSchema } from './template';
 import { timelineSchema } from './timeline';
 import { trimSchema } from './trim';
 
@@ -35,6 +35,8 @@ const editFieldsSchema = v.strictObject({
   trim: v.optional(trimSchema, {}),
   isMuted: v.optional(v.boolean(), false),
   timeline: v.optional(timelineSchema, {}),
+  /** A template project keeps a copy of its layout, so an update of the app cannot change it. */
+  template: v.optional(templateSchema),
 });
 
 /** A timeline clip or a template slot. */
@@ -74,16 +76,19 @@ export function getReferencedPaths({ lookId, masks = [], layers = [], clips = []
     ...clips.flatMap(({ source, editStack }) => [source.sourceUri, source.rawUri, ...getReferencedPaths(editStack)]),
     ...(timeline?.audioItems ?? []).map((item) => item.sourceUri),
     lookId && isUserLookId(lookId) ? getLutPath(lookId) : null,
-    ...getSelections({ masks, layers }).flatMap(({ bitmapUri, paintUri }) => [bitmapUri, paintUri]),
-    ...layers.map((layer) => (isPatchLayer(layer) ? layer.bitmapUri : layer.occlusionMaskUri)),
+    ...masks.flatMap(({ bitmapUri, paintUri }) => [bitmapUri, paintUri]),
+    ...layers.flatMap((layer) =>
+      isPatchLayer(layer) ? layer.bitmapUri : [layer.occlusionMaskUri, layer.occlusionPaintUri],
+    ),
   ].filter((path) => path !== null);
 }
 
-/** Returns the ids of the built-in looks, overlays and fonts that `fields` needs in order to render. */
-export function getAssetIds({ lookId, layers = [], clips = [] }: EditChanges): string[] {
+/** Returns the ids of the built-in looks, overlays, fonts and templates that `fields` needs in order to render. */
+export function getAssetIds({ lookId, layers = [], clips = [], template }: EditChanges): string[] {
   return [
     ...clips.flatMap((clip) => getAssetIds(clip.editStack)),
     lookId && !isUserLookId(lookId) ? lookId : null,
-    ...layers.flatMap((layer) => (isPatchLayer(layer) ? [] : [layer.assetId, layer.fontId])),
+    ...layers.filter(isGraphicLayer).map(getLayerAssetId),
+    template?.id ?? null,
   ].filter((id) => id !== null);
 }

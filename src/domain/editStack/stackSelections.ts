@@ -1,6 +1,8 @@
-import type { Layer } from './layer';
+import { isGraphicLayer, type GraphicLayer, type Layer } from './layer';
 import type { Mask } from './mask';
-import type { Selection } from './selection';
+import { createSelection, type Selection } from './selection';
+
+const SUBJECT_SELECTION = createSelection({ kind: 'subject' });
 
 /** The fields of an edit stack that may hold selections. */
 interface SelectionOwners {
@@ -8,10 +10,17 @@ interface SelectionOwners {
   layers: Layer[];
 }
 
-/** Returns every selection of a stack. Their files are kept and loaded, and `SelectionControls` can edit them. */
-export function getSelections({ masks = [] }: Partial<SelectionOwners>): Selection[] {
+/** Returns the area that stays in front of `layer`, as a selection with the layer's id. */
+export function getOcclusion({ id, occlusionMaskUri, occlusionPaintUri }: GraphicLayer): Selection {
   'worklet';
-  return masks;
+  return { ...SUBJECT_SELECTION, id, bitmapUri: occlusionMaskUri, paintUri: occlusionPaintUri };
+}
+
+/** Returns every selection of a stack. Their files are kept and loaded, and `SelectionControls` can edit them. */
+export function getSelections({ masks = [], layers = [] }: Partial<SelectionOwners>): Selection[] {
+  'worklet';
+  const occludedLayers = layers.filter(isGraphicLayer).filter((layer) => layer.behindSubject);
+  return [...masks, ...occludedLayers.map(getOcclusion)];
 }
 
 export function findSelection(editStack: SelectionOwners, id: string | null): Selection | undefined {
@@ -21,10 +30,14 @@ export function findSelection(editStack: SelectionOwners, id: string | null): Se
 
 /** Returns the changes that set `fields` of the selection `id`, wherever it is in the stack. */
 export function getSelectionChanges(
-  { masks }: SelectionOwners,
+  { masks, layers }: SelectionOwners,
   id: string,
   fields: Partial<Selection>,
 ): Partial<SelectionOwners> {
   'worklet';
-  return { masks: masks.map((mask) => (mask.id === id ? { ...mask, ...fields } : mask)) };
+  const owner = layers.filter(isGraphicLayer).find((layer) => layer.id === id);
+  if (!owner) return { masks: masks.map((mask) => (mask.id === id ? { ...mask, ...fields } : mask)) };
+  const { bitmapUri, paintUri } = { ...getOcclusion(owner), ...fields };
+  const changedLayer = { ...owner, occlusionMaskUri: bitmapUri, occlusionPaintUri: paintUri };
+  return { layers: layers.map((layer) => (layer === owner ? changedLayer : layer)) };
 }

@@ -1,4 +1,5 @@
 import { NEUTRAL_EDIT_STACK } from '../../domain/editStack/editStack';
+import { isPatchLayer } from '../../domain/editStack/patchLayer';
 import type { Rect, Size } from '../../domain/geometry';
 import type { Frame } from '../frame';
 import { fuseOperations, type GradeOperation, type GradeStage } from '../gradeStage';
@@ -24,7 +25,7 @@ function createSignalStage(frame: Frame): GradeStage {
 function readUngradedPixels(frame: SourceFrame, operations: GradeOperation[], size: Size, region?: Rect): ArrayBuffer {
   'worklet';
   const { sourceOverride, layers } = frame.editStack;
-  const editStack = { ...NEUTRAL_EDIT_STACK, logTo709: true, sourceOverride, layers };
+  const editStack = { ...NEUTRAL_EDIT_STACK, logTo709: true, sourceOverride, layers: layers.filter(isPatchLayer) };
   return runInFrameScope(() => {
     const shader = fuseOperations({ ...frame, editStack, size }, operations);
     return renderPixels(region ?? { x: 0, y: 0, ...size }, (canvas) => drawShader(canvas, shader, size));
