@@ -63,6 +63,8 @@ export interface Composition {
   sharedLook: Pick<EditStack, 'lookId' | 'lookStrength'> | null;
   /** Text and overlays above all clips, from bottom to top. */
   layers: CompositionLayer[];
+  /** Shows wherever the clips leave the frame uncovered. */
+  backgroundColor?: string;
   /** The artwork below and above the clips. */
   template?: Template;
   audioItems: CompositionAudio[];

@@ -1,3 +1,4 @@
+import type { Composition } from '../domain/composition';
 import type { EditStack } from '../domain/editStack/editStack';
 import { toFileName } from '../domain/name';
 import {
@@ -16,6 +17,8 @@ import { renderStill } from './renderStill';
 interface PhotoExportRequest {
   project: Project;
   editStack: EditStack;
+  /** Replaces the project's own, for an export in another frame. */
+  composition?: Composition;
   settings: PhotoExportSettings;
   tier: Tier;
 }
@@ -23,9 +26,14 @@ interface PhotoExportRequest {
 /** Returns the task that renders a project's first frame from its originals, within the limits of `tier`. */
 export function createPhotoExportTask(
   services: AppServices,
-  { project, editStack, settings, tier }: PhotoExportRequest,
+  {
+    project,
+    editStack,
+    composition = createProjectComposition(project, editStack),
+    settings,
+    tier,
+  }: PhotoExportRequest,
 ): ExportTask {
-  const composition = createProjectComposition(project, editStack);
   const size = getPhotoExportSize(composition.size, settings.maxEdge, tier);
   const { extension, mimeType } = PHOTO_FORMATS[settings.format];
   const encodeOptions = {

@@ -1,11 +1,15 @@
 import type { ScreenLock } from '../services/ScreenLock';
 
-/** Keeps the screen on during `task`, because a locked phone suspends the app and its hardware codecs. */
+let runningTaskCount = 0;
+
+/** Keeps the screen on until every such `task` has ended, because a locked phone suspends the app and its codecs. */
 export async function runWhileAwake<Result>(screenLock: ScreenLock, task: () => Promise<Result>): Promise<Result> {
+  runningTaskCount++;
   screenLock.setKeepAwake(true);
   try {
     return await task();
   } finally {
-    screenLock.setKeepAwake(false);
+    runningTaskCount--;
+    screenLock.setKeepAwake(runningTaskCount > 0);
   }
 }

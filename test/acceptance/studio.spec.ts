@@ -55,6 +55,9 @@ test('trimming a clip moves the next one up', async ({ page }) => {
 test('three clips export with Film Burn, text, music and a voiceover', async ({ page, context }) => {
   await context.grantPermissions(['microphone']);
   await openNewTimeline(page, 3);
+  for (const name of ['Text', 'Add text']) await pressControl(page, name);
+  await page.getByLabel('Your text').fill('HELLO');
+  for (const name of ['Done', 'Back']) await pressControl(page, name);
   await pressControl(page, 'Music');
   await pressControl(page, 'Add Neon');
   await pressControl(page, 'Voiceover');
@@ -72,6 +75,10 @@ test('three clips export with Film Burn, text, music and a voiceover', async ({ 
   const { frames, levels } = await decodeVideoFile(page, file, [0.5, 2.5, 3.5, 4.5]);
   expect([0, 1, 3].map((index) => getCounterIndex(frames[index].cornerCode))).toEqual([15, 15, 45]);
   expect(frames.map((frame) => frame.maxWarmth > 100)).toEqual([false, false, true, false]);
+  expect(
+    [0, 1, 3].map((index) => frames[index].maxCode - frames[index].cornerCode > 30),
+    'the title lasts 3 s',
+  ).toEqual([true, true, false]);
   expect(Math.min(...levels.slice(1, 45)), 'music sounds throughout').toBeGreaterThan(0.002);
   expect(Math.min(levels[10], levels[30], levels[40]), 'each clip beeps').toBeGreaterThan(0.35);
   expect(Math.max(...levels.slice(13, 29)), 'the fake microphone beeps between them').toBeGreaterThan(0.2);

@@ -36,7 +36,12 @@ export async function loadLayerResources(services: AppServices, layers: Layer[])
 }
 
 export async function loadGraphics(services: AppServices, composition: Composition, timeMs: number): Promise<Graphics> {
-  const { template } = composition;
+  const { backgroundColor, template } = composition;
   const layers = getVisibleLayers(composition, timeMs);
-  return { template, layers, resources: await loadLayerResources(services, [...(template?.labels ?? []), ...layers]) };
+  return {
+    backgroundColor,
+    template,
+    layers,
+    resources: await loadLayerResources(services, [...(template?.labels ?? []), ...layers]),
+  };
 }

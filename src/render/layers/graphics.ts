@@ -9,6 +9,7 @@ import type { LayerResources } from './layerResources';
 
 /** What a composition draws besides its clips, at one instant. */
 export interface Graphics {
+  backgroundColor?: string;
   template?: Template;
   layers: Layer[];
   resources: LayerResources;
@@ -38,8 +39,9 @@ export function drawWithGraphics(
 ): void {
   'worklet';
   if (!graphics) return drawClips();
-  const { template, layers, resources } = graphics;
+  const { backgroundColor, template, layers, resources } = graphics;
   runInFrameScope(() => {
+    if (backgroundColor) canvas.drawRect({ x: 0, y: 0, ...size }, createPaint(backgroundColor));
     if (template) drawShapes(canvas, template.background, template.size, size);
     drawClips();
     if (template) drawShapes(canvas, template.foreground, template.size, size);
