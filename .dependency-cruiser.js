@@ -20,10 +20,14 @@ const PHONE_ONLY_PACKAGES = [
   'react-native-fast-tflite',
   'react-native-haptic-feedback',
   'react-native-iap',
+  'react-native-inappbrowser-reborn',
   'react-native-keychain',
   'react-native-localize',
   'react-native-nitro-modules',
   'react-native-share',
+  'react-native-vision-camera',
+  'react-native-vision-camera-barcode-scanner',
+  'react-native-vision-camera-worklets',
 ];
 
 function matchDirectories(names) {

@@ -3,7 +3,7 @@ import { defineEndpoint, emptySchema } from './endpoint';
 
 const MAX_CAPTURE_COUNT = 1_000_000;
 
-const captureCounterSchema = v.object({
+export const captureCounterSchema = v.object({
   capturesMonth: v.pipe(v.string(), v.regex(/^\d{4}-(0[1-9]|1[0-2])$/)),
   cameraCapturesThisMonth: v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(MAX_CAPTURE_COUNT)),
 });

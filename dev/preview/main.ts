@@ -6,4 +6,7 @@ import { createBrowserServices } from '../standIns/createBrowserServices';
 const App = createApp(createBrowserServices());
 
 AppRegistry.registerComponent(appName, () => App);
-AppRegistry.runApplication(appName, { rootTag: document.getElementById('root') });
+AppRegistry.runApplication(appName, {
+  rootTag: document.getElementById('root'),
+  initialProps: { isLocked: new URLSearchParams(location.search).has('locked') },
+});

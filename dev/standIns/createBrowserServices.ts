@@ -3,6 +3,7 @@ import { urls } from '../../app.json';
 import { yieldToEventLoop } from '../../src/domain/async';
 import type { Services } from '../../src/services/Services';
 import { browserAudioOutput } from './audioOutput';
+import { createBrowserCamera } from './camera/camera';
 import { browserConnectivity } from './connectivity';
 import { createFetchDownloader } from './downloader';
 import { createSampleCamera } from './externalCamera';
@@ -26,8 +27,10 @@ const AUTOSAVE_INTERVAL_MS = 50;
 export function createBrowserServices(): Services {
   const serverUrl = new URLSearchParams(location.search).get('server');
   return {
+    appLinks: { getLaunchUrl: () => Promise.resolve(null) },
     audioOutput: browserAudioOutput,
     backgroundRuntime: { runWorklet: (worklet, ...args) => yieldToEventLoop().then(() => worklet(...args)) },
+    camera: createBrowserCamera(),
     connectivity: browserConnectivity,
     createBilling: (server) => createFakeBilling(server, browserSecretStore),
     databaseDriver: {
@@ -51,6 +54,7 @@ export function createBrowserServices(): Services {
     gallery: createBrowserGallery(),
     haptics: { playTick: () => undefined },
     imageCodec: { openReader, createWriter, getEncodableFormats: () => ['jpeg', 'png'] },
+    keyguard: { requestUnlock: () => Promise.resolve(true) },
     localization: { getPreferredLanguages: () => navigator.languages.map((tag) => new Intl.Locale(tag).language) },
     modelRunner: browserModelRunner,
     microphone: browserMicrophone,
@@ -61,5 +65,6 @@ export function createBrowserServices(): Services {
     urls: { ...urls, server: serverUrl ?? DEV_SERVER_URL },
     screenLock: { setKeepAwake: () => undefined },
     videoCodec: browserVideoCodec,
+    webBrowser: { openUrl: (url) => Promise.resolve(void window.open(url, '_blank', 'noopener')) },
   };
 }

@@ -3,7 +3,7 @@ import { toPickedFile } from './fileTransfer';
 
 const METER_INTERVAL_MS = 50;
 
-function closeStream(stream: MediaStream): void {
+export function closeStream(stream: MediaStream): void {
   for (const track of stream.getTracks()) track.stop();
 }
 

@@ -5,11 +5,12 @@ import LayoutTemplate from 'lucide-react-native/icons/layout-template';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { TabRoutes } from '../context/routes';
+import { CameraScreen } from '../features/camera/CameraScreen';
 import { LibraryScreen } from '../features/library/LibraryScreen';
 import { TemplatesScreen } from '../features/templates/TemplatesScreen';
 import { Icon, type IconGlyph } from '../ui/Icon';
 import { colors, typography } from '../ui/theme';
-import { UnavailableTab } from './UnavailableTab';
+import { useAppLinks } from './useAppLinks';
 
 const TAB_BAR_HEIGHT = 56;
 
@@ -22,6 +23,7 @@ function getTabOptions(title: string, glyph: IconGlyph): BottomTabNavigationOpti
 export function TabNavigator() {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  useAppLinks();
   return (
     <Tab.Navigator
       screenOptions={{
@@ -32,9 +34,7 @@ export function TabNavigator() {
       }}
     >
       <Tab.Screen name="Library" component={LibraryScreen} options={getTabOptions(t('tabs.library'), Images)} />
-      <Tab.Screen name="Camera" options={getTabOptions(t('tabs.camera'), Camera)}>
-        {() => <UnavailableTab title={t('tabs.camera')} icon={Camera} />}
-      </Tab.Screen>
+      <Tab.Screen name="Camera" component={CameraScreen} options={getTabOptions(t('tabs.camera'), Camera)} />
       <Tab.Screen
         name="Templates"
         component={TemplatesScreen}

@@ -9,9 +9,12 @@ import type { ProjectFilter } from '../domain/project';
 import type { BatchEdit } from '../jobs/applyLook';
 import type { PremiumItem } from '../domain/tier';
 
+/** The scheme through which the widgets and the lock-screen camera open a screen of the app. */
+export const APP_URL_PREFIX = 'colorgrading://';
+
 /** Why the Paywall opened: a limit of the free tier, or the premium items of the export on the route `routeKey`. */
 export type PaywallReason =
-  | { kind: 'photoSize' | 'videoSize' | 'clipCount'; limit: number }
+  | { kind: 'photoSize' | 'videoSize' | 'clipCount' | 'captureCount'; limit: number }
   | { kind: 'premiumItems'; items: PremiumItem[]; routeKey: string };
 
 /** The parameters of a route that renders an `ExportGate`. */

@@ -2,24 +2,29 @@ import { CameraRoll } from '@react-native-camera-roll/camera-roll';
 import NetInfo from '@react-native-community/netinfo';
 import * as documents from '@react-native-documents/picker';
 import * as nativeFs from '@dr.pogodin/react-native-fs';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { loadTensorflowModel } from 'react-native-fast-tflite';
 import HapticFeedback from 'react-native-haptic-feedback';
 import * as iap from 'react-native-iap';
+import { InAppBrowser } from 'react-native-inappbrowser-reborn';
 import * as keychain from 'react-native-keychain';
 import { getLocales } from 'react-native-localize';
 import { NitroModules } from 'react-native-nitro-modules';
 import Share from 'react-native-share';
 import { createWorkletRuntime, runOnRuntimeAsync } from 'react-native-worklets';
 import { urls } from '../../app.json';
+import type { PlatformKeyguard } from '../../modules/camera-extras/src/PlatformKeyguard.nitro';
 import type { PlatformFiles } from '../../modules/image-codec/src/PlatformFiles.nitro';
 import type { PlatformImageCodec } from '../../modules/image-codec/src/PlatformImageCodec.nitro';
 import type { PlatformCameraBrowser } from '../../modules/raw-import/src/PlatformCameraBrowser.nitro';
 import type { PlatformRawDecoder } from '../../modules/raw-import/src/PlatformRawDecoder.nitro';
 import type { PlatformVideoCodec } from '../../modules/video-codec/src/PlatformVideoCodec.nitro';
 import type { Services } from '../services/Services';
+import { appLinks } from './appLinks';
 import { audioOutput } from './audioOutput';
 import { createStoreBilling } from './billing';
+import { createCamera } from './camera/camera';
+import { getNativeCamera } from './camera/getNativeCamera';
 import { createDatabaseDriver } from './databaseDriver';
 import { createDocumentPicker } from './documentPicker';
 import { createDownloader } from './downloader';
@@ -40,8 +45,10 @@ export function createDeviceServices(): Services {
   NetInfo.configure({ reachabilityShouldRun: () => false });
   const workletRuntime = createWorkletRuntime({ name: 'background-render' });
   return {
+    appLinks,
     audioOutput,
     backgroundRuntime: { runWorklet: (worklet, ...args) => runOnRuntimeAsync(workletRuntime, worklet, ...args) },
+    camera: createCamera(getNativeCamera()),
     connectivity: {
       observeIsOnline: (listener) => NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)),
     },
@@ -60,6 +67,11 @@ export function createDeviceServices(): Services {
     gallery: createGallery(CameraRoll, requestGalleryAccess, fileSystem),
     haptics: { playTick: () => HapticFeedback.trigger('selection') },
     imageCodec: NitroModules.createHybridObject<PlatformImageCodec>('PlatformImageCodec'),
+    // iOS never shows the app while the phone is locked.
+    keyguard:
+      Platform.OS === 'ios'
+        ? { requestUnlock: () => Promise.resolve(true) }
+        : NitroModules.createHybridObject<PlatformKeyguard>('PlatformKeyguard'),
     localization: { getPreferredLanguages: () => getLocales().map((locale) => locale.languageCode) },
     modelRunner: createModelRunner(loadTensorflowModel, nativeFs, fileSystem),
     microphone: createMicrophone(fileSystem),
@@ -71,6 +83,11 @@ export function createDeviceServices(): Services {
       },
     },
     urls,
+    webBrowser: {
+      async openUrl(url) {
+        await ((await InAppBrowser.isAvailable()) ? InAppBrowser.open(url) : Linking.openURL(url));
+      },
+    },
     screenLock,
     videoCodec: createVideoCodec(NitroModules.createHybridObject<PlatformVideoCodec>('PlatformVideoCodec')),
   };

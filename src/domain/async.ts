@@ -16,6 +16,13 @@ export function waitForDuration(durationMs: number, signal: AbortSignal): Promis
   });
 }
 
+export function waitForAbort(signal: AbortSignal): Promise<void> {
+  return new Promise((resolve) => {
+    if (signal.aborted) resolve();
+    else signal.addEventListener('abort', () => resolve());
+  });
+}
+
 export class AbortError extends Error {
   constructor() {
     super('The operation was aborted');

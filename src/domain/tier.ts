@@ -9,6 +9,7 @@ export type Tier = 'free' | 'pro';
 export const FREE_PHOTO_MAX_EDGE = 2048;
 
 const FREE_MAX_CLIP_COUNT = 3;
+const FREE_MAX_CAPTURE_COUNT = 20;
 const PREMIUM_FX_TYPES = ['halation', 'gate', 'leak', 'fisheye', 'prism', 'vhs'] as const;
 
 /** Something that anyone may preview and only a Pro user may export. */
@@ -31,6 +32,11 @@ export function getMaxVideoResolution(tier: Tier): VideoResolution {
 /** Returns the number of clips that a timeline of `tier` may hold. */
 export function getMaxClipCount(tier: Tier): number {
   return tier === 'pro' ? Infinity : FREE_MAX_CLIP_COUNT;
+}
+
+/** Returns the number of captures that `tier` may take in a calendar month. */
+export function getMaxCaptureCount(tier: Tier): number {
+  return tier === 'pro' ? Infinity : FREE_MAX_CAPTURE_COUNT;
 }
 
 function isPremiumAsset(assetId: string | null): boolean {

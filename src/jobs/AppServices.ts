@@ -1,16 +1,20 @@
 import type { SkImage } from '@shopify/react-native-skia';
 import { ApiClient } from '../api/ApiClient';
+import { CaptureTrial } from '../api/CaptureTrial';
 import { createEntitlementServer } from '../api/entitlementServer';
 import { createMusicCatalog } from '../api/musicCatalog';
 import { Subscription } from '../api/Subscription';
 import { ASSET_CATALOG } from '../domain/asset';
 import { AsyncCache } from '../domain/AsyncCache';
+import type { CameraSettings } from '../domain/camera/cameraSettings';
+import { ObservableValue } from '../domain/ObservableValue';
 import type { Lut } from '../domain/lut/lut';
 import type { LutTexture, SourceImage } from '../render/frame';
 import type { LoadedFont, LoadedOverlay } from '../render/layers/layerResources';
 import type { Segmentation } from '../render/selection/selectionTextures';
 import type { MusicCatalog } from '../services/MusicCatalog';
 import type { Services } from '../services/Services';
+import { getCameraSettings } from '../storage/cameraSettingsRepository';
 import { deleteTemporaryFiles } from '../storage/files';
 import { openDatabase } from '../storage/openDatabase';
 import type { Storage } from '../storage/Storage';
@@ -32,6 +36,15 @@ export interface AppServices extends Services, Storage {
   assetStore: AssetStore;
   /** Keeps two runs of the export queue from taking the same job. */
   batchQueue: RenderQueue;
+  /** Opens one camera session at a time. */
+  cameraQueue: RenderQueue;
+  /** Shared by the Camera tab and the lock screen. */
+  cameraSettings: ObservableValue<CameraSettings>;
+  /** Saves one capture at a time. */
+  captureQueue: RenderQueue;
+  captureTrial: CaptureTrial;
+  /** While true, the Camera tab leaves the camera to Android's lock-screen activity, which shares this runtime. */
+  isLockedCameraOpen: ObservableValue<boolean>;
   filmstripCache: AsyncCache<SourceImage>;
   fontCache: AsyncCache<LoadedFont>;
   lutCache: AsyncCache<Lut<LutTexture>>;
@@ -52,12 +65,14 @@ export async function openAppServices(services: Services, catalog = ASSET_CATALO
   const api = new ApiClient(urls.server, secretStore);
   const assetStore = new AssetStore(fileSystem, createAssetFetcher(urls.server, downloader), catalog);
   const subscription = new Subscription(createBilling(createEntitlementServer(api)), secretStore);
+  const captureTrial = new CaptureTrial(api, secretStore);
   const [database] = await Promise.all([
     openDatabase(services),
     deleteTemporaryFiles(fileSystem),
     api.loadSession(),
     assetStore.loadDownloads(),
     subscription.loadCache(),
+    captureTrial.loadCounter(),
   ]);
   return {
     ...services,
@@ -65,6 +80,11 @@ export async function openAppServices(services: Services, catalog = ASSET_CATALO
     assetStore,
     database,
     batchQueue: new RenderQueue(),
+    cameraQueue: new RenderQueue(),
+    cameraSettings: new ObservableValue(await getCameraSettings({ database, fileSystem })),
+    captureQueue: new RenderQueue(),
+    captureTrial,
+    isLockedCameraOpen: new ObservableValue(false),
     filmstripCache: new AsyncCache(FILMSTRIP_CACHE_CAPACITY),
     fontCache: new AsyncCache(FONT_CACHE_CAPACITY),
     lutCache: new AsyncCache(LUT_CACHE_CAPACITY),

@@ -1,4 +1,5 @@
-import { NEUTRAL_EDIT_STACK } from '../domain/editStack/editStack';
+import { isHdrEncoding, type CameraEncodingId } from '../domain/color/cameraEncodings';
+import { NEUTRAL_EDIT_STACK, type EditStack } from '../domain/editStack/editStack';
 import { createId } from '../domain/id';
 import { detectImageContainer, SIGNATURE_BYTE_COUNT } from '../domain/media/imageContainer';
 import { getNameFromFileName } from '../domain/name';
@@ -28,6 +29,13 @@ const PHOTO_FIELDS = {
 
 /** The project fields that follow from the content of the file at `path`. */
 type InspectedMedia = Omit<NewProject, 'folderId' | 'name'> & { path: string };
+
+/** What the app's own camera knows about a file that it wrote. */
+interface CaptureDetails {
+  exposureKey: string;
+  editStack: EditStack;
+  encoding: CameraEncodingId | null;
+}
 
 function createOriginalUri(extension: string): string {
   return `originals/${createId()}.${extension}`;
@@ -67,11 +75,22 @@ function getExposureKey(fileName: string, { captureDate }: CaptureMetadata): str
   return captureDate === undefined ? null : `${getExposureName(fileName)} ${captureDate}`;
 }
 
+/** An encoding that the file declares takes precedence over the one that its session reported. */
+function getCaptureFields({ exposureKey, encoding }: CaptureDetails, media: Partial<NewProject>): Partial<NewProject> {
+  if (encoding === null || media.sourceEncoding) return { exposureKey };
+  return { exposureKey, sourceEncoding: encoding, colorSpace: isHdrEncoding(encoding) ? 'rec709' : 'log' };
+}
+
 /**
  * Copies `file`, identified by its content, into the app's storage. The RAW and the JPEG of one exposure share a
  * project, in whichever order they arrive; any other file gets a new one. A failure leaves nothing behind.
  */
-export function importMedia(services: AppServices, file: PickedFile, folderId: string | null = null): Promise<Project> {
+export function importMedia(
+  services: AppServices,
+  file: PickedFile,
+  folderId: string | null = null,
+  capture?: CaptureDetails,
+): Promise<Project> {
   const { fileSystem } = services;
   return runWithTemporaryPath(fileSystem, async (temporaryPath) => {
     await file.copyTo(temporaryPath);
@@ -87,12 +106,14 @@ export function importMedia(services: AppServices, file: PickedFile, folderId: s
       metadata: file.metadata ?? media.metadata,
       contentHash,
       exposureKey: media.type === 'photo' ? getExposureKey(file.name, media.metadata) : null,
+      ...(capture && getCaptureFields(capture, media)),
     };
+    const editStack = capture?.editStack ?? NEUTRAL_EDIT_STACK;
     return storeDocument(
       fileSystem,
       path,
       fields.sourceUri,
-      async () => (await completeRawPair(services, fields)) ?? createProject(services, fields, NEUTRAL_EDIT_STACK),
+      async () => (await completeRawPair(services, fields)) ?? createProject(services, fields, editStack),
     );
   });
 }

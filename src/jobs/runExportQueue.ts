@@ -1,16 +1,12 @@
 import { throwIfAborted, type TaskOptions } from '../domain/async';
 import { frameComposition, type ExportJob } from '../domain/batchExport';
-import { DEFAULT_PHOTO_EXPORT_SETTINGS } from '../domain/photoExport';
 import { createProjectComposition } from '../domain/projectComposition';
 import { removePremiumItems, type Tier } from '../domain/tier';
 import { UserError } from '../domain/userError';
-import { DEFAULT_VIDEO_EXPORT_SETTINGS } from '../domain/video/videoExport';
 import { getNextExportJob, updatePendingJobs } from '../storage/exportJobRepository';
 import { getProjectsById, getStoredProject } from '../storage/projectRepository';
 import type { AppServices } from './AppServices';
-import type { ExportTask } from './exportFile';
-import { createPhotoExportTask } from './exportPhoto';
-import { createVideoExportTask } from './exportVideo';
+import { exportToGallery, type GalleryExportRequest } from './exportToGallery';
 import { runWhileAwake } from './runWhileAwake';
 
 interface QueueOptions extends TaskOptions {
@@ -18,11 +14,11 @@ interface QueueOptions extends TaskOptions {
   describeError: (error: unknown) => string;
 }
 
-async function createJobTask(
+async function createJobRequest(
   services: AppServices,
   { projectId, settings }: ExportJob,
   tier: Tier,
-): Promise<ExportTask> {
+): Promise<GalleryExportRequest> {
   if ((await getProjectsById(services, [projectId])).length === 0) throw new UserError('projectDeleted');
   const { project, history } = await getStoredProject(services, projectId);
   if (!history) throw new UserError('editStackTooNew');
@@ -30,28 +26,13 @@ async function createJobTask(
   const ownComposition = createProjectComposition(project, editStack);
   // A timeline or a template already has its format.
   const composition = project.sourceUri === '' ? ownComposition : frameComposition(ownComposition, settings);
-  const { motion } = composition;
-  if (!motion)
-    return createPhotoExportTask(services, {
-      project,
-      editStack,
-      composition,
-      settings: DEFAULT_PHOTO_EXPORT_SETTINGS,
-      tier,
-    });
-  return createVideoExportTask(services, {
-    name: project.name,
-    composition: { ...composition, motion },
-    settings: DEFAULT_VIDEO_EXPORT_SETTINGS,
-    tier,
-  });
+  return { project, editStack, composition, tier };
 }
 
 async function runJob(services: AppServices, job: ExportJob, options: QueueOptions): Promise<void> {
   await updatePendingJobs(services, job.id, { state: 'rendering' });
   try {
-    const file = await (await createJobTask(services, job, options.tier)).renderFile(options);
-    await services.gallery.saveFile(file.path).finally(() => services.fileSystem.deletePath(file.path));
+    await exportToGallery(services, await createJobRequest(services, job, options.tier), options);
     await updatePendingJobs(services, job.id, { state: 'done' });
   } catch (error) {
     throwIfAborted(options.signal);

@@ -1,5 +1,6 @@
 import type { AudioOutput } from './AudioOutput';
 import type { Billing, EntitlementServer } from './Billing';
+import type { Camera } from './Camera';
 import type { Connectivity } from './Connectivity';
 import type { DatabaseDriver } from './DatabaseDriver';
 import type { Downloader } from './Downloader';
@@ -26,6 +27,21 @@ export interface ShareSheet {
   shareFile(path: string, mimeType: string): Promise<void>;
 }
 
+export interface WebBrowser {
+  /** Shows an http or https address without leaving the app. */
+  openUrl(url: string): Promise<void>;
+}
+
+export interface AppLinks {
+  /** Returns the address with which a widget, a tile or a link launched the app. */
+  getLaunchUrl(): Promise<string | null>;
+}
+
+export interface Keyguard {
+  /** Asks the user to unlock the phone, and resolves with whether it is unlocked. */
+  requestUnlock(): Promise<boolean>;
+}
+
 export interface Haptics {
   /** Marks a neutral value, a limit or a dial stop. */
   playTick: () => void;
@@ -46,8 +62,10 @@ export type PublisherUrls = Record<'server' | 'terms' | 'privacy', string>;
 
 /** Everything that the app needs from the phone. An entry point passes it to `createApp`. */
 export interface Services {
+  appLinks: AppLinks;
   audioOutput: AudioOutput;
   backgroundRuntime: BackgroundRuntime;
+  camera: Camera;
   connectivity: Connectivity;
   createBilling: (server: EntitlementServer) => Billing;
   databaseDriver: DatabaseDriver;
@@ -58,6 +76,7 @@ export interface Services {
   gallery: Gallery;
   haptics: Haptics;
   imageCodec: ImageCodec;
+  keyguard: Keyguard;
   localization: Localization;
   modelRunner: ModelRunner;
   microphone: Microphone;
@@ -69,4 +88,5 @@ export interface Services {
   urls: PublisherUrls;
   screenLock: ScreenLock;
   videoCodec: VideoCodec;
+  webBrowser: WebBrowser;
 }

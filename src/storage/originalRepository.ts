@@ -23,6 +23,11 @@ export async function hasImportedContent(storage: Storage, contentHash: string):
   return (await getProjects(storage).query(condition).fetchCount()) > 0;
 }
 
+export async function findProjectByExposure(storage: Storage, exposureKey: string): Promise<Project | null> {
+  const records = await getProjects(storage).query(Q.where('exposure_key', exposureKey)).fetch();
+  return records.at(0)?.toProject() ?? null;
+}
+
 /** Adds the file of `added` to the project that has only the other half of its exposure. Returns null without one. */
 export function completeRawPair(storage: Storage, added: NewProject): Promise<Project | null> {
   return storage.database.write(async () => {

@@ -10,9 +10,15 @@ async function importCube(page, text) {
   await pickFiles(page, 'Import LUT', [createUpload('Negative.cube', text)]);
 }
 
-test('check 4: an imported 33-point .cube file appears in the LUT manager', async ({ page }) => {
+test('check 4: an imported 33-point .cube file appears in the LUT manager and the camera’s look strip', async ({
+  page,
+}) => {
   await importCube(page, CUBE_TEXT);
   await expect(page.getByRole('radio', { name: 'Negative' })).toContainText('33 points');
+  await pressControl(page, 'Back');
+  await pressControl(page, 'Camera');
+  await pressControl(page, 'My LUTs', 'tab');
+  await expect(page.getByRole('radio', { name: 'Negative' })).toBeVisible();
 });
 
 test('check 5: a truncated .cube file shows the error and adds no LUT', async ({ page }) => {

@@ -14,6 +14,7 @@ import { openDatabase } from '../../src/storage/openDatabase';
 import { createCubeText, invertColor } from '../support/cubeText';
 import { createSolidPng } from '../support/images';
 import { brightnessModelRunner } from './brightnessModelRunner';
+import { createFakeCamera } from './fakeCamera';
 import { createFakeVideoCodec, fakeAudioOutput } from './fakeVideoCodec';
 import { grayRawDecoder } from './grayRawDecoder';
 import { createMemorySecretStore } from './memorySecretStore';
@@ -35,8 +36,10 @@ export function createTestServices(overrides = {}, rootDirectory = createStorage
   const secretStore = createMemorySecretStore();
   const databasePath = `${rootDirectory}/library.db`;
   return {
+    appLinks: { getLaunchUrl: async () => null },
     audioOutput: fakeAudioOutput,
     backgroundRuntime: { runWorklet: async (worklet, ...args) => worklet(...args) },
+    camera: createFakeCamera(),
     connectivity: { observeIsOnline: () => () => {} },
     createBilling: (server) => createFakeBilling(server, secretStore),
     databaseDriver: {
@@ -58,6 +61,7 @@ export function createTestServices(overrides = {}, rootDirectory = createStorage
     },
     haptics: { playTick: jest.fn() },
     imageCodec: sharpImageCodec,
+    keyguard: { requestUnlock: jest.fn(async () => false) },
     localization: { getPreferredLanguages: () => ['en'] },
     modelRunner: brightnessModelRunner,
     rawDecoder: grayRawDecoder,
@@ -71,6 +75,7 @@ export function createTestServices(overrides = {}, rootDirectory = createStorage
     },
     screenLock: { setKeepAwake: jest.fn() },
     videoCodec: createFakeVideoCodec(),
+    webBrowser: { openUrl: jest.fn(async () => {}) },
     ...overrides,
   };
 }

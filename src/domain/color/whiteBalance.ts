@@ -73,6 +73,11 @@ function getIlluminant(temp: number, tint: number): Vector3 {
   return [(1.5 * u) / v, 1, (4 - u - 10 * v) / (2 * v)];
 }
 
+/** Returns the XYZ color of light with the temperature `kelvin`. */
+export function getKelvinIlluminant(kelvin: number): Vector3 {
+  return getIlluminant((D65_MIREDS - 1e6 / kelvin) / MIREDS_PER_TEMP_UNIT, 0);
+}
+
 /**
  * Returns the chromatic adaptation of linear Rec.709 for `temp` and `tint`, each from -100 to 100.
  * Positive `temp` warms the image and positive `tint` adds magenta. Gray keeps its luminance.

@@ -2,6 +2,7 @@
 export { account } from './account';
 export { adjust } from './adjust';
 export { assets } from './assets';
+export { camera } from './camera';
 export { common } from './common';
 export { copyLook } from './copyLook';
 export { crop } from './crop';

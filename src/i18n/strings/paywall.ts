@@ -8,6 +8,7 @@ export const paywall = defineStrings({
       photoSize: 'Free exports are up to {{limit}} px on the long edge.',
       videoSize: 'Free video exports are up to {{limit}}p.',
       clipCount: 'A free timeline holds up to {{limit}} clips.',
+      captureCount: 'You have used this month’s {{limit}} free captures.',
     },
     benefits: {
       looks: 'Every look in every collection',
@@ -44,6 +45,7 @@ export const paywall = defineStrings({
       photoSize: 'Las exportaciones gratuitas llegan a {{limit}} px en el lado largo.',
       videoSize: 'Las exportaciones de vídeo gratuitas llegan a {{limit}}p.',
       clipCount: 'Una línea de tiempo gratuita admite hasta {{limit}} clips.',
+      captureCount: 'Has usado las {{limit}} capturas gratuitas de este mes.',
     },
     benefits: {
       looks: 'Todos los looks de cada colección',
@@ -80,6 +82,7 @@ export const paywall = defineStrings({
       photoSize: 'Kostenlose Exporte haben bis zu {{limit}} px an der langen Kante.',
       videoSize: 'Kostenlose Videoexporte haben bis zu {{limit}}p.',
       clipCount: 'Eine kostenlose Timeline fasst bis zu {{limit}} Clips.',
+      captureCount: 'Du hast die {{limit}} kostenlosen Aufnahmen dieses Monats verbraucht.',
     },
     benefits: {
       looks: 'Alle Looks aller Kollektionen',
@@ -116,6 +119,7 @@ export const paywall = defineStrings({
       photoSize: '無料版の書き出しは長辺{{limit}} pxまでです。',
       videoSize: '無料版の動画の書き出しは{{limit}}pまでです。',
       clipCount: '無料版のタイムラインは{{limit}}クリップまでです。',
+      captureCount: '今月の無料撮影{{limit}}回を使い切りました。',
     },
     benefits: {
       looks: '全コレクションのすべてのルック',

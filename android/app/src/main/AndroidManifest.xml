@@ -2,6 +2,7 @@
 
     <uses-permission android:name="android.permission.INTERNET" />
     <uses-permission android:name="android.permission.VIBRATE" />
+    <uses-permission android:name="android.permission.CAMERA" />
     <uses-permission android:name="android.permission.RECORD_AUDIO" />
     <uses-permission android:name="android.permission.READ_EXTERNAL_STORAGE" android:maxSdkVersion="32" />
     <uses-permission android:name="android.permission.READ_MEDIA_IMAGES" />
@@ -29,6 +30,36 @@
             <action android:name="android.intent.action.MAIN" />
             <category android:name="android.intent.category.LAUNCHER" />
         </intent-filter>
+        <intent-filter>
+            <action android:name="android.intent.action.VIEW" />
+            <category android:name="android.intent.category.DEFAULT" />
+            <data android:scheme="colorgrading" />
+        </intent-filter>
       </activity>
+      <activity
+        android:name=".LockedCameraActivity"
+        android:configChanges="keyboard|keyboardHidden|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
+        android:excludeFromRecents="true"
+        android:launchMode="singleTask"
+        android:screenOrientation="portrait"
+        android:showWhenLocked="true"
+        android:taskAffinity="app.colorgrading.lockedcamera"
+        android:exported="true">
+        <intent-filter>
+            <action android:name="android.media.action.STILL_IMAGE_CAMERA" />
+            <action android:name="android.media.action.STILL_IMAGE_CAMERA_SECURE" />
+            <category android:name="android.intent.category.DEFAULT" />
+        </intent-filter>
+      </activity>
+      <service
+        android:name=".CameraTileService"
+        android:icon="@drawable/ic_camera_tile"
+        android:label="@string/camera_tile_label"
+        android:permission="android.permission.BIND_QUICK_SETTINGS_TILE"
+        android:exported="true">
+        <intent-filter>
+            <action android:name="android.service.quicksettings.action.QS_TILE" />
+        </intent-filter>
+      </service>
     </application>
 </manifest>

@@ -1,0 +1,3 @@
+<resources>
+    <string name="camera_tile_label">Film camera</string>
+</resources>

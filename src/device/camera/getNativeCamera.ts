@@ -1,0 +1,31 @@
+import { Platform } from 'react-native';
+import { NitroModules } from 'react-native-nitro-modules';
+import type { CameraFactory } from 'react-native-vision-camera';
+import { provider } from 'react-native-vision-camera-worklets';
+import type { PlatformCamera2 } from '../../../modules/camera-extras/src/PlatformCamera2.nitro';
+import type { PlatformPhotoCapture } from '../../../modules/camera-extras/src/PlatformPhotoCapture.nitro';
+import { createAndroidControls, createIosControls } from './manualControls';
+import type { NativeCamera } from './NativeCamera';
+
+export function getNativeCamera(): NativeCamera {
+  const common = {
+    // This is the package's `VisionCamera` object. Importing that starts CameraX at launch, and without the camera
+    // permission CameraX caches characteristics that lack the calibration for DNGs and manual white balance.
+    factory: NitroModules.createHybridObject<CameraFactory>('CameraFactory'),
+    runtimeProvider: provider,
+    createPhotoCapture: () => NitroModules.createHybridObject<PlatformPhotoCapture>('PlatformPhotoCapture'),
+  };
+  if (Platform.OS === 'ios') return { ...common, createControls: createIosControls, movieFileType: 'mov' };
+
+  const camera2 = NitroModules.createHybridObject<PlatformCamera2>('PlatformCamera2');
+  return {
+    ...common,
+    createControls: (controller) => createAndroidControls(controller, camera2),
+    async createFrameScanner() {
+      // The package creates its native object on import, and iOS does not link it.
+      const { createBarcodeScanner } = await import('react-native-vision-camera-barcode-scanner');
+      return createBarcodeScanner({ barcodeFormats: ['qr-code'] });
+    },
+    movieFileType: 'mp4',
+  };
+}

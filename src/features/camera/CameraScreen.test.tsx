@@ -1,0 +1,123 @@
+import { act, render, screen, waitFor } from '@testing-library/react-native';
+import { AppState, Linking } from 'react-native';
+import { createFakeCamera, FAKE_CAPABILITIES } from '../../../test/fakes/fakeCamera';
+import { createTestServices, importTestPhoto, openTestServices } from '../../../test/fakes/testServices';
+import { pressControl } from '../../../test/support/renderApp';
+import { createApp } from '../../app/createApp';
+
+const appLinks = { getLaunchUrl: async () => 'colorgrading://camera' };
+
+beforeEach(() => {
+  AppState.currentState = 'active';
+  AppState.addEventListener.mockClear();
+  Linking.openURL.mockClear();
+});
+
+function renderCamera(services, props = {}) {
+  const App = createApp({ ...services, appLinks });
+  render(<App {...props} />);
+  return services;
+}
+
+async function pressShutter(name = 'Take photo') {
+  await screen.findByRole('button', { name, disabled: false });
+  await pressControl(name);
+}
+
+async function getSessionOptions({ camera }) {
+  await screen.findByRole('button', { name: /Take photo|recording/, disabled: false });
+  return camera.openSession.mock.lastCall[0];
+}
+
+async function scanCode(services, text) {
+  const { onCodeScanned } = await getSessionOptions(services);
+  act(() => onCodeScanned(text));
+}
+
+function enterBackground() {
+  AppState.currentState = 'background';
+  for (const [, listener] of AppState.addEventListener.mock.calls) listener('background');
+}
+
+test('a denied permission shows the explainer with a Settings button', async () => {
+  renderCamera(createTestServices({ camera: { ...createFakeCamera(), hasPermission: () => false } }));
+  await pressControl('Open Settings');
+  expect(Linking.openSettings).toHaveBeenCalled();
+});
+
+test('a camera without RAW does not offer it', async () => {
+  const camera = createFakeCamera({ capabilities: { ...FAKE_CAPABILITIES, supportsRaw: false } });
+  await getSessionOptions(renderCamera(createTestServices({ camera })));
+  expect(screen.queryByRole('tab', { name: 'RAW+JPEG' })).toBeNull();
+});
+
+test('the shutter is ready while earlier captures are being saved', async () => {
+  renderCamera(createTestServices({ gallery: { saveFile: () => new Promise(() => {}) } }));
+  await pressShutter();
+  await pressShutter();
+  expect(await screen.findByText('18 left this month')).toBeVisible();
+});
+
+test.each([
+  ['backgrounding', enterBackground],
+  ['an interruption', (options) => options.onInterruptionChange(true)],
+  ['unmounting', () => screen.unmount()],
+])('%s finishes and saves a recording', async (_name, interruptRecording) => {
+  const services = renderCamera(createTestServices());
+  await pressControl('Video', 'tab');
+  await pressShutter('Start recording');
+  const options = await getSessionOptions(services);
+  await act(async () => interruptRecording(options));
+  await waitFor(() => expect(services.gallery.saveFile).toHaveBeenCalledWith(expect.stringMatching(/\.mp4$/)));
+});
+
+test('settings survive a restart', async () => {
+  const services = renderCamera(createTestServices());
+  await pressControl('Assist');
+  await pressControl('Zebras', 'switch');
+  screen.unmount();
+  renderCamera(services);
+  await pressControl('Assist');
+  expect(screen.getByRole('switch', { name: 'Zebras' })).toBeChecked();
+});
+
+test('a QR code without a web address shows its text and no link', async () => {
+  await scanCode(renderCamera(createTestServices()), 'tel:5550100');
+  expect(screen.getByText('tel:5550100')).toBeVisible();
+  expect(screen.queryByRole('link')).toBeNull();
+});
+
+describe('the locked root', () => {
+  test('has no way to the Library or an earlier capture', async () => {
+    const services = await openTestServices();
+    await importTestPhoto(services);
+    await getSessionOptions(renderCamera(services, { isLocked: true }));
+    expect(screen.getAllByRole('button').map(({ props }) => props.accessibilityLabel)).toEqual([
+      'Flash: Off',
+      'Timer: 0 seconds',
+      'Looks',
+      'Take photo',
+      'Manual',
+      'Assist',
+    ]);
+    expect(screen.queryByText('Library')).toBeNull();
+  });
+
+  test('does not open a new capture while the phone stays locked', async () => {
+    const { keyguard } = renderCamera(createTestServices(), { isLocked: true });
+    await pressShutter();
+    await pressControl('Open latest capture');
+    expect(keyguard.requestUnlock).toHaveBeenCalled();
+    expect(Linking.openURL).not.toHaveBeenCalled();
+  });
+
+  test.each([
+    [false, 0],
+    [true, 1],
+  ])('with the unlock result %s opens a link %i times', async (isUnlocked, expectedCount) => {
+    const services = createTestServices({ keyguard: { requestUnlock: async () => isUnlocked } });
+    await scanCode(renderCamera(services, { isLocked: true }), 'https://example.com');
+    await pressControl('https://example.com', 'link');
+    expect(services.webBrowser.openUrl).toHaveBeenCalledTimes(expectedCount);
+  });
+});

@@ -1,0 +1,59 @@
+import Timer from 'lucide-react-native/icons/timer';
+import Zap from 'lucide-react-native/icons/zap';
+import ZapOff from 'lucide-react-native/icons/zap-off';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { CAPTURE_FORMATS, FLASH_MODES, TIMER_SECONDS, type FlashMode } from '../../domain/camera/cameraSettings';
+import type { CameraCapabilities } from '../../domain/camera/capabilities';
+import { ChipRow } from '../../ui/ChipRow';
+import { layout, spacing } from '../../ui/theme';
+import { CaptionedButton } from './CaptionedButton';
+import { useCameraSettings } from './useCameraSettings';
+
+const TORCH_MODES: FlashMode[] = ['off', 'on'];
+
+function getNextOption<Value>(options: readonly Value[], value: Value): Value {
+  return options[(options.indexOf(value) + 1) % options.length];
+}
+
+/** The format switch, the flash and the timer. The format cannot change while the camera `isBusy`. */
+export function TopBar({ capabilities, isBusy }: { capabilities: CameraCapabilities | undefined; isBusy: boolean }) {
+  const { t } = useTranslation();
+  const [{ format, timerSeconds, ...settings }, changeSettings] = useCameraSettings();
+  const formats = CAPTURE_FORMATS.filter((option) => option !== 'rawJpeg' || capabilities?.supportsRaw !== false);
+  const selectedFormat = formats.includes(format) ? format : 'jpeg';
+  const flashModes = format === 'video' ? TORCH_MODES : FLASH_MODES;
+  const flash = flashModes.includes(settings.flash) ? settings.flash : 'off';
+  return (
+    <View style={styles.bar}>
+      <View style={layout.fill}>
+        <ChipRow
+          options={(isBusy ? [selectedFormat] : formats).map((value) => ({
+            value,
+            label: t(`camera.formats.${value}`),
+          }))}
+          selectedValue={selectedFormat}
+          onSelect={(value) => changeSettings({ format: value })}
+        />
+      </View>
+      {capabilities?.hasFlash && (
+        <CaptionedButton
+          icon={flash === 'off' ? ZapOff : Zap}
+          aria-label={t('camera.flash', { value: t(`camera.${flash}`) })}
+          caption={t(`camera.${flash}`)}
+          isHighlighted={flash !== 'off'}
+          onPress={() => changeSettings({ flash: getNextOption(flashModes, flash) })}
+        />
+      )}
+      <CaptionedButton
+        icon={Timer}
+        aria-label={t('camera.timer', { seconds: timerSeconds })}
+        caption={timerSeconds === 0 ? t('camera.off') : t('camera.seconds', { seconds: timerSeconds })}
+        isHighlighted={timerSeconds > 0}
+        onPress={() => changeSettings({ timerSeconds: getNextOption<number>(TIMER_SECONDS, timerSeconds) })}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ bar: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.xs } });

@@ -1,0 +1,43 @@
+import { Skia } from '@shopify/react-native-skia';
+import { createCubeText } from '../../../test/support/cubeText';
+import { createLookResources } from '../../../test/support/renderColors';
+import { createCameraFrame, createViewfinderState } from '../../../test/support/viewfinder';
+import { FRAMING_GUIDES } from '../../domain/camera/cameraSettings';
+import { renderViewfinder } from './renderViewfinder';
+
+/** Returns the set of the Skia objects that are created from now on and not disposed. */
+function trackLiveObjects() {
+  const liveObjects = new Set();
+  const hostPrototype = Object.getPrototypeOf(Object.getPrototypeOf(Skia.Paint()));
+  const { dispose } = hostPrototype;
+  // The constructor of every Skia object assigns this property.
+  Object.defineProperty(hostPrototype, '__typename__', {
+    set(value) {
+      Object.defineProperty(this, '__typename__', { value });
+      liveObjects.add(this);
+    },
+  });
+  hostPrototype.dispose = function () {
+    liveObjects.delete(this);
+    dispose.call(this);
+  };
+  return liveObjects;
+}
+
+test('the count of live Skia objects is constant over 2,000 frames and 200 look changes', async () => {
+  const looks = await Promise.all([2, 3].map((size) => createLookResources(createCubeText(size))));
+  const liveObjects = trackLiveObjects();
+  const frame = createCameraFrame([[200, 100, 50]]);
+  const monitoring = { aids: ['peaking', 'zebras', 'falseColor'], guides: FRAMING_GUIDES };
+  const liveCounts = new Set();
+  for (let lookIndex = 0; lookIndex < 200; lookIndex++) {
+    const state = {
+      ...createViewfinderState(monitoring, { lookId: `look${lookIndex}` }),
+      resources: looks[lookIndex % 2],
+    };
+    for (let frameIndex = 0; frameIndex < 10; frameIndex++) renderViewfinder(frame, state).dispose();
+    liveCounts.add(liveObjects.size);
+  }
+  expect(liveObjects.size).toBeGreaterThan(0);
+  expect(liveCounts.size).toBe(1);
+});
