@@ -5,7 +5,12 @@ import type { CameraSession } from '../../src/services/Camera';
 import { createCameraJpeg, createDng } from '../support/syntheticRaw';
 
 export const FAKE_CAPABILITIES = {
-  dialRanges: { iso: { min: 50, max: 3200 }, exposureSeconds: { min: 1 / 8000, max: 1 }, kelvin: KELVIN_RANGE },
+  dialRanges: {
+    iso: { min: 50, max: 3200 },
+    exposureSeconds: { min: 1 / 8000, max: 1 },
+    exposureBias: { min: -2, max: 2 },
+    kelvin: KELVIN_RANGE,
+  },
   zoomRange: { min: 1, max: 5 },
   hasFlash: true,
   supportsRaw: true,

@@ -27,8 +27,11 @@ export async function listDeviceIds(kind: MediaDeviceKind): Promise<string[]> {
 
 export async function openFrameSource({ lensId, format, hasAudio }: CameraSessionOptions): Promise<FrameSource> {
   if (SAMPLE_LENSES.some(({ id }) => id === lensId)) {
-    const image = await createImageBitmap(await fetchFile(lensId));
     const frameSize = format === 'video' ? SAMPLE_VIDEO_SIZE : SAMPLE_PHOTO_SIZE;
+    const image = await createImageBitmap(await fetchFile(lensId), {
+      resizeHeight: frameSize.height,
+      resizeQuality: 'high',
+    });
     return { image, imageSize: image, frameSize, stream: new MediaStream() };
   }
   const stream = await navigator.mediaDevices.getUserMedia({

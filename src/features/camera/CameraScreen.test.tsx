@@ -45,10 +45,13 @@ test('a denied permission shows the explainer with a Settings button', async () 
   expect(Linking.openSettings).toHaveBeenCalled();
 });
 
-test('a camera without RAW does not offer it', async () => {
-  const camera = createFakeCamera({ capabilities: { ...FAKE_CAPABILITIES, supportsRaw: false } });
+test.each([
+  [true, 1],
+  [false, 0],
+])('a camera whose supportsRaw is %s offers RAW+JPEG %i times', async (supportsRaw, expectedCount) => {
+  const camera = createFakeCamera({ capabilities: { ...FAKE_CAPABILITIES, supportsRaw } });
   await getSessionOptions(renderCamera(createTestServices({ camera })));
-  expect(screen.queryByRole('tab', { name: 'RAW+JPEG' })).toBeNull();
+  expect(screen.queryAllByRole('tab', { name: 'RAW+JPEG' })).toHaveLength(expectedCount);
 });
 
 test('the shutter is ready while earlier captures are being saved', async () => {

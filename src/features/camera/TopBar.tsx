@@ -1,6 +1,7 @@
 import Timer from 'lucide-react-native/icons/timer';
 import Zap from 'lucide-react-native/icons/zap';
 import ZapOff from 'lucide-react-native/icons/zap-off';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CAPTURE_FORMATS, FLASH_MODES, TIMER_SECONDS, type FlashMode } from '../../domain/camera/cameraSettings';
@@ -20,7 +21,10 @@ function getNextOption<Value>(options: readonly Value[], value: Value): Value {
 export function TopBar({ capabilities, isBusy }: { capabilities: CameraCapabilities | undefined; isBusy: boolean }) {
   const { t } = useTranslation();
   const [{ format, timerSeconds, ...settings }, changeSettings] = useCameraSettings();
-  const formats = CAPTURE_FORMATS.filter((option) => option !== 'rawJpeg' || capabilities?.supportsRaw !== false);
+  // Only an open photo session knows, so its answer is kept.
+  const [supportsRaw, setSupportsRaw] = useState(format === 'rawJpeg');
+  if (capabilities?.supportsRaw === !supportsRaw) setSupportsRaw(capabilities.supportsRaw);
+  const formats = CAPTURE_FORMATS.filter((option) => option !== 'rawJpeg' || supportsRaw);
   const selectedFormat = formats.includes(format) ? format : 'jpeg';
   const flashModes = format === 'video' ? TORCH_MODES : FLASH_MODES;
   const flash = flashModes.includes(settings.flash) ? settings.flash : 'off';

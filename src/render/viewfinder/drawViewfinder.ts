@@ -1,4 +1,4 @@
-import type { SkCanvas } from '@shopify/react-native-skia';
+import { Skia, type SkCanvas } from '@shopify/react-native-skia';
 import type { Monitoring } from '../../domain/camera/cameraSettings';
 import { NEUTRAL_EDIT_STACK } from '../../domain/editStack/editStack';
 import { getLongEdge, scaleSize } from '../../domain/geometry';
@@ -6,7 +6,7 @@ import { drawHistogram } from '../analysis/histogram';
 import { drawFrame } from '../drawFrame';
 import type { Frame } from '../frame';
 import { createPaint } from '../paint';
-import { runInFrameScope } from '../renderContext';
+import { disposeAfterFrame, runInFrameScope } from '../renderContext';
 import { drawShader } from '../shader';
 import { createAidShader } from './exposureAids';
 import { drawFramingGuides } from './framingGuides';
@@ -14,7 +14,9 @@ import { drawFramingGuides } from './framingGuides';
 /** Both are fractions of the frame's long edge. */
 const HISTOGRAM_SIZE = { width: 0.25, height: 0.11 };
 const HISTOGRAM_MARGIN = 0.02;
-const HISTOGRAM_BACKGROUND = 'rgba(0, 0, 0, 0.85)';
+const HISTOGRAM_BACKGROUND = 'rgba(0, 0, 0, 0.7)';
+/** Triples the alpha of the plot, which is faint because it also lies behind the Curves graph. */
+const OPACITY_MATRIX = [1, 0, 0, 0, 0, 0, 1, 0, 0, 0, 0, 0, 1, 0, 0, 0, 0, 0, 3, 0];
 
 function drawHistogramInset(canvas: SkCanvas, frame: Frame): void {
   'worklet';
@@ -24,7 +26,11 @@ function drawHistogramInset(canvas: SkCanvas, frame: Frame): void {
   canvas.save();
   canvas.translate(margin, margin);
   canvas.drawRect({ x: 0, y: 0, ...size }, createPaint(HISTOGRAM_BACKGROUND));
+  const layerPaint = disposeAfterFrame(Skia.Paint());
+  layerPaint.setColorFilter(disposeAfterFrame(Skia.ColorFilter.MakeMatrix(OPACITY_MATRIX)));
+  canvas.saveLayer(layerPaint, Skia.XYWHRect(0, 0, size.width, size.height));
   drawHistogram(canvas, { frame, size, channelMask: [1, 1, 1] });
+  canvas.restore();
   canvas.restore();
 }
 

@@ -8,16 +8,16 @@ import { renderViewfinder } from './renderViewfinder';
 /** Returns the set of the Skia objects that are created from now on and not disposed. */
 function trackLiveObjects() {
   const liveObjects = new Set();
-  const hostPrototype = Object.getPrototypeOf(Object.getPrototypeOf(Skia.Paint()));
-  const { dispose } = hostPrototype;
-  // The constructor of every Skia object assigns this property.
-  Object.defineProperty(hostPrototype, '__typename__', {
-    set(value) {
-      Object.defineProperty(this, '__typename__', { value });
+  const BaseHostObject = Object.getPrototypeOf(Object.getPrototypeOf(Skia.Paint().constructor));
+  class TrackedHost extends Object.getPrototypeOf(BaseHostObject) {
+    constructor(...args) {
+      super(...args);
       liveObjects.add(this);
-    },
-  });
-  hostPrototype.dispose = function () {
+    }
+  }
+  Object.setPrototypeOf(BaseHostObject, TrackedHost);
+  const { dispose } = BaseHostObject.prototype;
+  BaseHostObject.prototype.dispose = function () {
     liveObjects.delete(this);
     dispose.call(this);
   };
@@ -38,6 +38,11 @@ test('the count of live Skia objects is constant over 2,000 frames and 200 look 
     for (let frameIndex = 0; frameIndex < 10; frameIndex++) renderViewfinder(frame, state).dispose();
     liveCounts.add(liveObjects.size);
   }
+  // The histogram is too slow on a CPU for every frame.
+  renderViewfinder(frame, createViewfinderState({ aids: ['histogram'] })).dispose();
+  const countAfterCompiling = liveObjects.size;
+  renderViewfinder(frame, createViewfinderState({ aids: ['histogram'] })).dispose();
+  expect(liveObjects.size).toBe(countAfterCompiling);
   expect(liveObjects.size).toBeGreaterThan(0);
   expect(liveCounts.size).toBe(1);
 });
