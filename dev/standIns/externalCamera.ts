@@ -6,13 +6,15 @@ export function createSampleCamera(gallery: Gallery): CameraBrowser {
   return {
     kind: 'browser',
     observeCamera(onState) {
-      void gallery.getPage(undefined).then(({ items }) => {
-        const files = items.map((item) => ({
-          ...item,
-          id: item.uri,
-          skipsDuplicate: true,
-          loadThumbnailUri: () => Promise.resolve(item.uri),
-        }));
+      void gallery.getPage(undefined).then(async ({ items }) => {
+        const files = await Promise.all(
+          items.map(async (item) => ({
+            ...(await item.listFiles())[0],
+            id: item.uri,
+            skipsDuplicate: true,
+            loadThumbnailUri: () => Promise.resolve(item.uri),
+          })),
+        );
         onState({ status: 'ready', cameraName: 'Sample camera', files });
       });
       return () => undefined;

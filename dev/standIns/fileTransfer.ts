@@ -1,4 +1,4 @@
-import type { Gallery } from '../../src/services/Gallery';
+import type { Gallery, GalleryItem } from '../../src/services/Gallery';
 import type { PickedFile } from '../../src/services/PickedFile';
 import { fetchFile } from './fetchFile';
 import { readFile, writeFile } from './fileSystem';
@@ -35,12 +35,17 @@ export async function downloadFile(path: string): Promise<void> {
   URL.revokeObjectURL(href);
 }
 
+async function fetchGalleryItem(uri: string): Promise<GalleryItem> {
+  const file = toPickedFile(await fetchFile(uri));
+  return { name: file.name, uri, listFiles: () => Promise.resolve([file]) };
+}
+
 /** Returns a gallery that holds the sample photos. Saving to it downloads the file. */
 export function createBrowserGallery(): Gallery {
   return {
     requestReadAccess: () => Promise.resolve('granted'),
     async getPage() {
-      const items = await Promise.all(SAMPLE_URLS.map(async (uri) => ({ ...toPickedFile(await fetchFile(uri)), uri })));
+      const items = await Promise.all(SAMPLE_URLS.map(fetchGalleryItem));
       return { items, nextCursor: undefined };
     },
     saveFile: downloadFile,

@@ -15,6 +15,7 @@ import { urls } from '../../app.json';
 import type { PlatformFiles } from '../../modules/image-codec/src/PlatformFiles.nitro';
 import type { PlatformImageCodec } from '../../modules/image-codec/src/PlatformImageCodec.nitro';
 import type { PlatformCameraBrowser } from '../../modules/raw-import/src/PlatformCameraBrowser.nitro';
+import type { PlatformPhotoLibrary } from '../../modules/raw-import/src/PlatformPhotoLibrary.nitro';
 import type { PlatformRawDecoder } from '../../modules/raw-import/src/PlatformRawDecoder.nitro';
 import type { PlatformVideoCodec } from '../../modules/video-codec/src/PlatformVideoCodec.nitro';
 import type { Services } from '../services/Services';
@@ -27,6 +28,7 @@ import { createCameraBrowser, createSystemCameraPicker } from './externalCamera'
 import { createFileSystem, toFileUri } from './fileSystem';
 import { createGallery } from './gallery';
 import { requestGalleryAccess } from './galleryAccess';
+import { createMediaStoreFileLister, createPhotoKitFileLister } from './galleryFiles';
 import { createModelRunner } from './modelRunner';
 import { createMicrophone } from './microphone';
 import { retainLatestReader } from './retainLatestReader';
@@ -57,7 +59,13 @@ export function createDeviceServices(): Services {
           )
         : createSystemCameraPicker(createDocumentPicker(documents, fileSystem), fileSystem),
     fileSystem,
-    gallery: createGallery(CameraRoll, requestGalleryAccess, fileSystem),
+    gallery: createGallery(
+      CameraRoll,
+      requestGalleryAccess,
+      Platform.OS === 'ios'
+        ? createPhotoKitFileLister(NitroModules.createHybridObject<PlatformPhotoLibrary>('PlatformPhotoLibrary'))
+        : createMediaStoreFileLister(fileSystem),
+    ),
     haptics: { playTick: () => HapticFeedback.trigger('selection') },
     imageCodec: NitroModules.createHybridObject<PlatformImageCodec>('PlatformImageCodec'),
     localization: { getPreferredLanguages: () => getLocales().map((locale) => locale.languageCode) },

@@ -8,9 +8,9 @@ export function toFileUri(path: string): string {
   return FILE_SCHEME + path.split('/').map(encodeURIComponent).join('/');
 }
 
-/** Returns the path of a file URI. An Android content URI, which react-native-fs also reads, is returned unchanged. */
+/** Returns the path of a file URI. An Android content URI, which `copyFile` also reads, is returned unchanged. */
 export function toReadablePath(uri: string): string {
-  return uri.startsWith(FILE_SCHEME) ? decodeURIComponent(uri.slice(FILE_SCHEME.length).split('#')[0]) : uri;
+  return uri.startsWith(FILE_SCHEME) ? decodeURIComponent(uri.slice(FILE_SCHEME.length)) : uri;
 }
 
 export function createFileSystem(nativeFs: typeof NativeFs, files: PlatformFiles): FileSystem {
@@ -21,7 +21,7 @@ export function createFileSystem(nativeFs: typeof NativeFs, files: PlatformFiles
     readText: (path) => files.readText(path),
     readBundledBytes: (assetPath) => files.readBundledBytes(assetPath),
     writeBytes: (path, bytes) => files.writeBytes(path, bytes),
-    copyFile: nativeFs.copyFile,
+    copyFile: (sourcePath, destinationPath) => files.copyFile(sourcePath, destinationPath),
     moveFile: nativeFs.moveFile,
     createDirectory: nativeFs.mkdir,
     listDirectory: nativeFs.readdir,

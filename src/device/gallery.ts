@@ -1,32 +1,24 @@
 import type { CameraRoll, PhotoIdentifier } from '@react-native-camera-roll/camera-roll';
 import { Platform } from 'react-native';
 import { UserError } from '../domain/userError';
-import type { FileSystem } from '../services/FileSystem';
 import type { Gallery, GalleryAccess, GalleryItem } from '../services/Gallery';
-import { toFileUri, toReadablePath } from './fileSystem';
+import { toFileUri } from './fileSystem';
+import type { ListGalleryFiles } from './galleryFiles';
 
 const PAGE_SIZE = 90;
 
 export function createGallery(
   cameraRoll: typeof CameraRoll,
   requestReadAccess: () => Promise<GalleryAccess>,
-  fileSystem: FileSystem,
+  listFiles: ListGalleryFiles,
 ): Gallery {
-  /** On iOS this downloads an original that is only in iCloud. */
-  async function getOriginalUri(uri: string): Promise<string> {
-    if (Platform.OS === 'android') return uri;
-    const { filepath } = (await cameraRoll.iosGetImageDataById(uri)).node.image;
-    if (!filepath) throw new Error(`The photo library returned no file for ${uri}`);
-    return filepath;
-  }
-
   function toGalleryItem({ node: { id, image } }: PhotoIdentifier): GalleryItem {
+    const name = image.filename ?? id;
     return {
       uri: image.uri,
       durationMs: image.playableDuration > 0 ? image.playableDuration * 1000 : undefined,
-      name: image.filename ?? id,
-      copyTo: async (destinationPath) =>
-        fileSystem.copyFile(toReadablePath(await getOriginalUri(image.uri)), destinationPath),
+      name,
+      listFiles: () => listFiles(image.uri, name),
     };
   }
 

@@ -12,7 +12,12 @@ async function requestAndroidAccess(apiLevel: number): Promise<GalleryAccess> {
       ? [PERMISSIONS.READ_MEDIA_IMAGES, PERMISSIONS.READ_MEDIA_VIDEO]
       : [PERMISSIONS.READ_EXTERNAL_STORAGE];
   const limitedAccess = apiLevel >= ANDROID_14_API_LEVEL ? [PERMISSIONS.READ_MEDIA_VISUAL_USER_SELECTED] : [];
-  const results = await PermissionsAndroid.requestMultiple([...fullAccess, ...limitedAccess]);
+  // Without ACCESS_MEDIA_LOCATION, Android removes the coordinates from every file that the app reads.
+  const results = await PermissionsAndroid.requestMultiple([
+    ...fullAccess,
+    ...limitedAccess,
+    PERMISSIONS.ACCESS_MEDIA_LOCATION,
+  ]);
   const isGranted = (permission: Permission) => results[permission] === 'granted';
   if (fullAccess.every(isGranted)) return 'granted';
   return limitedAccess.some(isGranted) ? 'limited' : 'denied';

@@ -1,10 +1,13 @@
 import type { PickedFile } from './PickedFile';
 
-export interface GalleryItem extends PickedFile {
+export interface GalleryItem {
+  name: string;
   /** Identifies the item, and loads its thumbnail in `<Image>`. */
   uri: string;
   /** Absent for a photo. */
   durationMs?: number;
+  /** Returns one file, or the JPEG and then the RAW of an item that holds both. */
+  listFiles(): Promise<PickedFile[]>;
 }
 
 export interface GalleryPage {

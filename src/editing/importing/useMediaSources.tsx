@@ -3,6 +3,7 @@ import Images from 'lucide-react-native/icons/images';
 import Usb from 'lucide-react-native/icons/usb';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/services';
+import type { GalleryItem } from '../../services/Gallery';
 import type { PickedFile } from '../../services/PickedFile';
 import { useDialogs, type MenuItem } from '../../ui/dialogs/useDialogs';
 import { CameraPicker } from './CameraPicker';
@@ -19,6 +20,11 @@ export function useMediaSources(onPick: (files: PickedFile[]) => Promise<unknown
     if (files?.length) await onPick(files);
   }
 
+  async function pickGalleryFiles(): Promise<PickedFile[]> {
+    const items = (await showDialog<GalleryItem[]>((close) => <GalleryPicker onClose={close} />)) ?? [];
+    return (await Promise.all(items.map((item) => item.listFiles()))).flat();
+  }
+
   function pickCameraFiles(): Promise<PickedFile[] | undefined> {
     if (externalCamera.kind === 'systemPicker') return externalCamera.pickFiles();
     return showDialog<PickedFile[]>((close) => <CameraPicker browser={externalCamera} onClose={close} />);
@@ -28,7 +34,7 @@ export function useMediaSources(onPick: (files: PickedFile[]) => Promise<unknown
     {
       label: t('importing.gallery'),
       icon: Images,
-      onSelect: () => handleSelection(showDialog<PickedFile[]>((close) => <GalleryPicker onClose={close} />)),
+      onSelect: () => handleSelection(pickGalleryFiles()),
     },
     { label: t('importing.files'), icon: FolderOpen, onSelect: () => handleSelection(documentPicker.pickFiles()) },
     { label: t('usbCamera.title'), icon: Usb, onSelect: () => handleSelection(pickCameraFiles()) },

@@ -26,7 +26,10 @@ export function useClipPicker(onPick: (clips: Clip[]) => unknown): {
     if (clips.length > 0) await onPick(clips);
   }
 
-  const importSources = useMediaSources(async (files) => pickProjects((await runImport(files)).map(({ id }) => id)));
+  // Both files of a RAW+JPEG pair return the same project.
+  const importSources = useMediaSources(async (files) =>
+    pickProjects([...new Set((await runImport(files)).map(({ id }) => id))]),
+  );
   const librarySource = {
     label: t('tabs.library'),
     icon: LayoutGrid,
