@@ -44,7 +44,7 @@ test('a ZIP of more than 1,000 entries is refused', async () => {
 });
 
 test('a ZIP that declares more than 512 MB is refused', async () => {
-  const archive = Buffer.from(zipSync({ 'Pine.cube': cube }));
+  const archive = Buffer.from(zipSync({ 'Pine.cube': cube }, { level: 0 }));
   // The expanded size is 24 bytes into a central directory header.
   archive.writeUInt32LE(2 ** 30, archive.indexOf('PK\x01\x02') + 24);
   expect(await importPacks([createPickedFile('a.zip', archive)])).toEqual(['packTooLarge']);

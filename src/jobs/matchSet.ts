@@ -3,6 +3,7 @@ import { copyLook, getPasteChanges, LOOK_PARTS } from '../domain/editStack/copie
 import type { EditStack } from '../domain/editStack/editStack';
 import { UNIT_RECT } from '../domain/geometry';
 import { recordStep } from '../domain/history';
+import { PLANE_EDGE } from '../domain/match/alignPlanes';
 import { matchLighting, measureLighting, type Lighting } from '../domain/match/matchLighting';
 import type { Project } from '../domain/project';
 import { UserError } from '../domain/userError';
@@ -14,7 +15,7 @@ import { toBatchEdit, type BatchEdit } from './applyLook';
 import type { AppServices } from './AppServices';
 import { loadSourceImage } from './sourceReader';
 
-const ANALYSIS_EDGE = 64;
+const DECODED_EDGE = 128;
 
 /** A log clip can match other pictures only after its conversion. */
 function needsLogConversion(project: Project, editStack: EditStack): boolean {
@@ -29,12 +30,13 @@ async function measureProject(services: AppServices, projectId: string) {
   const editStack = { ...history.present, logTo709: needsLogConversion(project, history.present) };
   const middleMs = (editStack.trim.inMs + (editStack.trim.outMs ?? project.durationMs ?? 0)) / 2;
   const colors = await services.renderQueue.runTask('interactive', async () => {
-    const source = await loadSourceImage(services, project, ANALYSIS_EDGE, middleMs);
+    const image = await loadSourceImage(services, project, DECODED_EDGE, middleMs);
+    const source = { ...image, sourceSize: { width: PLANE_EDGE, height: PLANE_EDGE } };
     return services.backgroundRuntime.runWorklet(
       readSourceColors,
       { source, editStack, resources: NO_RENDER_RESOURCES },
       UNIT_RECT,
-      ANALYSIS_EDGE,
+      PLANE_EDGE,
     );
   });
   return { editStack, statistics: measureLighting(colors) };

@@ -16,7 +16,7 @@ const NEUTRAL_RADIUS = 0.16;
 /** How far the black level, the white level and the quarter tones may move. These keep the curve's slope above 0.3. */
 const MAX_TONE_SHIFTS = { black: 0.12, white: 0.15, quarter: 0.07 };
 const SATURATION_GAINS = { min: 0.6, max: 1.35 };
-const MONOCHROME_COLORFULNESS = 0.02;
+const MONOCHROME_COLORFULNESS = 0.04;
 const SKIN_DIRECTION: Vector3 = [0.7494, -0.1579, -0.6431];
 const SKIN_PROTECTION = 0.75;
 
@@ -24,6 +24,8 @@ interface ColorStatistics {
   lumaBands: number[];
   zoneCasts: Vector3[];
   colorfulness: number;
+  /** That of the most colorful pixels, which tells a dark or muted picture from a monochrome one. */
+  peakColorfulness: number;
 }
 
 function splitColor(color: Vector3): { luma: number; chroma: Vector3 } {
@@ -70,6 +72,7 @@ function measureColors(colors: Vector3[]): ColorStatistics {
     ),
     zoneCasts,
     colorfulness: getMean(distances),
+    peakColorfulness: getBandMeans(distances, BAND_COUNT)[BAND_COUNT - 1],
   };
 }
 
@@ -104,7 +107,7 @@ export function createReferenceLook(sourceColors: Vector3[], referenceColors: Ve
   const source = measureColors(sourceColors);
   const reference = measureColors(referenceColors);
   const mapLuma = createToneCurve(source, reference);
-  const isMonochrome = reference.colorfulness < MONOCHROME_COLORFULNESS;
+  const isMonochrome = reference.peakColorfulness < MONOCHROME_COLORFULNESS;
   const saturationGain = isMonochrome
     ? 0
     : clamp(reference.colorfulness / source.colorfulness, SATURATION_GAINS.min, SATURATION_GAINS.max);

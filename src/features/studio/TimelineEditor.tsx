@@ -15,6 +15,7 @@ import { ClipEditor } from '../../editing/workspace/ClipEditor';
 import { saveEditHistory } from '../../storage/projectRepository';
 import { StudioLayout } from './StudioLayout';
 import { StudioContext, type StudioMode, type StudioSession } from './StudioSession';
+import { TitleEditor } from './TitleEditor';
 
 /** Holds a timeline's history, player and selection. */
 export function TimelineEditor({ project, initialHistory }: { project: Project; initialHistory: History<EditStack> }) {
@@ -68,7 +69,11 @@ export function TimelineEditor({ project, initialHistory }: { project: Project; 
         editTimeline,
       }}
     >
-      <StudioLayout project={project} controls={controls} mode={mode} />
+      {mode === 'text' && editStack.clips.length > 0 ? (
+        <TitleEditor project={project} controls={controls} />
+      ) : (
+        <StudioLayout project={project} controls={controls} mode={mode} />
+      )}
     </StudioContext>
   );
 }
