@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { getMeanCiede2000, readImage } from '../support/images';
-import { exportPng, getCanvas, pressControl, restartApp, saveExport, test } from './app';
+import { dragSlider, exportPng, getCanvas, pressControl, readCenterColor, restartApp, saveExport, test } from './app';
 
 test('check 6: a free user with 20 captures this month gets the Paywall', async ({ page }) => {
   await page.evaluate(() => {
@@ -24,4 +24,16 @@ test('check 7: a capture taken with a look shows none after the look is set to N
   expect(getMeanCiede2000(await exportPng(page), galleryCopy)).toBeGreaterThan(2);
   await pressControl(page, 'None', 'radio');
   expect(getMeanCiede2000(await exportPng(page), galleryCopy)).toBeLessThan(0.5);
+});
+
+test('dragging a dial changes the exposure in the viewfinder', async ({ page }) => {
+  const readGreen = async () => (await readCenterColor(page.getByRole('img', { name: 'Viewfinder' })))[1];
+  await pressControl(page, 'Camera');
+  await pressControl(page, 'Manual');
+  await pressControl(page, 'ISO: Auto', 'switch');
+  await pressControl(page, 'Shutter', 'tab');
+  await expect.poll(readGreen).toBeGreaterThan(40);
+  await dragSlider(page, 'Shutter speed', -0.6);
+  await expect(page.getByRole('switch', { name: 'Shutter speed: Auto' })).not.toBeChecked();
+  await expect.poll(readGreen).toBeLessThan(35);
 });

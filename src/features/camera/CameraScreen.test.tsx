@@ -106,6 +106,15 @@ describe('the locked root', () => {
     expect(screen.queryByText('Library')).toBeNull();
   });
 
+  test('asks to unlock instead of showing the Paywall', async () => {
+    const services = await openTestServices();
+    for (let count = 0; count < 20; count++) await services.captureTrial.countCapture();
+    renderCamera(services, { isLocked: true });
+    await pressShutter();
+    expect(services.keyguard.requestUnlock).toHaveBeenCalled();
+    expect(screen.queryByText('Color Grading Pro')).toBeNull();
+  });
+
   test('does not open a new capture while the phone stays locked', async () => {
     const { keyguard } = renderCamera(createTestServices(), { isLocked: true });
     await pressShutter();
