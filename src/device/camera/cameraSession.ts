@@ -43,7 +43,7 @@ export async function openCameraSession(
     stream.output.outputOrientation = orientation;
   });
 
-  async function close(): Promise<void> {
+  async function closeSession(): Promise<void> {
     for (const subscription of subscriptions) subscription.remove();
     deviceOrientation.stopOrientationUpdates();
     interfaceOrientation.stopOrientationUpdates();
@@ -72,7 +72,7 @@ export async function openCameraSession(
     ]);
     await session.start();
   } catch (error) {
-    await close();
+    await closeSession();
     throw error;
   }
 
@@ -109,6 +109,6 @@ export async function openCameraSession(
       if (modes.length > 0)
         await controller.focusTo(factory.createNormalizedMeteringPoint(x, y), { modes, autoResetAfter: null });
     },
-    close,
+    close: closeSession,
   };
 }

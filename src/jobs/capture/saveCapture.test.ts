@@ -19,7 +19,7 @@ beforeEach(async () => {
   services = await openTestServices({}, rootDirectory);
 });
 
-function capture(settings = {}, sessionOverrides = {}) {
+function takeCapture(settings = {}, sessionOverrides = {}) {
   const session = createFakeSession(settings.format, sessionOverrides);
   const stopController = new AbortController();
   stopController.abort();
@@ -45,12 +45,12 @@ function failWritesFrom(failingIndex) {
 
 test('the grade is stored in the edit stack', async () => {
   const grade = { ...DEFAULT_CAMERA_SETTINGS.grade, lookId: 'look', lookStrength: 40 };
-  const { project } = await saveCapture(services, await capture({ grade }));
+  const { project } = await saveCapture(services, await takeCapture({ grade }));
   expect((await getStoredProject(services, project.id)).history.present).toMatchObject(grade);
 });
 
 test('RAW+JPEG is one project, one counted capture and two gallery files', async () => {
-  const { project } = await saveCapture(services, await capture({ format: 'rawJpeg' }));
+  const { project } = await saveCapture(services, await takeCapture({ format: 'rawJpeg' }));
   expect(project).toMatchObject({ sourceUri: expect.stringMatching(/jpe?g$/), rawUri: expect.stringMatching(/dng$/) });
   expect(services.captureTrial.counter.getValue().cameraCapturesThisMonth).toBe(1);
   expect(services.gallery.saveFile).toHaveBeenCalledTimes(2);
@@ -60,19 +60,22 @@ test.each([
   ['apple_log', 'log'],
   [null, 'rec709'],
 ])('a video that preferred log records the encoding %s of its session', async (encoding, colorSpace) => {
-  const { project } = await saveCapture(services, await capture({ format: 'video', prefersLog: true }, { encoding }));
+  const { project } = await saveCapture(
+    services,
+    await takeCapture({ format: 'video', prefersLog: true }, { encoding }),
+  );
   expect(project).toMatchObject({ sourceEncoding: encoding, colorSpace });
 });
 
 test('the graded copy is a second gallery file', async () => {
-  await saveCapture(services, await capture({ savesGradedCopy: true }));
+  await saveCapture(services, await takeCapture({ savesGradedCopy: true }));
   expect(services.gallery.saveFile).toHaveBeenCalledTimes(2);
 });
 
 test.each([...Array(WRITE_COUNT).keys()])(
   'a capture appears once after termination or a full disk at write %i',
   async (index) => {
-    const directory = await capture({ format: 'rawJpeg' });
+    const directory = await takeCapture({ format: 'rawJpeg' });
     await expect(saveCapture(failWritesFrom(index), directory)).rejects.toThrow('ENOSPC');
     expect(await getProjectsAfterRestart()).toMatchObject([{ raw: { jpegSize: expect.anything() } }]);
     expect(await listCaptureDirectories(services.fileSystem)).toEqual([]);
@@ -81,14 +84,14 @@ test.each([...Array(WRITE_COUNT).keys()])(
 
 test('a denied gallery is reported and leaves the capture in the Library', async () => {
   services.gallery.saveFile.mockRejectedValue(new UserError('galleryPermissionDenied'));
-  expect((await saveCapture(services, await capture())).galleryError).toMatchObject({
+  expect((await saveCapture(services, await takeCapture())).galleryError).toMatchObject({
     code: 'galleryPermissionDenied',
   });
   expect(await getProjectsAfterRestart()).toHaveLength(1);
 });
 
 test('a failed capture is not counted and leaves no files', async () => {
-  await expect(capture({}, { capturePhoto: () => Promise.reject(new Error('ENOSPC')) })).rejects.toThrow('ENOSPC');
+  await expect(takeCapture({}, { capturePhoto: () => Promise.reject(new Error('ENOSPC')) })).rejects.toThrow('ENOSPC');
   expect(services.captureTrial.counter.getValue()).toBeNull();
   expect(await listCaptureDirectories(services.fileSystem)).toEqual([]);
 });
@@ -98,12 +101,12 @@ test('a recording that ends in an error is kept if its file is complete', async 
     await copyFile('test/fixtures/video/counter.mp4', `${basePath}.mp4`);
     throw new Error('The session was interrupted');
   }
-  await capture({ format: 'video' }, { recordVideo });
+  await takeCapture({ format: 'video' }, { recordVideo });
   expect(await getProjectsAfterRestart()).toMatchObject([{ type: 'video' }]);
 });
 
 test('a file that termination left empty is discarded', async () => {
-  await capture({}, { capturePhoto: (basePath) => writeFile(`${basePath}.jpg`, '') });
+  await takeCapture({}, { capturePhoto: (basePath) => writeFile(`${basePath}.jpg`, '') });
   expect(await getProjectsAfterRestart()).toEqual([]);
   expect(await listCaptureDirectories(services.fileSystem)).toEqual([]);
 });

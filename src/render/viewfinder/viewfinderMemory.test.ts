@@ -9,12 +9,13 @@ import { renderViewfinder } from './renderViewfinder';
 function trackLiveObjects() {
   const liveObjects = new Set();
   const BaseHostObject = Object.getPrototypeOf(Object.getPrototypeOf(Skia.Paint().constructor));
-  class TrackedHost extends Object.getPrototypeOf(BaseHostObject) {
-    constructor(...args) {
-      super(...args);
-      liveObjects.add(this);
-    }
-  }
+  const TrackedHost = new Proxy(Object.getPrototypeOf(BaseHostObject), {
+    construct(...args) {
+      const object = Reflect.construct(...args);
+      liveObjects.add(object);
+      return object;
+    },
+  });
   Object.setPrototypeOf(BaseHostObject, TrackedHost);
   const { dispose } = BaseHostObject.prototype;
   BaseHostObject.prototype.dispose = function () {
@@ -24,10 +25,11 @@ function trackLiveObjects() {
   return liveObjects;
 }
 
+const liveObjects = trackLiveObjects();
+const frame = createCameraFrame([[200, 100, 50]]);
+
 test('the count of live Skia objects is constant over 2,000 frames and 200 look changes', async () => {
   const looks = await Promise.all([2, 3].map((size) => createLookResources(createCubeText(size))));
-  const liveObjects = trackLiveObjects();
-  const frame = createCameraFrame([[200, 100, 50]]);
   const monitoring = { aids: ['peaking', 'zebras', 'falseColor'], guides: FRAMING_GUIDES };
   const liveCounts = new Set();
   for (let lookIndex = 0; lookIndex < 200; lookIndex++) {
@@ -38,11 +40,15 @@ test('the count of live Skia objects is constant over 2,000 frames and 200 look 
     for (let frameIndex = 0; frameIndex < 10; frameIndex++) renderViewfinder(frame, state).dispose();
     liveCounts.add(liveObjects.size);
   }
-  // The histogram is too slow on a CPU for every frame.
-  renderViewfinder(frame, createViewfinderState({ aids: ['histogram'] })).dispose();
-  const countAfterCompiling = liveObjects.size;
-  renderViewfinder(frame, createViewfinderState({ aids: ['histogram'] })).dispose();
-  expect(liveObjects.size).toBe(countAfterCompiling);
   expect(liveObjects.size).toBeGreaterThan(0);
   expect(liveCounts.size).toBe(1);
+});
+
+// The histogram is too slow on a CPU for thousands of frames.
+test('a frame with the histogram leaves no Skia object behind', () => {
+  const state = createViewfinderState({ aids: ['histogram'] });
+  renderViewfinder(frame, state).dispose();
+  const countAfterCompiling = liveObjects.size;
+  renderViewfinder(frame, state).dispose();
+  expect(liveObjects.size).toBe(countAfterCompiling);
 });
