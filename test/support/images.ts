@@ -40,9 +40,11 @@ export function getPixel({ data, width }, x, y) {
 export function getMaxDifference(actual, expected) {
   if (actual.length !== expected.length)
     throw new Error(`Expected ${expected.length} values, received ${actual.length}`);
+  // A global is slow to look up inside Jest's sandbox.
+  const { abs, max } = Math;
   let maxDifference = 0;
   for (let index = 0; index < actual.length; index++)
-    maxDifference = Math.max(maxDifference, Math.abs(actual[index] - expected[index]));
+    maxDifference = max(maxDifference, abs(actual[index] - expected[index]));
   return maxDifference;
 }
 
