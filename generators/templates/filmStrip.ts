@@ -6,7 +6,7 @@ import {
   transformPoint,
   transformRect,
 } from '../../src/domain/affineTransform';
-import { expandRect, type Point, type Rect } from '../../src/domain/geometry';
+import type { Point, Rect } from '../../src/domain/geometry';
 import { formatRectPath, type PlacedText, type TemplatePart } from './templateParts';
 
 /** In millimeters. Lengths and `x` run along the film, and widths and `y` across it from its center line. */
@@ -156,9 +156,9 @@ export function createFilmStrip(options: StripOptions): TemplatePart {
     slots: frames.map((frame) => transformRect(filmToPage, frame)),
     // The camera's gate has rounded corners.
     foreground: frames.map((frame) => ({
-      path: formatRects([expandRect(frame, gateWidth / 4)], 2 * gateWidth),
+      path: formatRects([frame], 1.4 * gateWidth),
       color: FILM_COLOR,
-      strokeWidth: 1.4 * gateWidth * unitsPerMm,
+      strokeWidth: 1.2 * gateWidth * unitsPerMm,
     })),
     labels: frameXs
       .flatMap((x, index) => listEdgePrint(gauge, x, firstFrameNumber + index))

@@ -43,7 +43,7 @@ export const LIFESTYLE_DESIGNS: TemplateDesigns = {
     {
       slots: [getPageRect(height)],
       captions: [
-        { text: 'Weekend', fontId: 'bodoni-moda', fontSize: 220, shadowOpacity: 25, x: CENTER_X, y: height * 0.14 },
+        { text: 'Weekend', fontId: 'bodoni-moda', fontSize: 200, shadowOpacity: 25, x: CENTER_X, y: height * 0.14 },
         {
           text: 'THE SLOW ISSUE  ·  NO. 04',
           fontId: 'jost',
