@@ -30,6 +30,8 @@ const SEGMENTATION_CACHE_CAPACITY = 4;
 export interface AppServices extends Services, Storage {
   api: ApiClient;
   assetStore: AssetStore;
+  /** Keeps two runs of the export queue from taking the same job. */
+  batchQueue: RenderQueue;
   filmstripCache: AsyncCache<SourceImage>;
   fontCache: AsyncCache<LoadedFont>;
   lutCache: AsyncCache<Lut<LutTexture>>;
@@ -62,6 +64,7 @@ export async function openAppServices(services: Services, catalog = ASSET_CATALO
     api,
     assetStore,
     database,
+    batchQueue: new RenderQueue(),
     filmstripCache: new AsyncCache(FILMSTRIP_CACHE_CAPACITY),
     fontCache: new AsyncCache(FONT_CACHE_CAPACITY),
     lutCache: new AsyncCache(LUT_CACHE_CAPACITY),
