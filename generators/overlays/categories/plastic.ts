@@ -7,7 +7,6 @@ import {
   getGaussian,
   getLength,
   getRamp,
-  warpField,
   type Field,
 } from '../fields';
 import { exposeLights } from '../light';

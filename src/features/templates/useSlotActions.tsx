@@ -28,7 +28,10 @@ export function useSlotActions() {
 
   function pressSlot(pressedIndex: number) {
     setIsSwapping(false);
-    if (pressedIndex >= clips.length) return pickClips(clips.length);
+    if (pressedIndex >= clips.length) {
+      pickClips(clips.length);
+      return;
+    }
     if (isSwapping) applyChanges({ clips: swapSlots(clips, slotIndex, pressedIndex) });
     selectSlot(pressedIndex);
   }

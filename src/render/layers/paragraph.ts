@@ -9,7 +9,7 @@ const UNWRAPPED_WIDTH = 2000 * FONT_SIZE;
 /** Its contextual alternates cycle along a line, so its words would change shape when they are broken apart. */
 const CYCLING_FAMILY = 'caveat';
 /** Matches text whose first letter is Hebrew or Arabic (UAX #9, rule P2). */
-const RIGHT_TO_LEFT_PATTERN = '^[^A-Za-z\\u00c0-\\u058f\\u0900-\\u1fff\\u3040-\\ud7ff]*[\\u0590-\\u08ff]';
+const RIGHT_TO_LEFT_PATTERN = '^[^A-Za-z\\u00c0-\\u058f\\u0904-\\u1fff\\u3040-\\ud7ff]*[\\u0590-\\u08ff]';
 
 export interface LineStyle {
   font: LoadedFont;

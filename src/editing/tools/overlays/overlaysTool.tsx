@@ -29,7 +29,10 @@ function OverlaysPanel() {
 
   function applyOverlay(assetId: string) {
     const fields = { assetId, blendMode: findAsset(assetId)?.overlay?.blendMode ?? 'normal' };
-    if (layer) return applyChanges(updateLayer(editStack, layer.id, fields));
+    if (layer) {
+      applyChanges(updateLayer(editStack, layer.id, fields));
+      return;
+    }
     const newLayer = createOverlayLayer(fields);
     applyChanges({ layers: [...editStack.layers, newLayer] });
     selectLayer(newLayer.id);
