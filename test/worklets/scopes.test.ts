@@ -10,7 +10,8 @@ const frame = createColorFrame(COLOR_CHART, { adjustments: { exposure: 1, shadow
 
 test.each(SCOPE_TYPES)('the %s is the same on a worklet runtime', (type) => {
   const renderScope = (run) => {
-    const plot = run(measureScope, type, frame);
+    const { pixels, ...marks } = run(measureScope, type, frame);
+    const plot = { ...marks, pixels: Uint8Array.from(new Uint8Array(pixels)).buffer };
     const tile = { x: 0, y: 0, ...SCOPE_PLOT_SIZE };
     return Buffer.from(renderPixels(tile, (canvas) => run(drawScope, canvas, type, plot, SCOPE_PLOT_SIZE)));
   };

@@ -38,10 +38,7 @@ export function drawWithGraphics(
   drawClips: () => void,
 ): void {
   'worklet';
-  if (!graphics) {
-    drawClips();
-    return;
-  }
+  if (!graphics) return drawClips();
   const { backgroundColor, template, layers, resources } = graphics;
   runInFrameScope(() => {
     if (backgroundColor) canvas.drawRect({ x: 0, y: 0, ...size }, createPaint(backgroundColor));

@@ -13,6 +13,7 @@ import { createHighlightShader, LIGHT_ENCODING_SKSL } from './highlights';
 
 /** Halation's finest pass is twice as large. */
 const BLOOM_PASS_EDGE = 200;
+/** Each level nests two passes, and a sixth level overflows the stack of CanvasKit. */
 const LEVEL_COUNT = 5;
 const MAX_HALATION_GAIN = 2.4;
 const MAX_BLOOM_GAIN = 1.1;
@@ -51,7 +52,14 @@ function createHalationCode(passFrame: Frame, params: FxParams['halation']): Glo
   const haloColor = [1, mix(0.02, 0.24, params.warmth / 100), 0.008].map((channel) => gain * channel);
   return {
     uniforms: { haloColor, penetration: PENETRATION },
-    children: { halation: spreadHighlights(passFrame, params.threshold, mix(0.5, 1.45, params.radius / 100)) },
+    children: {
+      halation: spreadHighlights(
+        passFrame,
+        params.threshold,
+
+        mix(0.4, 1.35, params.radius / 100),
+      ),
+    },
     statement: 'light += haloColor * dot(decodeLight(halation.eval(position)), penetration);',
   };
 }
@@ -59,7 +67,7 @@ function createHalationCode(passFrame: Frame, params: FxParams['halation']): Glo
 /** Spreads highlights widely in their own color, as a diffusion filter does. */
 function createBloomCode(passFrame: Frame, params: FxParams['bloom']): GlowCode {
   'worklet';
-  const light = spreadHighlights(passFrame, params.threshold, mix(0.8, 1.8, params.radius / 100));
+  const light = spreadHighlights(passFrame, params.threshold, mix(0.9, 2.7, params.radius / 100));
   return {
     uniforms: { bloomGain: (MAX_BLOOM_GAIN * params.amount) / 100 },
     children: { bloom: renderPass(light, passFrame.size, 'linear') },
