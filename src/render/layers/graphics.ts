@@ -38,7 +38,10 @@ export function drawWithGraphics(
   drawClips: () => void,
 ): void {
   'worklet';
-  if (!graphics) return drawClips();
+  if (!graphics) {
+    drawClips();
+    return;
+  }
   const { backgroundColor, template, layers, resources } = graphics;
   runInFrameScope(() => {
     if (backgroundColor) canvas.drawRect({ x: 0, y: 0, ...size }, createPaint(backgroundColor));
