@@ -28,7 +28,7 @@ interface ClipReader {
   close(): void;
 }
 
-/** The source is open only from its first tile to its last, so a template never holds all of its originals at once. */
+/** One of several clips reopens its source for each tile, so a template holds only one original at a time. */
 async function openClipReader(
   services: AppServices,
   { composition, size }: StillRequest,
@@ -39,7 +39,7 @@ async function openClipReader(
   const resources = await loadClipResources(services, composition, clip);
   const clipRect = toPixelRect(clip.bounds, size);
   const overviewRegion = getOverviewRegion(clip.source, editStack);
-  let remainingTileCount = splitIntoTiles(size, TILE_EDGE).filter((tile) => intersectRects(tile, clipRect)).length;
+  const isOnlyClip = composition.clips.length === 1;
   let reader: SourceReader | undefined;
   let overview: SourceImage | undefined;
 
@@ -56,8 +56,7 @@ async function openClipReader(
       const rectInFrame = { ...visibleRect, x: visibleRect.x - x, y: visibleRect.y - y };
       if (overviewRegion) overview ??= await reader.readRegion(overviewRegion);
       const source = await reader.readRegion(getSourceRegion(clip.source, editStack, frameSize, rectInFrame));
-      remainingTileCount--;
-      if (remainingTileCount === 0) closeSource();
+      if (!isOnlyClip) closeSource();
       return { frame: { size: frameSize, source, overview, editStack, resources }, origin: { x, y }, visibleRect };
     },
     close() {
