@@ -5,8 +5,7 @@ import { createMusicCatalog } from '../api/musicCatalog';
 import { Subscription } from '../api/Subscription';
 import { ASSET_CATALOG } from '../domain/asset';
 import { AsyncCache } from '../domain/AsyncCache';
-import type { Lut } from '../domain/lut/lut';
-import type { LutTexture, SourceImage } from '../render/frame';
+import type { LookTextures, SourceImage } from '../render/frame';
 import type { LoadedFont, LoadedOverlay } from '../render/layers/layerResources';
 import type { Segmentation } from '../render/selection/selectionTextures';
 import type { MusicCatalog } from '../services/MusicCatalog';
@@ -34,7 +33,7 @@ export interface AppServices extends Services, Storage {
   batchQueue: RenderQueue;
   filmstripCache: AsyncCache<SourceImage>;
   fontCache: AsyncCache<LoadedFont>;
-  lutCache: AsyncCache<Lut<LutTexture>>;
+  lutCache: AsyncCache<LookTextures>;
   paintCache: AsyncCache<SkImage>;
   patchCache: AsyncCache<SkImage>;
   musicCatalog: MusicCatalog;

@@ -34,6 +34,8 @@ export interface LutTexture extends LutTableLayout {
 }
 
 export interface LookTextures extends Lut<LutTexture> {
+  /** Identifies the textures on every runtime. */
+  id: string;
   /** The log encoding that the LUT expects. Without one it takes the display image. */
   inputEncoding?: CameraEncodingId;
 }

@@ -12,7 +12,11 @@ export interface GradeStage extends ShaderCode {
   encoding: StageEncoding;
   /** SkSL that updates `float3 color`. It may read `float2 position`, in pixels of the frame. */
   statement: string;
+  /** Set if the stage reads `position`, or shares a variable with a later one, so that no table can replace it. */
+  isSpatial?: boolean;
 }
+
+export const UNCHANGED_STAGE: GradeStage = { encoding: 'display', statement: '' };
 
 /** A worklet that returns an operation's stage, or null if the operation does not affect `frame`. */
 export type GradeOperation = (frame: Frame) => GradeStage | null;
@@ -23,10 +27,14 @@ export function getConversionStatement(from: StageEncoding, to: StageEncoding): 
   return to === 'linear' ? 'color = decodeSrgb(color);' : 'color = encodeSrgb(color);';
 }
 
-/** Fuses the active `operations` into one display-encoded shader, because a surface between them would have 8 bits. */
-export function fuseOperations(frame: Frame, operations: readonly GradeOperation[]): SkShader {
+export function createStages(frame: Frame, operations: readonly GradeOperation[]): GradeStage[] {
   'worklet';
-  const stages = operations.map((createStage) => createStage(frame)).filter((stage) => stage !== null);
+  return operations.map((createStage) => createStage(frame)).filter((stage) => stage !== null);
+}
+
+/** Fuses `stages` into one display-encoded shader, because a surface between them would have 8 bits. */
+export function fuseStages(stages: GradeStage[]): SkShader {
+  'worklet';
   const statements = ['float3 color;'];
   let { encoding } = stages[0];
   for (const stage of stages) {
@@ -35,4 +43,9 @@ export function fuseOperations(frame: Frame, operations: readonly GradeOperation
   }
   statements.push(getConversionStatement(encoding, 'display'), 'return half4(saturate(color), 1.0);');
   return createShader([{ definitions: [SRGB_SKSL] }, ...stages], statements.join('\n'));
+}
+
+export function fuseOperations(frame: Frame, operations: readonly GradeOperation[]): SkShader {
+  'worklet';
+  return fuseStages(createStages(frame, operations));
 }

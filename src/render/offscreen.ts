@@ -20,18 +20,26 @@ export const TILE_EDGE = 2048;
 
 const THUMBNAIL_QUALITY = 90;
 
-function getOffscreenSurface(): SkSurface {
+/** A GPU loads and stores the whole surface for any drawing, so small ones get a small surface. */
+const SURFACE_SIZES = [
+  { width: 384, height: 384 },
+  { width: 1280, height: 720 },
+  { width: TILE_EDGE, height: TILE_EDGE },
+];
+
+function getOffscreenSurface(tile: Size): SkSurface {
   'worklet';
-  const context = getRenderContext();
-  context.offscreenSurface ??= Skia.Surface.MakeOffscreen(TILE_EDGE, TILE_EDGE);
-  if (!context.offscreenSurface) throw new Error(`Cannot create a ${TILE_EDGE}×${TILE_EDGE} offscreen surface`);
-  return context.offscreenSurface;
+  const { offscreenSurfaces } = getRenderContext();
+  const size = SURFACE_SIZES.find(({ width, height }) => tile.width <= width && tile.height <= height);
+  const surface = size && (offscreenSurfaces[size.height] ??= Skia.Surface.MakeOffscreen(size.width, size.height));
+  if (!surface) throw new Error(`Cannot create an offscreen surface for ${tile.width}×${tile.height} pixels`);
+  return surface;
 }
 
 /** Returns the 8-bit RGBA pixels that `draw` puts in `tile`, which is at most `TILE_EDGE` pixels per side. */
 export function renderPixels(tile: Rect, draw: (canvas: SkCanvas) => void): ArrayBuffer {
   'worklet';
-  const canvas = getOffscreenSurface().getCanvas();
+  const canvas = getOffscreenSurface(tile).getCanvas();
   const saveCount = canvas.save();
   try {
     canvas.translate(-tile.x, -tile.y);

@@ -1,4 +1,4 @@
-import type { SkImage, SkParagraph, SkRuntimeEffect, SkSurface } from '@shopify/react-native-skia';
+import type { SkImage, SkParagraph, SkPicture, SkRuntimeEffect, SkSurface } from '@shopify/react-native-skia';
 
 interface SkiaObject {
   dispose(): void;
@@ -11,10 +11,12 @@ interface RenderContext {
   frameObjects: SkiaObject[];
   /** Shaped lines of text, from the least to the most recently used. */
   paragraphs?: Map<string, SkParagraph>;
-  offscreenSurface: SkSurface | null;
+  /** By their height. */
+  offscreenSurfaces: Partial<Record<number, SkSurface | null>>;
   videoSurface: SkSurface | null;
   /** The table of the latest curves, so that playback does not rebuild it for each frame. */
   curveTable?: { curvesJson: string; image: SkImage };
+  gradeTable?: { key: string; picture: SkPicture };
 }
 
 declare global {
@@ -25,7 +27,7 @@ declare global {
 /** Returns the context of the calling runtime. */
 export function getRenderContext(): RenderContext {
   'worklet';
-  globalThis.renderContext ??= { effects: new Map(), frameObjects: [], offscreenSurface: null, videoSurface: null };
+  globalThis.renderContext ??= { effects: new Map(), frameObjects: [], offscreenSurfaces: {}, videoSurface: null };
   return globalThis.renderContext;
 }
 

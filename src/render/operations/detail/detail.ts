@@ -91,5 +91,6 @@ export function createDetailStage(frame: Frame): GradeStage | null {
     },
     definitions: [CHANNELS_SKSL, getSourceFunctionSksl(frame), DETAIL_SKSL],
     statement: 'color += getDetailOffset(position, sharpeningAmount, noiseReductionAmount);',
+    isSpatial: true,
   };
 }

@@ -48,5 +48,6 @@ export function createLocalDetailStage(frame: Frame): GradeStage | null {
     children: { localCoefficients: renderGuidedCoefficients(reducedImage, reducedFrame.size) },
     definitions: [CHANNELS_SKSL, COEFFICIENTS_SKSL, LOCAL_DETAIL_SKSL],
     statement: 'float localDetail = getLocalDetail(getLuma(saturate(color)), position);',
+    isSpatial: true,
   };
 }

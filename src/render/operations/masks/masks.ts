@@ -58,7 +58,7 @@ function usesSelections({ editStack, highlight }: Frame): boolean {
 /** Keeps the decoded source for `createMasksStage`. */
 export function createMaskInputStage(frame: Frame): GradeStage | null {
   'worklet';
-  return usesSelections(frame) ? createSourceColorStage() : null;
+  return usesSelections(frame) ? { ...createSourceColorStage(), isSpatial: true } : null;
 }
 
 export function createMasksStage(frame: Frame): GradeStage | null {

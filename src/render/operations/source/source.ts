@@ -41,13 +41,13 @@ function selectSampling(transform: AffineTransform, frame: Frame): Sampling {
   return scale < MIN_BILINEAR_SCALE ? 'mipmap' : 'linear';
 }
 
-/** Samples the patched source through the crop, and decodes it. */
-export function createSourceStage(frame: Frame): GradeStage {
+/** Samples the patched source through the crop, and decodes it, unless `decodeStage` replaces that. */
+export function createSourceStage(frame: Frame, decodeStage?: GradeStage): GradeStage {
   'worklet';
   const transform = getImageTransform(frame);
   const sampling = selectSampling(transform, frame);
   const hasExactCodes = sampling === 'nearest' && !frame.source.hasHighBitDepth && frame.source.encoding !== 'linear';
-  const decode = getDecodeStage(frame);
+  const decode = decodeStage ?? getDecodeStage(frame);
   return {
     ...decode,
     children: { sourceImage: applyPatches(frame, createImageShader(frame.source.image, sampling, transform)) },

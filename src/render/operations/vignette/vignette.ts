@@ -23,5 +23,6 @@ export function createVignetteStage(frame: Frame): GradeStage | null {
     uniforms: { vignetteAmount: vignette / 100, vignetteFrameSize: [frame.size.width, frame.size.height] },
     definitions: [VIGNETTE_SKSL],
     statement: 'color = applyVignette(color, position / vignetteFrameSize, vignetteAmount);',
+    isSpatial: true,
   };
 }
