@@ -8,8 +8,7 @@ import { ASSET_CATALOG } from '../domain/asset';
 import { AsyncCache } from '../domain/AsyncCache';
 import type { CameraSettings } from '../domain/camera/cameraSettings';
 import { ObservableValue } from '../domain/ObservableValue';
-import type { Lut } from '../domain/lut/lut';
-import type { LutTexture, SourceImage } from '../render/frame';
+import type { LookTextures, SourceImage } from '../render/frame';
 import type { LoadedFont, LoadedOverlay } from '../render/layers/layerResources';
 import type { Segmentation } from '../render/selection/selectionTextures';
 import type { MusicCatalog } from '../services/MusicCatalog';
@@ -47,7 +46,7 @@ export interface AppServices extends Services, Storage {
   isLockedCameraOpen: ObservableValue<boolean>;
   filmstripCache: AsyncCache<SourceImage>;
   fontCache: AsyncCache<LoadedFont>;
-  lutCache: AsyncCache<Lut<LutTexture>>;
+  lutCache: AsyncCache<LookTextures>;
   paintCache: AsyncCache<SkImage>;
   patchCache: AsyncCache<SkImage>;
   musicCatalog: MusicCatalog;
