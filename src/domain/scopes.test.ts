@@ -32,7 +32,7 @@ test('the waveform of a ramp is the diagonal', () => {
   expect(Math.max(...trace.map(({ x, level }) => Math.abs(level - x / (width - 1))))).toBeLessThan(1 / height);
 });
 
-test.each([0, 1, 2])('the parade shows channel %i of the bars at 0 and 75% in its own third', (channel) => {
+test.each([0, 1, 2])('the parade shows channel %i of the bars at 0 and 0.75 in its own third', (channel) => {
   const trace = getTrace(plotChart('parade', getBarColor), channel);
   expect(new Set(trace.map(({ level }) => level.toFixed(2)))).toEqual(new Set(['0.00', '0.75']));
   expect(new Set(trace.map(({ x }) => Math.floor((x * 3) / width)))).toEqual(new Set([channel]));

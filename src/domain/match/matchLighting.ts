@@ -4,7 +4,7 @@ import { CONE_TO_REC709, getWhiteBalanceMatrix, REC709_TO_CONE, solveWhiteBalanc
 import { MAX_EXPOSURE_EV, type Adjustments } from '../editStack/adjustments';
 import { clamp, mix } from '../math';
 import { alignPlanes, getDifferences, type Plane } from './alignPlanes';
-import { getBandMeans, getMean, getMedian } from './quantiles';
+import { getBandMeans, getMedian } from './quantiles';
 
 /** Outside this range of linear light, a pixel may be clipped or lost in quantization. */
 const RELIABLE_LEVELS = { min: 0.004, max: 0.8 };

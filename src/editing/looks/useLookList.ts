@@ -6,5 +6,6 @@ import { observeLookList, type LookListKey } from '../../storage/lookLists';
 /** Returns the ids of the favorite or the recent looks, newest first. */
 export function useLookList(key: LookListKey): string[] {
   const services = useServices();
-  return useLiveQuery(useMemo(() => observeLookList(services, key), [services, key])).value ?? [];
+  const { value: lookIds = [] } = useLiveQuery(useMemo(() => observeLookList(services, key), [services, key]));
+  return lookIds;
 }

@@ -82,7 +82,7 @@ function QueueSummary({ jobs }: { jobs: ExportJob[] }) {
 /** Shows the stored export queue, and resumes it whenever it has pending jobs. The Library is always mounted. */
 export function ExportQueueBar() {
   const services = useServices();
-  const jobs = useLiveQuery(useMemo(() => observeExportJobs(services), [services])).value ?? [];
+  const { value: jobs = [] } = useLiveQuery(useMemo(() => observeExportJobs(services), [services]));
   if (jobs.length === 0) return null;
   return (
     <View style={styles.bar}>

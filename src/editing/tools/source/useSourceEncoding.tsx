@@ -15,7 +15,7 @@ export function useSourceEncoding(): { encoding: SourceEncoding; requestEncoding
   const encoding = editStack.sourceOverride.encoding ?? thumbnailSource.encoding ?? 'srgb';
 
   async function chooseEncoding() {
-    const recentId = (await localStorage.get<CameraEncodingId>(RECENT_ENCODING_KEY)) as CameraEncodingId | undefined;
+    const recentId = await localStorage.get<CameraEncodingId>(RECENT_ENCODING_KEY);
     const chosenId = await showDialog<CameraEncodingId | null>((close) => (
       <EncodingSheet source={thumbnailSource} selectedEncoding={encoding} recentId={recentId} onClose={close} />
     ));
