@@ -1,5 +1,8 @@
 import { useCallback, useRef, useState } from 'react';
+import { useServices } from '../../context/services';
+import type { EditStack } from '../../domain/editStack/editStack';
 import { recordStep, redoStep, undoStep, type History } from '../../domain/history';
+import { saveEditHistory } from '../../storage/projectRepository';
 import { useDialogs } from '../../ui/dialogs/useDialogs';
 
 export interface HistoryControls<Document> {
@@ -11,27 +14,25 @@ export interface HistoryControls<Document> {
   redo: () => void;
 }
 
-/** Holds an undo history and saves it at every step. A failed save is shown, and the next step saves everything again. */
-export function useAutosavedHistory<Document>(
-  initialHistory: History<Document>,
-  saveHistory: (history: History<Document>) => Promise<void>,
-): HistoryControls<Document> {
+/** Holds a project's history and saves it at every step. A failed save is shown, and the next step saves it all again. */
+export function useAutosavedHistory(projectId: string, initialHistory: History<EditStack>): HistoryControls<EditStack> {
+  const services = useServices();
   const { showError } = useDialogs();
   const [history, setHistory] = useState(initialHistory);
   // Two steps can arrive before React renders the first.
   const latestHistory = useRef(initialHistory);
 
   const commitHistory = useCallback(
-    (nextHistory: History<Document>) => {
+    (nextHistory: History<EditStack>) => {
       if (nextHistory === latestHistory.current) return;
       latestHistory.current = nextHistory;
       setHistory(nextHistory);
-      saveHistory(nextHistory).catch(showError);
+      saveEditHistory(services, projectId, nextHistory).catch(showError);
     },
-    [saveHistory, showError],
+    [services, projectId, showError],
   );
 
-  const updateDocument = useCallback<HistoryControls<Document>['updateDocument']>(
+  const updateDocument = useCallback<HistoryControls<EditStack>['updateDocument']>(
     (getChanges) => commitHistory(recordStep(latestHistory.current, getChanges(latestHistory.current.present))),
     [commitHistory],
   );

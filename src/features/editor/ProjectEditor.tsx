@@ -1,21 +1,15 @@
-import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useRootNavigation } from '../../context/routes';
-import { useServices } from '../../context/services';
-import { NEUTRAL_EDIT_STACK, type EditStack } from '../../domain/editStack/editStack';
-import { createHistory, type History } from '../../domain/history';
+import { NEUTRAL_EDIT_STACK } from '../../domain/editStack/editStack';
+import { createHistory } from '../../domain/history';
+import { ProjectHeader } from '../../editing/projects/ProjectHeader';
 import { RawSwitch } from '../../editing/raw/RawSwitch';
 import { EditSessionProvider } from '../../editing/session/EditSessionProvider';
-import { HistoryButtons } from '../../editing/session/HistoryButtons';
 import { useAutosavedHistory } from '../../editing/session/useAutosavedHistory';
 import { EDITOR_TOOLS } from '../../editing/tools/editorTools';
 import { MediaWorkspace } from '../../editing/workspace/MediaWorkspace';
 import type { ToolSelection } from '../../editing/workspace/Workspace';
 import type { OpenedProject } from '../../jobs/openProject';
-import { saveEditHistory } from '../../storage/projectRepository';
-import { Button } from '../../ui/Button';
-import { ScreenHeader } from '../../ui/ScreenHeader';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme';
 import { EditorMenuButton } from './EditorMenuButton';
@@ -31,13 +25,7 @@ interface ProjectEditorProps extends ToolSelection {
 export function ProjectEditor({ opened, stepper, onSourceChange, ...toolSelection }: ProjectEditorProps) {
   const { project, history: storedHistory, preview, thumbnailSource } = opened;
   const { t } = useTranslation();
-  const services = useServices();
-  const navigation = useRootNavigation();
-  const saveHistory = useCallback(
-    (history: History<EditStack>) => saveEditHistory(services, project.id, history),
-    [services, project.id],
-  );
-  const controls = useAutosavedHistory(storedHistory ?? createHistory(NEUTRAL_EDIT_STACK), saveHistory);
+  const controls = useAutosavedHistory(project.id, storedHistory ?? createHistory(NEUTRAL_EDIT_STACK));
   const isReadOnly = storedHistory === null;
 
   return (
@@ -47,18 +35,9 @@ export function ProjectEditor({ opened, stepper, onSourceChange, ...toolSelectio
       thumbnailSource={thumbnailSource}
       applyChanges={controls.applyChanges}
     >
-      <ScreenHeader title={project.name} onBack={() => navigation.goBack()}>
-        <HistoryButtons controls={controls} />
+      <ProjectHeader project={project} controls={controls} canExport={!isReadOnly}>
         <EditorMenuButton project={project} isReadOnly={isReadOnly} stepper={stepper} />
-        <Button
-          isCompact
-          variant="primary"
-          label={t('exporting.title')}
-          disabled={isReadOnly}
-          style={styles.exportButton}
-          onPress={() => navigation.navigate('Export', { projectId: project.id })}
-        />
-      </ScreenHeader>
+      </ProjectHeader>
       <MediaWorkspace
         {...toolSelection}
         tools={isReadOnly ? [] : EDITOR_TOOLS}
@@ -76,6 +55,5 @@ export function ProjectEditor({ opened, stepper, onSourceChange, ...toolSelectio
 }
 
 const styles = StyleSheet.create({
-  exportButton: { marginHorizontal: spacing.sm },
   notice: { padding: spacing.xl, textAlign: 'center' },
 });

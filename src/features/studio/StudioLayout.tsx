@@ -11,13 +11,12 @@ import { getMaxClipCount } from '../../domain/tier';
 import { PlayButton } from '../../editing/playback/PlayButton';
 import { SceneCanvas } from '../../editing/playback/SceneCanvas';
 import { Timecode } from '../../editing/playback/Timecode';
+import { ProjectHeader } from '../../editing/projects/ProjectHeader';
 import { useClipPicker } from '../../editing/projects/useClipPicker';
-import { HistoryButtons } from '../../editing/session/HistoryButtons';
 import type { HistoryControls } from '../../editing/session/useAutosavedHistory';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { MeasuredView } from '../../ui/MeasuredView';
-import { ScreenHeader } from '../../ui/ScreenHeader';
 import { colors, layout, spacing } from '../../ui/theme';
 import { StudioPanel } from './panels/StudioPanel';
 import { useStudio, type StudioMode } from './StudioSession';
@@ -44,7 +43,6 @@ export function StudioLayout({ project, controls, mode }: StudioLayoutProps) {
   const clipCount = composition.clips.length;
   const limitText = Number.isFinite(limit) ? t('studio.clipLimit', { clipCount, limit }) : '';
   const showPaywall = () => navigation.navigate('Paywall', { reason: { kind: 'clipCount', limit } });
-  const showExport = () => navigation.navigate('Export', { projectId: project.id });
 
   useAnimatedReaction(
     () => scene.get().timeMs,
@@ -55,17 +53,12 @@ export function StudioLayout({ project, controls, mode }: StudioLayoutProps) {
 
   return (
     <>
-      <ScreenHeader title={project.name} onBack={() => navigation.goBack()}>
-        <HistoryButtons controls={controls} />
-        <Button
-          isCompact
-          variant="primary"
-          label={t('exporting.title')}
-          disabled={clipCount === 0}
-          style={styles.exportButton}
-          onPress={clipCount > limit ? showPaywall : showExport}
-        />
-      </ScreenHeader>
+      <ProjectHeader
+        project={project}
+        controls={controls}
+        canExport={clipCount > 0}
+        onExport={clipCount > limit ? showPaywall : undefined}
+      />
       {clipCount === 0 ? (
         <EmptyState
           icon={Clapperboard}
@@ -102,7 +95,6 @@ export function StudioLayout({ project, controls, mode }: StudioLayoutProps) {
 }
 
 const styles = StyleSheet.create({
-  exportButton: { marginHorizontal: spacing.sm },
   canvas: { flex: 1, backgroundColor: colors.canvas },
   transport: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.xs },
   controls: { height: CONTROLS_HEIGHT },

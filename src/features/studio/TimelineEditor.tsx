@@ -1,32 +1,23 @@
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 import { useRootNavigation } from '../../context/routes';
-import { useServices } from '../../context/services';
 import { useTier } from '../../context/tier';
-import type { EditStack } from '../../domain/editStack/editStack';
-import type { History } from '../../domain/history';
-import type { Project } from '../../domain/project';
 import { getMaxClipCount } from '../../domain/tier';
 import { createTimelineComposition } from '../../domain/timeline/timelineComposition';
 import { getTimelineItems } from '../../domain/timeline/timelineItems';
 import { usePlayer } from '../../editing/playback/usePlayer';
+import type { LoadedProject } from '../../editing/projects/ProjectScreen';
 import { useAutosavedHistory } from '../../editing/session/useAutosavedHistory';
 import { ClipEditor } from '../../editing/workspace/ClipEditor';
-import { saveEditHistory } from '../../storage/projectRepository';
 import { StudioLayout } from './StudioLayout';
 import { StudioContext, type StudioMode, type StudioSession } from './StudioSession';
 import { TitleEditor } from './TitleEditor';
 
 /** Holds a timeline's history, player and selection. */
-export function TimelineEditor({ project, initialHistory }: { project: Project; initialHistory: History<EditStack> }) {
-  const services = useServices();
+export function TimelineEditor({ project, initialHistory }: LoadedProject) {
   const navigation = useRootNavigation();
   const limit = getMaxClipCount(useTier());
-  const saveHistory = useCallback(
-    (history: History<EditStack>) => saveEditHistory(services, project.id, history),
-    [services, project.id],
-  );
-  const controls = useAutosavedHistory(initialHistory, saveHistory);
+  const controls = useAutosavedHistory(project.id, initialHistory);
   const [selectedId, selectItem] = useState<string>();
   const [mode, setMode] = useState<StudioMode>('tracks');
   const playheadMs = useSharedValue(0);
