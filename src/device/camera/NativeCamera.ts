@@ -11,5 +11,7 @@ export interface NativeCamera {
   createControls: (controller: CameraController) => ManualControls;
   /** Android scans its frames for QR codes. Without a scanner the system does, through an object output. */
   createFrameScanner?: () => Promise<BarcodeScanner>;
+  /** Filming changes the category of iOS's audio session, and playback sets its own only on an inactive session. */
+  deactivateAudioSession?: () => Promise<void>;
   movieFileType: 'mov' | 'mp4';
 }

@@ -42,6 +42,11 @@ export function createCamera(native: NativeCamera): Camera {
     async openSession(options) {
       const device = (await factory.createDeviceFactory()).getCameraForId(options.lensId);
       if (!device) throw new Error(`No camera has the lensId ${options.lensId}`);
+      if (options.hasAudio) {
+        await native
+          .deactivateAudioSession?.()
+          .catch((error: unknown) => console.info('The audio session stays active', error));
+      }
       const videoKind = options.prefersLog && findLogRange(device) ? 'logVideo' : 'video';
       const kind = options.format === 'video' ? videoKind : 'photo';
       streams[kind] ??= createFrameStream(native, kind);

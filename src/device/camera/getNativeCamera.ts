@@ -1,4 +1,5 @@
 import { Platform } from 'react-native';
+import { AudioManager } from 'react-native-audio-api';
 import { NitroModules } from 'react-native-nitro-modules';
 import type { CameraFactory } from 'react-native-vision-camera';
 import { provider } from 'react-native-vision-camera-worklets';
@@ -15,7 +16,13 @@ export function getNativeCamera(): NativeCamera {
     runtimeProvider: provider,
     createPhotoCapture: () => NitroModules.createHybridObject<PlatformPhotoCapture>('PlatformPhotoCapture'),
   };
-  if (Platform.OS === 'ios') return { ...common, createControls: createIosControls, movieFileType: 'mov' };
+  if (Platform.OS === 'ios')
+    return {
+      ...common,
+      createControls: createIosControls,
+      deactivateAudioSession: () => AudioManager.setAudioSessionActivity(false),
+      movieFileType: 'mov',
+    };
 
   const camera2 = NitroModules.createHybridObject<PlatformCamera2>('PlatformCamera2');
   return {
