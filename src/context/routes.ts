@@ -20,7 +20,7 @@ export interface ExportGateParams {
 }
 
 export type TabRoutes = {
-  Library: { batchEdit?: BatchEdit } | undefined;
+  Library: { batch?: { projectIds: string[]; edit: BatchEdit } } | undefined;
   Camera: undefined;
   Templates: undefined;
 };

@@ -1,5 +1,8 @@
 import type { Composition } from './composition';
+import type { EditStack } from './editStack/editStack';
 import { getContainScale, scaleSize, type Size } from './geometry';
+import type { Project } from './project';
+import { createProjectComposition } from './projectComposition';
 
 /** The largest size of each preset. `original` keeps each project's own shape and resolution. */
 export const BATCH_PRESET_SIZES = {
@@ -57,4 +60,10 @@ export function frameComposition(composition: Composition, { preset, border }: B
       bounds: { x: (1 - width) / 2, y: (1 - height) / 2, width, height },
     })),
   };
+}
+
+/** Returns what a batch exports for a project. A timeline or a template keeps its own format. */
+export function createBatchComposition(project: Project, editStack: EditStack, settings: BatchSettings): Composition {
+  const composition = createProjectComposition(project, editStack);
+  return project.sourceUri === '' ? composition : frameComposition(composition, settings);
 }

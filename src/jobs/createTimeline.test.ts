@@ -5,6 +5,7 @@ import { getUserLookId } from '../domain/look';
 import { createTimelineComposition } from '../domain/timeline/timelineComposition';
 import { DEFAULT_VIDEO_EXPORT_SETTINGS as settings } from '../domain/video/videoExport';
 import { deleteProjects } from '../storage/projectRepository';
+import { applyLook } from './applyLook';
 import { createTimeline, loadProjectClips } from './createTimeline';
 import { createVideoExportTask } from './exportVideo';
 
@@ -46,4 +47,17 @@ test('the look of the timeline covers its clips', async () => {
 
 test('a free user cannot export a fourth clip', async () => {
   await expect(exportFrameCodes([{}, {}, {}, {}], {}, 'free')).rejects.toThrow('clipLimitExceeded');
+});
+
+test('an unedited log clip joins a timeline converted', async () => {
+  const { id } = await importTestClip(services, 'gray_v_log.mp4');
+  const [clip] = await loadProjectClips(services, [id]);
+  expect(clip.editStack.logTo709).toBe(true);
+});
+
+test('a log clip that was graded without the conversion keeps its grade', async () => {
+  const { id } = await importTestClip(services, 'gray_v_log.mp4');
+  await applyLook(services, [id], { lookId: 'film/meadow' });
+  const [clip] = await loadProjectClips(services, [id]);
+  expect(clip.editStack.logTo709).toBe(false);
 });

@@ -13,7 +13,10 @@ export async function loadProjectClips(storage: Storage, projectIds: string[]): 
   for (const projectId of projectIds) {
     const { project, history } = await getStoredProject(storage, projectId);
     if (!history) throw new UserError('editStackTooNew');
-    if (project.sourceUri !== '') clips.push(createClip(project, history.present));
+    if (project.sourceUri === '') continue;
+    // A log clip that was edited without the conversion keeps the grade that the user built on the flat picture.
+    const logTo709 = history.present.logTo709 || (project.colorSpace === 'log' && history.undoSteps.length === 0);
+    clips.push(createClip(project, { ...history.present, logTo709 }));
   }
   return clips;
 }

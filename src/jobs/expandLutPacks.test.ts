@@ -27,6 +27,15 @@ test('a ZIP becomes one pack, without its hidden and other files', async () => {
   expect(await importPacks([zip])).toEqual(['Nordic/Fjord', 'Nordic/Pine']);
 });
 
+test('a ZIP from Windows PowerShell gives names without directories', async () => {
+  expect(await importPacks([createZip({ 'luts\\Fjord.cube': cube })])).toEqual(['Nordic/Fjord']);
+});
+
+test('entries with the same file name are told apart by their directories', async () => {
+  const zip = createZip({ 'Rec709/Fjord.cube': cube, 'S-Log3/Fjord.cube': cube });
+  expect(await importPacks([zip])).toEqual(['Nordic/Fjord (Rec709)', 'Nordic/Fjord (S-Log3)']);
+});
+
 test('loose files become one pack under their common name', async () => {
   const files = ['Nordic_1.cube', 'Nordic_2.cube'].map((name) => createPickedFile(name, cube));
   expect(await importPacks(files)).toEqual(['Nordic/Nordic_1', 'Nordic/Nordic_2']);

@@ -4,7 +4,7 @@ import { getNameFromFileName } from '../domain/name';
 import { getErrorMessage, UserError } from '../domain/userError';
 import type { FileSystem } from '../services/FileSystem';
 import type { PickedFile } from '../services/PickedFile';
-import { getBaseName, runWithTemporaryPath } from '../storage/files';
+import { runWithTemporaryPath } from '../storage/files';
 
 const MAX_ENTRY_COUNT = 1000;
 const MAX_ARCHIVE_MEGABYTES = 128;
@@ -24,6 +24,19 @@ function throwTooLarge(): never {
   });
 }
 
+/** Windows PowerShell writes backslashes into entry names. */
+function splitEntryName(entryName: string): { fileName: string; directoryName: string | undefined } {
+  const [fileName, ...directoryNames] = entryName.split(/[/\\]/).reverse();
+  return { fileName, directoryName: directoryNames.at(0) };
+}
+
+/** Packs repeat each LUT in a directory per camera, such as S-Log3. The directory then becomes part of the name. */
+function getDistinctFileName(entryName: string, fileNames: string[]): string {
+  const { fileName, directoryName } = splitEntryName(entryName);
+  const isRepeated = fileNames.indexOf(fileName) !== fileNames.lastIndexOf(fileName);
+  return isRepeated && directoryName ? `${getNameFromFileName(fileName)} (${directoryName}).cube` : fileName;
+}
+
 /** Reads only the archive's directory. Hidden files, such as the resource forks that macOS adds, are left out. */
 function listCubeEntries(archive: Uint8Array): UnzipFileInfo[] {
   const entries: UnzipFileInfo[] = [];
@@ -32,7 +45,7 @@ function listCubeEntries(archive: Uint8Array): UnzipFileInfo[] {
   } catch (error) {
     throw error instanceof UserError ? error : new UserError('fileUnreadable', { cause: getErrorMessage(error) });
   }
-  const cubeEntries = entries.filter(({ name }) => /^[^.].*\.cube$/i.test(getBaseName(name)));
+  const cubeEntries = entries.filter(({ name }) => /^[^.].*\.cube$/i.test(splitEntryName(name).fileName));
   if (cubeEntries.length === 0) throw new UserError('packEmpty');
   if (cubeEntries.reduce((sum, entry) => sum + entry.originalSize, 0) > MAX_EXPANDED_MEGABYTES * MEGABYTE)
     throwTooLarge();
@@ -45,8 +58,10 @@ async function openZip(fileSystem: FileSystem, file: PickedFile): Promise<LutFil
     if ((await fileSystem.getFileByteCount(path)) > MAX_ARCHIVE_MEGABYTES * MEGABYTE) throwTooLarge();
     return new Uint8Array(await fileSystem.readBytes(path));
   });
-  return listCubeEntries(archive).map(({ name, originalSize }) => ({
-    name: getBaseName(name),
+  const entries = listCubeEntries(archive);
+  const fileNames = entries.map(({ name }) => splitEntryName(name).fileName);
+  return entries.map(({ name, originalSize }) => ({
+    name: getDistinctFileName(name, fileNames),
     packName: getNameFromFileName(file.name),
     async copyTo(path) {
       // fflate never expands an entry beyond its declared size.

@@ -1,7 +1,6 @@
 import { throwIfAborted, type TaskOptions } from '../domain/async';
-import { frameComposition, type ExportJob } from '../domain/batchExport';
+import { createBatchComposition, type ExportJob } from '../domain/batchExport';
 import { DEFAULT_PHOTO_EXPORT_SETTINGS } from '../domain/photoExport';
-import { createProjectComposition } from '../domain/projectComposition';
 import { removePremiumItems, type Tier } from '../domain/tier';
 import { UserError } from '../domain/userError';
 import { DEFAULT_VIDEO_EXPORT_SETTINGS } from '../domain/video/videoExport';
@@ -27,9 +26,7 @@ async function createJobTask(
   const { project, history } = await getStoredProject(services, projectId);
   if (!history) throw new UserError('editStackTooNew');
   const editStack = settings.omitsPremiumItems ? removePremiumItems(history.present) : history.present;
-  const ownComposition = createProjectComposition(project, editStack);
-  // A timeline or a template already has its format.
-  const composition = project.sourceUri === '' ? ownComposition : frameComposition(ownComposition, settings);
+  const composition = createBatchComposition(project, editStack, settings);
   const { motion } = composition;
   if (!motion)
     return createPhotoExportTask(services, {

@@ -115,7 +115,7 @@ test('a look applied to a folder refreshes its thumbnails, and one undo restores
   await pressControl(page, 'Black & White', 'tab');
   await pressControl(page, 'Silver', 'radio');
   await pressControl(page, 'Apply to 2 projects');
-  await page.getByText('The look changed 2 projects').waitFor();
+  await page.getByText('2 projects changed').waitFor();
   await expect.poll(readGrayStates).toEqual([true, true]);
   await pressControl(page, 'Undo');
   await expect.poll(readGrayStates).toEqual([false, false]);

@@ -31,7 +31,7 @@ test('Match set and a batch export make a dark copy equal to its reference', asy
   await getProjectTile(page, 'B').waitFor();
   await pressButtons(page, ['Select', 'Select all', 'Match set', 'Match to A']);
   await page.getByRole('button', { name: 'Undo' }).waitFor();
-  await pressButtons(page, ['Select', 'Select all', 'Export', 'Save 2 to Photos']);
+  await pressButtons(page, ['Export', 'Save 2 to Photos']);
   await page.getByText('Saved 2 of 2 to Photos').waitFor();
   await expect.poll(() => downloads.length).toBe(2);
   const images = await Promise.all(downloads.map(async (download) => readImage(await readFile(await download.path()))));
@@ -60,6 +60,21 @@ test('a preset brings back a saved grade', async ({ page }) => {
   await pressControl(page, 'Presets', 'tab');
   await pressControl(page, 'Coast', 'radio');
   await expect(page.getByRole('slider', { name: 'Strength' })).toHaveAttribute('aria-valuetext', '60');
+});
+
+test('a preset that is chosen in the Library applies to the selection', async ({ page }) => {
+  await importMediaFiles(page, [createUpload('B.png', await createSolidPng([200, 100, 50]))]);
+  await getProjectTile(page, 'B').waitFor();
+  await openNewPhoto(page, await createSolidPng([70, 140, 60]));
+  await pressControl(page, 'Adjust', 'tab');
+  await dragSlider(page, 'Exposure', 0.2);
+  await pressButtons(page, ['More', 'Save as preset']);
+  await page.getByRole('textbox', { name: 'Name' }).fill('Bright');
+  await pressButtons(page, ['Save', 'Back', 'Select', 'Select all', 'Apply look']);
+  await pressControl(page, 'Presets', 'tab');
+  await pressControl(page, 'Bright', 'radio');
+  await pressControl(page, 'Apply to 2 projects');
+  await expect(page.getByRole('status')).toHaveText('1 project changed');
 });
 
 test('matching a monochrome reference removes the color', async ({ page }) => {

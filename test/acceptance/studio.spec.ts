@@ -44,6 +44,13 @@ test('dragging the tracks scrubs under the playhead', async ({ page }) => {
   await expect.poll(async () => getCounterIndex((await readCenterColor(getCanvas(page)))[0])).toBe(45);
 });
 
+test('dragging a selected clip scrolls the tracks', async ({ page }) => {
+  await openNewTimeline(page, 1);
+  await getItem(page, 'Clip').tap();
+  await dragElement(page, getItem(page, 'Clip'), -10, -61);
+  await expect.poll(async () => getCounterIndex((await readCenterColor(getCanvas(page)))[0])).toBe(45);
+});
+
 test('trimming a clip moves the next one up', async ({ page }) => {
   await openNewTimeline(page, 2);
   await getItem(page, 'Clip, 0:00.00 to 0:02.00').tap();

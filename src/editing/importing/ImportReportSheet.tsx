@@ -26,7 +26,7 @@ function groupFileNamesByReason(t: TFunction, failures: ImportResult<unknown>['f
 }
 
 /** Lists what an import left out, and why. */
-export function ImportReportSheet({ result: { failures, duplicateCount }, onClose }: ImportReportSheetProps) {
+export function ImportReportSheet({ result: { items, failures, duplicateCount }, onClose }: ImportReportSheetProps) {
   const { t } = useTranslation();
   const embeddedJpegs = failures.flatMap(({ error }) =>
     error instanceof UnsupportedRawError && error.embeddedJpeg ? [error.embeddedJpeg] : [],
@@ -42,6 +42,7 @@ export function ImportReportSheet({ result: { failures, duplicateCount }, onClos
         </View>
       ))}
       {duplicateCount > 0 && <Text role="alert">{t('usbCamera.skipped', { count: duplicateCount })}</Text>}
+      {items.length > 0 && <Text>{t('importing.succeeded', { count: items.length })}</Text>}
       {hasFallback && (
         <>
           <Text>{t('raw.embeddedOffer')}</Text>

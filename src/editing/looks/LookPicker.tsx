@@ -38,10 +38,12 @@ function EmptyHint({ text }: { text: string }) {
 interface LookPickerProps extends LookSelectionProps {
   /** Adds the Presets collection. */
   onSelectPreset?: (grade: PresetGrade) => void;
+  /** The edits that a preset replaces, if they are not `editStack`. */
+  presetStack?: LookSelectionProps['editStack'];
 }
 
 /** Collection chips above a strip of thumbnails of the user's image. */
-export function LookPicker({ onSelect, onSelectPreset, ...props }: LookPickerProps) {
+export function LookPicker({ onSelect, onSelectPreset, presetStack, ...props }: LookPickerProps) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const services = useServices();
@@ -97,7 +99,7 @@ export function LookPicker({ onSelect, onSelectPreset, ...props }: LookPickerPro
         onSelect={setCollection}
       />
       {collection === PRESET_COLLECTION && onSelectPreset ? (
-        <PresetStrip {...props} onSelect={onSelectPreset} />
+        <PresetStrip {...props} editStack={presetStack ?? props.editStack} onSelect={onSelectPreset} />
       ) : (
         <LookStrip
           key={collection}

@@ -32,7 +32,7 @@ export function ProjectPicker({ onClose }: { onClose: (projectIds: string[]) => 
     setSelectedIds(selectedIds.includes(id) ? selectedIds.filter((other) => other !== id) : [...selectedIds, id]);
 
   return (
-    <View role="dialog" aria-modal aria-label={t('tabs.library')} style={StyleSheet.absoluteFill}>
+    <View role="dialog" aria-modal aria-label={t('organize.myProjects')} style={StyleSheet.absoluteFill}>
       <Screen>
         <ScreenHeader title={t('tabs.library')} onBack={() => onClose([])} />
         {projects.value ? (

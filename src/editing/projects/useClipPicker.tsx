@@ -31,7 +31,7 @@ export function useClipPicker(onPick: (clips: Clip[]) => unknown): {
     pickProjects([...new Set((await runImport(files)).map(({ id }) => id))]),
   );
   const librarySource = {
-    label: t('tabs.library'),
+    label: t('organize.myProjects'),
     icon: LayoutGrid,
     onSelect: () => showDialog<string[]>((close) => <ProjectPicker onClose={close} />).then(pickProjects),
   };

@@ -58,7 +58,7 @@ export function Scopes({ scene }: { scene?: SharedValue<Scene> }) {
           onPress={() => setTypeIndex((typeIndex + 1) % SCOPE_TYPES.length)}
         >
           <Scope type={type} scene={scene} />
-          <Text variant="caption" color="textMuted">{`${t(`shoot.scopes.${type}`)} ›`}</Text>
+          <Text variant="caption">{`${t(`shoot.scopes.${type}`)} ›`}</Text>
         </Touchable>
       )}
     </View>
@@ -75,6 +75,6 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   backdrop: { padding: spacing.xs, borderRadius: radii.control, backgroundColor: colors.scrim },
-  scope: { gap: spacing.xs, marginTop: spacing.sm },
+  scope: { gap: spacing.xs, marginTop: spacing.sm, backgroundColor: colors.canvas },
   plot: { pointerEvents: 'none' },
 });

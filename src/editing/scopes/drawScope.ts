@@ -8,7 +8,7 @@ import { disposeAfterFrame, runInFrameScope } from '../../render/renderContext';
 import { drawShader } from '../../render/shader';
 import { colors } from '../../ui/theme';
 
-const GRATICULE_COLOR = 'rgba(255, 255, 255, 0.3)';
+const GRATICULE_COLOR = 'rgba(255, 255, 255, 0.55)';
 /** Counterclockwise from the Cb axis. Skin of every complexion lies near this line. */
 const SKIN_LINE_RADIANS = toRadians(123);
 /** The primaries and secondaries of 75% color bars. */

@@ -35,7 +35,7 @@ export function Workspace({ tools, selectedTool, onSelectTool, renderCanvas, chi
           <View style={styles.panel}>
             <tool.Panel />
           </View>
-          <ToolRail tools={tools} selectedTool={tool} onSelect={onSelectTool} />
+          {tools.length > 1 && <ToolRail tools={tools} selectedTool={tool} onSelect={onSelectTool} />}
         </>
       )}
     </>

@@ -5,6 +5,7 @@ import { useServices } from '../../context/services';
 import { useAction } from '../../context/useAction';
 import { useAsync } from '../../context/useAsync';
 import { BATCH_BORDERS, BATCH_PRESET_SIZES, type BatchSettings } from '../../domain/batchExport';
+import { NEUTRAL_EDIT_STACK } from '../../domain/editStack/editStack';
 import { getPremiumItems } from '../../domain/tier';
 import { ExportGate } from '../../editing/premium/ExportGate';
 import { enqueueExportJobs } from '../../storage/exportJobRepository';
@@ -15,6 +16,7 @@ import { PendingState } from '../../ui/PendingState';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
+import { BatchPreview } from './BatchPreview';
 
 const PRESETS = Object.keys(BATCH_PRESET_SIZES) as BatchSettings['preset'][];
 
@@ -29,9 +31,14 @@ export function BatchExportSheet({ route, navigation }: ScreenProps<'BatchExport
   const loadSelection = useCallback(async () => {
     const projects = await getProjectsById(services, projectIds);
     const histories = await Promise.all(projects.map((project) => getEditHistory(services, project)));
-    return { projects, premiumItems: getPremiumItems(histories.map((history) => history?.present ?? {})) };
+    const items = projects.map((project, index) => ({
+      project,
+      editStack: histories[index]?.present ?? NEUTRAL_EDIT_STACK,
+    }));
+    return { projects, items, premiumItems: getPremiumItems(items.map(({ editStack }) => editStack)) };
   }, [services, projectIds]);
   const { value: selection, ...pendingResult } = useAsync(loadSelection);
+  const settings = { preset, border, omitsPremiumItems };
   const closeSheet = () => navigation.goBack();
 
   return (
@@ -40,6 +47,7 @@ export function BatchExportSheet({ route, navigation }: ScreenProps<'BatchExport
         <ExportGate items={selection.premiumItems}>
           {() => (
             <>
+              <BatchPreview items={selection.items} settings={settings} />
               <SegmentedControl
                 label={t('exporting.format')}
                 options={PRESETS.map((value) => ({ value, label: t(`shoot.batch.presets.${value}`) }))}
@@ -58,12 +66,7 @@ export function BatchExportSheet({ route, navigation }: ScreenProps<'BatchExport
                 label={t('shoot.batch.start', { total: selection.projects.length })}
                 disabled={isPending}
                 onPress={() =>
-                  runTask(() =>
-                    enqueueExportJobs(services, selection.projects, { preset, border, omitsPremiumItems }).then(
-                      closeSheet,
-                      showError,
-                    ),
-                  )
+                  runTask(() => enqueueExportJobs(services, selection.projects, settings).then(closeSheet, showError))
                 }
               />
             </>

@@ -62,16 +62,18 @@ export function VideoExportForm({ name, composition }: { name: string; compositi
         selectedValue={settings.codec}
         onSelect={(codec) => changeSettings({ codec })}
       />
-      <SegmentedControl
-        label={t('exporting.resolution')}
-        options={resolutions.map((value) => ({
-          value,
-          label: RESOLUTION_LABELS[value],
-          icon: value > tierResolution ? Lock : undefined,
-        }))}
-        selectedValue={selectedResolution ?? resolutions[0]}
-        onSelect={selectResolution}
-      />
+      {resolutions.length > 1 && (
+        <SegmentedControl
+          label={t('exporting.resolution')}
+          options={resolutions.map((value) => ({
+            value,
+            label: RESOLUTION_LABELS[value],
+            icon: value > tierResolution ? Lock : undefined,
+          }))}
+          selectedValue={selectedResolution ?? resolutions[0]}
+          onSelect={selectResolution}
+        />
+      )}
       <SegmentedControl
         label={t('exporting.quality')}
         options={VIDEO_QUALITIES.map((value) => ({ value, label: t(`video.qualities.${value}`) }))}

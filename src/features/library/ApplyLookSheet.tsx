@@ -6,7 +6,8 @@ import type { ScreenProps } from '../../context/routes';
 import { useServices } from '../../context/services';
 import { useAsync } from '../../context/useAsync';
 import type { CopiedLook } from '../../domain/editStack/copiedLook';
-import { NEUTRAL_EDIT_STACK, type EditStack } from '../../domain/editStack/editStack';
+import { NEUTRAL_EDIT_STACK } from '../../domain/editStack/editStack';
+import type { PresetGrade } from '../../domain/editStack/gradePreset';
 import { LookPicker } from '../../editing/looks/LookPicker';
 import { STRENGTH_RANGE } from '../../editing/tools/looks/looksTool';
 import { applyLook } from '../../jobs/applyLook';
@@ -36,20 +37,20 @@ async function loadSheetContent(services: AppServices, projectId: string) {
   };
 }
 
-/** Applies a chosen look, or the copied one, to several projects. Its thumbnails show the first of them. */
+/** Applies a look, a preset or the copied look to several projects. Its thumbnails show the first of them. */
 export function ApplyLookSheet({ route, navigation }: ScreenProps<'ApplyLook'>) {
   const { t } = useTranslation();
   const services = useServices();
   const { showError } = useDialogs();
   const { projectIds } = route.params;
   const content = useAsync(useCallback(() => loadSheetContent(services, projectIds[0]), [services, projectIds]));
-  const [chosenLook, setChosenLook] = useState<Pick<EditStack, 'lookId' | 'lookStrength'>>();
+  const [chosenLook, setChosenLook] = useState<Partial<PresetGrade>>({});
   const [isApplying, setIsApplying] = useState(false);
 
   function submitLook(look: CopiedLook) {
     setIsApplying(true);
     applyLook(services, projectIds, look).then(
-      (batchEdit) => navigation.popTo('Tabs', { screen: 'Library', params: { batchEdit } }),
+      (edit) => navigation.popTo('Tabs', { screen: 'Library', params: { batch: { projectIds, edit } } }),
       (error: unknown) => {
         setIsApplying(false);
         showError(error);
@@ -60,7 +61,8 @@ export function ApplyLookSheet({ route, navigation }: ScreenProps<'ApplyLook'>) 
   function renderContent() {
     if (!content.value) return <PendingState result={content} />;
     const { source, editStack, copiedLook } = content.value;
-    const { lookId, lookStrength } = chosenLook ?? editStack;
+    const chosenStack = { ...editStack, ...chosenLook };
+    const { lookId, lookStrength } = chosenStack;
     return (
       <>
         {copiedLook && (
@@ -74,8 +76,8 @@ export function ApplyLookSheet({ route, navigation }: ScreenProps<'ApplyLook'>) 
         <View style={styles.picker}>
           <LookPicker
             source={source}
-            onSelectPreset={submitLook}
-            editStack={{ ...editStack, lookId }}
+            onSelectPreset={setChosenLook}
+            editStack={chosenStack}
             onSelect={(id) => setChosenLook({ lookId: id, lookStrength })}
           />
         </View>
@@ -83,13 +85,13 @@ export function ApplyLookSheet({ route, navigation }: ScreenProps<'ApplyLook'>) 
           label={t('looks.strength')}
           range={STRENGTH_RANGE}
           value={lookStrength}
-          onCommit={(value) => setChosenLook({ lookId, lookStrength: value })}
+          onCommit={(value) => setChosenLook({ ...chosenLook, lookStrength: value })}
         />
         <Button
           variant="primary"
           label={t('organize.applyTo', { count: projectIds.length })}
           disabled={isApplying}
-          onPress={() => submitLook({ lookId, lookStrength })}
+          onPress={() => submitLook({ ...chosenLook, lookId, lookStrength })}
         />
       </>
     );

@@ -57,7 +57,7 @@ function QueueSummary({ jobs }: { jobs: ExportJob[] }) {
   const failures = jobs.flatMap(({ projectName, error }) => (error === null ? [] : `${projectName}: ${error}`));
   const failureLabel = t('shoot.batch.failed', { total: failures.length });
   return (
-    <View style={layout.row}>
+    <View style={[layout.row, styles.summary]}>
       <Text role="status" variant="label" style={layout.fill}>
         {t('shoot.batch.saved', { number: jobs.filter(({ state }) => state === 'done').length, total: jobs.length })}
       </Text>
@@ -93,4 +93,5 @@ export function ExportQueueBar() {
 
 const styles = StyleSheet.create({
   bar: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs, backgroundColor: colors.surface },
+  summary: { marginRight: -spacing.md },
 });

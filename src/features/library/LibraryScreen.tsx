@@ -47,9 +47,9 @@ export function LibraryScreen({ route, navigation: tabNavigation }: BottomTabScr
   const { runImport, progressBar } = useFileImport((file) => importMedia(services, file, filter.folderId));
   const mediaSources = useMediaSources(runImport);
 
-  const batchEdit = route.params?.batchEdit;
+  const batch = route.params?.batch;
   // A selection must not outlast its filter, or an action would reach projects that are no longer shown.
-  useEffect(endSelection, [endSelection, batchEdit, filter]);
+  useEffect(endSelection, [endSelection, batch, filter]);
 
   const isEmpty = rows.value?.length === 0 && !filter.type;
   const importAction = {
@@ -119,8 +119,8 @@ export function LibraryScreen({ route, navigation: tabNavigation }: BottomTabScr
       {progressBar}
       <ExportQueueBar />
       {selectedIds && <SelectionBar actions={actions} projectIds={[...selectedIds]} />}
-      {batchEdit && !selectedIds && (
-        <BatchEditBar batchEdit={batchEdit} onClose={() => tabNavigation.setParams({ batchEdit: undefined })} />
+      {batch && !selectedIds && (
+        <BatchEditBar {...batch} onClose={() => tabNavigation.setParams({ batch: undefined })} />
       )}
     </Screen>
   );

@@ -26,8 +26,8 @@ export function MatchSetSheet({ route, navigation }: ScreenProps<'MatchSet'>) {
   const runMatch = useCallback(
     async (signal: AbortSignal) => {
       if (!request) return;
-      const batchEdit = await matchSet(services, request.referenceId, projectIds, { signal, onProgress: setProgress });
-      navigation.popTo('Tabs', { screen: 'Library', params: { batchEdit } });
+      const edit = await matchSet(services, request.referenceId, projectIds, { signal, onProgress: setProgress });
+      navigation.popTo('Tabs', { screen: 'Library', params: { batch: { projectIds, edit } } });
     },
     [services, navigation, request, projectIds],
   );

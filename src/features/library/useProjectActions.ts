@@ -1,6 +1,7 @@
 import Blend from 'lucide-react-native/icons/blend';
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import ClipboardCopy from 'lucide-react-native/icons/clipboard-copy';
+import Contrast from 'lucide-react-native/icons/contrast';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import Download from 'lucide-react-native/icons/download';
 import FolderIcon from 'lucide-react-native/icons/folder';
@@ -21,6 +22,7 @@ import { duplicateProjects, moveProjects } from '../../storage/projectBatchRepos
 import { getStoredProject } from '../../storage/projectRepository';
 import { useDialogs } from '../../ui/dialogs/useDialogs';
 import type { IconGlyph } from '../../ui/Icon';
+import { useLogConversion } from './useLogConversion';
 
 export interface ProjectAction {
   label: string;
@@ -45,6 +47,7 @@ export function useProjectActions(
   const navigation = useRootNavigation();
   const { showMenu, requestName } = useDialogs();
   const copyLook = useCopyLook();
+  const convertLogClips = useLogConversion();
   const deleteProjects = useDeleteProjects();
 
   async function copyProjectLook([projectId]: string[]) {
@@ -87,6 +90,7 @@ export function useProjectActions(
       appliesToFolder: true,
       runAction: (projectIds) => navigation.navigate('BatchExport', { projectIds }),
     },
+    { label: t('video.logTo709'), icon: Contrast, runAction: convertLogClips },
     { label: t('copyLook.title'), icon: ClipboardCopy, maxProjectCount: 1, runAction: copyProjectLook },
     {
       label: t('library.types.timeline'),

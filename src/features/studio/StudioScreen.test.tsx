@@ -19,7 +19,7 @@ async function openStudio(clipCount, overrides?) {
 test('a fourth clip opens the Paywall', async () => {
   await openStudio(3);
   await pressControl('Add clips');
-  await pressControl('Library');
+  await pressControl('My projects');
   await pressControl('clip', 'checkbox');
   await pressControl('Add 1');
   expect(await screen.findByText('A free timeline holds up to 3 clips.')).toBeOnTheScreen();

@@ -15,6 +15,8 @@ export const importing = defineStrings({
     progress_other: 'Importing {{count}} files',
     failed_one: '{{count}} file was not imported',
     failed_other: '{{count}} files were not imported',
+    succeeded_one: 'The other file was imported.',
+    succeeded_other: 'The other {{count}} files were imported.',
   },
   es: {
     title: 'Importar',
@@ -30,6 +32,8 @@ export const importing = defineStrings({
     progress_other: 'Importando {{count}} archivos',
     failed_one: 'No se importó {{count}} archivo',
     failed_other: 'No se importaron {{count}} archivos',
+    succeeded_one: 'El otro archivo se importó.',
+    succeeded_other: 'Los otros {{count}} archivos se importaron.',
   },
   de: {
     title: 'Importieren',
@@ -45,6 +49,8 @@ export const importing = defineStrings({
     progress_other: '{{count}} Dateien werden importiert',
     failed_one: '{{count}} Datei wurde nicht importiert',
     failed_other: '{{count}} Dateien wurden nicht importiert',
+    succeeded_one: 'Die andere Datei wurde importiert.',
+    succeeded_other: 'Die anderen {{count}} Dateien wurden importiert.',
   },
   ja: {
     title: '読み込む',
@@ -60,5 +66,7 @@ export const importing = defineStrings({
     progress_other: '{{count}}件を読み込み中',
     failed_one: '{{count}}件を読み込めませんでした',
     failed_other: '{{count}}件を読み込めませんでした',
+    succeeded_one: 'もう1件は読み込みました。',
+    succeeded_other: 'ほかの{{count}}件は読み込みました。',
   },
 });

@@ -13,7 +13,7 @@ import { Slider } from '../../../ui/slider/Slider';
 import { spacing } from '../../../ui/theme';
 import { useStudio } from '../StudioSession';
 
-/** The one look that covers every clip, on top of its own grade. */
+/** The one look that covers every clip, on top of its own grade. A preset replaces both. */
 export function LookPanel() {
   const { t } = useTranslation();
   const services = useServices();
@@ -39,7 +39,8 @@ export function LookPanel() {
     <ScrollView>
       <LookPicker
         source={image.value}
-        onSelectPreset={(grade) => editTimeline((stack) => getPasteChanges(stack, grade))}
+        onSelectPreset={(grade) => editTimeline((stack) => ({ ...getPasteChanges(stack, grade), lookId: null }))}
+        presetStack={clipStack}
         editStack={{ ...clipStack, lookId }}
         onSelect={(selectedId) => editTimeline(() => ({ lookId: selectedId, lookStrength: STRENGTH_RANGE.max }))}
       />
