@@ -13,7 +13,7 @@ export function useEncodingRequest(): EncodingRequest {
   const { localStorage } = useServices().database;
   const { showDialog } = useDialogs();
   return async (source, selectedEncoding) => {
-    const recentId = (await localStorage.get<CameraEncodingId>(RECENT_ENCODING_KEY)) as CameraEncodingId | undefined;
+    const recentId = await localStorage.get<CameraEncodingId>(RECENT_ENCODING_KEY);
     const chosenId = await showDialog<CameraEncodingId | null>((close) => (
       <EncodingSheet source={source} selectedEncoding={selectedEncoding} recentId={recentId} onClose={close} />
     ));
