@@ -30,7 +30,8 @@ export function pickFiles(): Promise<PickedFile[]> {
 
 export async function downloadFile(path: string): Promise<void> {
   const file = await readFile(path);
-  const href = URL.createObjectURL(file);
+  // The caller can delete the file before the browser has read it, so the download gets a copy.
+  const href = URL.createObjectURL(new Blob([await file.arrayBuffer()], { type: file.type }));
   Object.assign(document.createElement('a'), { href, download: file.name }).click();
   URL.revokeObjectURL(href);
 }

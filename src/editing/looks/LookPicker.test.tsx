@@ -1,7 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { importTestPhoto, openTestServices } from '../../../test/fakes/testServices';
+import { importInvertingLut, importTestPhoto, openTestServices } from '../../../test/fakes/testServices';
 import { pressControl, renderApp } from '../../../test/support/renderApp';
 import { getAssets } from '../../domain/asset';
+import { getUserLookId } from '../../domain/look';
+import { applyLook } from '../../jobs/applyLook';
 import { AssetStore } from '../../jobs/assets/AssetStore';
 
 async function openPicker() {
@@ -26,6 +28,15 @@ test('an applied look appears under Recent', async () => {
   await pressControl('Harbor', 'radio');
   await pressControl('Recent', 'tab');
   expect(await screen.findByRole('radio', { name: 'Harbor' })).toBeChecked();
+});
+
+test('the picker opens on the collection of an imported LUT in use', async () => {
+  const services = await openTestServices();
+  const [project, userLut] = [await importTestPhoto(services), await importInvertingLut(services)];
+  await applyLook(services, [project.id], { lookId: getUserLookId(userLut.id) });
+  await renderApp(services);
+  await pressControl(/^photo,/);
+  expect(await screen.findByRole('radio', { name: 'Invert' })).toBeChecked();
 });
 
 test('opening a collection requests all of its LUTs', async () => {

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useRootNavigation } from '../../context/routes';
 import { useServices } from '../../context/services';
-import { findAsset } from '../../domain/asset';
 import type { PresetGrade } from '../../domain/editStack/gradePreset';
 import { PACK_PREFIX, USER_COLLECTION, type Look } from '../../domain/look';
 import { recordRecentLook } from '../../storage/lookLists';
@@ -22,9 +21,8 @@ import { useLooks } from './useLooks';
 
 const PRESET_COLLECTION = 'presets';
 
-function getInitialCollection(lookId: string | null): string {
-  const asset = findAsset(lookId);
-  return asset?.premium ? asset.category : 'starter';
+function getLookCollection(look: Look | undefined): string {
+  return look && (look.premium || look.source === 'user') ? look.collection : 'starter';
 }
 
 function EmptyHint({ text }: { text: string }) {
@@ -52,10 +50,12 @@ export function LookPicker({ onSelect, onSelectPreset, presetStack, ...props }: 
   const findLooks = (ids: string[]) => ids.flatMap((id) => looks.find((look) => look.id === id) ?? []);
   const favorites = findLooks(useLookList('favoriteLookIds'));
   const recent = findLooks(useLookList('recentLookIds'));
-  const [collection, setCollection] = useState(getInitialCollection(props.editStack.lookId));
+  const [chosenCollection, setCollection] = useState<string>();
+  const collection = chosenCollection ?? getLookCollection(looks.find(({ id }) => id === props.editStack.lookId));
   useCollectionDownload(collection);
 
   const selectLook = useAssetSelection((lookId: string | null) => {
+    setCollection((current) => current ?? collection);
     onSelect(lookId);
     // Recording would reorder the recent looks while the user compares them.
     if (lookId !== null && collection !== 'recent') recordRecentLook(services, lookId).catch(showError);

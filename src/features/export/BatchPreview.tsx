@@ -4,7 +4,7 @@ import type { EditStack } from '../../domain/editStack/editStack';
 import { scaleSize, UNIT_RECT } from '../../domain/geometry';
 import type { Project } from '../../domain/project';
 import { ProjectThumbnail } from '../../editing/projects/ProjectThumbnail';
-import { layout, spacing } from '../../ui/theme';
+import { colors, layout, spacing } from '../../ui/theme';
 
 const FRAME_HEIGHT = 120;
 
@@ -17,9 +17,10 @@ function BatchFrame({ project, editStack, settings }: BatchItem & { settings: Ba
   const { size, clips, backgroundColor } = createBatchComposition(project, editStack, settings);
   const frameSize = scaleSize(size, FRAME_HEIGHT / size.height);
   const bounds = project.sourceUri === '' ? UNIT_RECT : clips[0].bounds;
+  const pictureSize = { width: frameSize.width * bounds.width, height: frameSize.height * bounds.height };
   return (
     <View accessible role="img" aria-label={project.name} style={[layout.centered, frameSize, { backgroundColor }]}>
-      <View style={{ width: frameSize.width * bounds.width, height: frameSize.height * bounds.height }}>
+      <View style={[layout.centered, styles.picture, pictureSize]}>
         <ProjectThumbnail project={project} />
       </View>
     </View>
@@ -41,4 +42,4 @@ export function BatchPreview({ items, settings }: { items: BatchItem[]; settings
   );
 }
 
-const styles = StyleSheet.create({ strip: { gap: spacing.sm } });
+const styles = StyleSheet.create({ strip: { gap: spacing.sm }, picture: { backgroundColor: colors.control } });

@@ -72,5 +72,5 @@ export function MatchSetSheet({ route, navigation }: ScreenProps<'MatchSet'>) {
 
 const styles = StyleSheet.create({
   strip: { gap: spacing.sm },
-  candidate: { width: 104, height: 130, backgroundColor: colors.control },
+  candidate: { width: 88, height: 110, backgroundColor: colors.control },
 });

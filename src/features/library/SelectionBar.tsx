@@ -1,10 +1,6 @@
 import { useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 import { useDialogs } from '../../ui/dialogs/useDialogs';
-import { Icon } from '../../ui/Icon';
-import { Text } from '../../ui/Text';
-import { colors, layout, spacing } from '../../ui/theme';
-import { Touchable } from '../../ui/Touchable';
+import { Toolbar } from '../../ui/Toolbar';
 import type { ProjectAction } from './useProjectActions';
 
 export function SelectionBar({ actions, projectIds }: { actions: ProjectAction[]; projectIds: string[] }) {
@@ -22,36 +18,12 @@ export function SelectionBar({ actions, projectIds }: { actions: ProjectAction[]
   }
 
   return (
-    <ScrollView
-      horizontal
-      role="toolbar"
-      showsHorizontalScrollIndicator={false}
-      style={styles.bar}
-      contentContainerStyle={styles.content}
-    >
-      {actions.map((action) => {
-        const { label, icon, isDestructive, maxProjectCount = Infinity } = action;
-        const color = isDestructive ? 'danger' : 'text';
-        return (
-          <Touchable
-            key={label}
-            disabled={isBusy || projectIds.length === 0 || projectIds.length > maxProjectCount}
-            style={[layout.centered, styles.action]}
-            onPress={() => void startAction(action)}
-          >
-            <Icon glyph={icon} color={color} />
-            <Text variant="caption" color={color}>
-              {label}
-            </Text>
-          </Touchable>
-        );
-      })}
-    </ScrollView>
+    <Toolbar
+      actions={actions.map((action) => ({
+        ...action,
+        disabled: isBusy || projectIds.length === 0 || projectIds.length > (action.maxProjectCount ?? Infinity),
+        onPress: () => void startAction(action),
+      }))}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  bar: { flexGrow: 0, flexShrink: 0, backgroundColor: colors.surface },
-  content: { flexGrow: 1 },
-  action: { flexGrow: 1, gap: spacing.xs, padding: spacing.sm },
-});
