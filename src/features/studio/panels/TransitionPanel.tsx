@@ -18,7 +18,7 @@ function createTransition(type: Transition['type']): Transition {
 /** The transition into the selected clip, which loops while the panel is open. Choosing it again gives a new variation. */
 export function TransitionPanel() {
   const { t } = useTranslation();
-  const { composition, selectedItem, player, editTimeline } = useStudio();
+  const { composition, selectedItem, player, playheadMs, editTimeline } = useStudio();
   const clip = composition.clips.find(({ id }) => id === selectedItem?.id);
   const transition = clip?.transition;
   const startMs = selectedItem?.startMs ?? 0;
@@ -28,10 +28,11 @@ export function TransitionPanel() {
     player.setPlaybackRange({ inMs: Math.max(0, startMs - PREVIEW_MARGIN_MS), outMs: endMs + PREVIEW_MARGIN_MS }, true);
     player.play();
     return () => {
-      player.pause();
+      // The playhead follows only frames that were shown, so pausing early would leave the canvas at another time.
+      player.seekTo(playheadMs.get());
       player.setPlaybackRange({ inMs: 0, outMs: Infinity }, false);
     };
-  }, [player, startMs, endMs]);
+  }, [player, playheadMs, startMs, endMs]);
 
   if (!clip) return null;
   const setTransition = (value: Transition | null) =>
