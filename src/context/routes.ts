@@ -23,7 +23,7 @@ export interface ExportGateParams {
 }
 
 export type TabRoutes = {
-  Library: { batchEdit?: BatchEdit } | undefined;
+  Library: { batch?: { projectIds: string[]; edit: BatchEdit } } | undefined;
   Camera: undefined;
   Templates: undefined;
 };

@@ -1,6 +1,5 @@
 import { throwIfAborted, type TaskOptions } from '../domain/async';
-import { frameComposition, type ExportJob } from '../domain/batchExport';
-import { createProjectComposition } from '../domain/projectComposition';
+import { createBatchComposition, type ExportJob } from '../domain/batchExport';
 import { removePremiumItems, type Tier } from '../domain/tier';
 import { UserError } from '../domain/userError';
 import { getNextExportJob, updatePendingJobs } from '../storage/exportJobRepository';
@@ -23,9 +22,7 @@ async function createJobRequest(
   const { project, history } = await getStoredProject(services, projectId);
   if (!history) throw new UserError('editStackTooNew');
   const editStack = settings.omitsPremiumItems ? removePremiumItems(history.present) : history.present;
-  const ownComposition = createProjectComposition(project, editStack);
-  // A timeline or a template already has its format.
-  const composition = project.sourceUri === '' ? ownComposition : frameComposition(ownComposition, settings);
+  const composition = createBatchComposition(project, editStack, settings);
   return { project, editStack, composition, tier };
 }
 

@@ -26,3 +26,9 @@ test('an edit is saved when the user leaves immediately', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Back' }));
   await waitFor(async () => expect((await readStoredStack()).lookId).toBe('film/meadow'));
 });
+
+test('Info shows the dimensions of the photo', async () => {
+  await openEditor();
+  for (const name of ['More', 'Info']) await pressControl(name);
+  expect(await screen.findByText(/6 × 4/)).toBeOnTheScreen();
+});
