@@ -3,8 +3,10 @@ import { ensureCurvePoint, removeCurvePoint } from '../../src/domain/editStack/c
 import { NEUTRAL_EDIT_STACK } from '../../src/domain/editStack/editStack';
 import { UNIT_RECT } from '../../src/domain/geometry';
 import { getCanvasGeometry, getWholeSourceLayout } from '../../src/editing/canvas/canvasGeometry';
+import { changeViewport, FITTED_VIEWPORT } from '../../src/editing/canvas/viewport';
 import { drawCropFrame } from '../../src/editing/tools/crop/drawCropFrame';
 import { drawCurveGraph } from '../../src/editing/tools/curves/drawCurveGraph';
+import { findTrimTarget, moveTrimTarget } from '../../src/editing/video/trimDrag';
 import { readSourceColors } from '../../src/render/analysis/sourceColors';
 import { renderPixels } from '../../src/render/offscreen';
 import { COLOR_CHART, createColorFrame } from '../support/renderColors';
@@ -13,6 +15,7 @@ import { runInWorkletRuntime } from './workletRuntime';
 const { crop, curves } = NEUTRAL_EDIT_STACK;
 const size = { width: 80, height: 60 };
 const point = { x: 0.2, y: 0.1 };
+const range = { inMs: 0, outMs: 2000 };
 const frame = createColorFrame(COLOR_CHART, {});
 
 test.each([
@@ -22,6 +25,9 @@ test.each([
   ['removeCurvePoint', removeCurvePoint, [curves.rgb, 0]],
   ['getWholeSourceLayout', getWholeSourceLayout, [crop, size, size]],
   ['getCanvasGeometry', getCanvasGeometry, [getWholeSourceLayout(crop, size, size), size, size]],
+  ['changeViewport', changeViewport, [FITTED_VIEWPORT, { zoom: 2, focus: point, translation: point }, size, size]],
+  ['findTrimTarget', findTrimTarget, [range, 10, 50]],
+  ['moveTrimTarget', moveTrimTarget, [range, 'inMs', 500, { durationMs: 2000, frameRate: 30 }]],
   ['readSourceColors', readSourceColors, [frame, UNIT_RECT, 8]],
 ])('%s returns the same on a worklet runtime', (_name, worklet, args) => {
   expect(runInWorkletRuntime(worklet, ...args)).toEqual(worklet(...args));

@@ -1,7 +1,8 @@
 import { expect } from '@playwright/test';
 import { hsv } from 'culori';
 import { createChart, getMaxDifference, getPixel } from '../../support/images';
-import { createGrayChart, getRow, test } from './fxTest';
+import { EVERY_EFFECT } from '../../support/fullEdit';
+import { createGrayChart, getChannel, getMean, getRow, test } from './fxTest';
 
 const LIGHT_END_X = 330;
 
@@ -56,3 +57,10 @@ for (const type of ['halation', 'bloom']) {
     expect(getMaxDifference(data, Buffer.alloc(data.length, 118))).toBeLessThan(1.18);
   });
 }
+
+test('the glows render under every other effect, and leave later renders intact', async ({ renderFx }) => {
+  const chart = createGrayChart(200, 64, 36);
+  const expected = await renderFx(chart, 'bloom');
+  expect(getMean(getChannel(await renderFx(chart, 'bloom', {}, { fx: EVERY_EFFECT })))).toBeGreaterThan(50);
+  expect(await renderFx(chart, 'bloom')).toEqual(expected);
+});

@@ -14,12 +14,15 @@ for (float y = -1.5; y < 2.0; y++) {
 }
 return encodeLight(sum / 16.0);`;
 
+// The raster backend renders a pass at its first `eval`. `level` comes first so that the coarser passes find it cached;
+// otherwise it nests inside them, which doubles the depth and can overflow CanvasKit's 64 KB stack.
 const ADD_COARSER_LEVELS = `
+float3 levelLight = decodeLight(level.eval(position));
 float3 sum = float3(0.0);
 for (float y = -0.5; y < 1.0; y++) {
   for (float x = -0.5; x < 1.0; x++) sum += decodeLight(coarser.eval(0.5 * position + float2(x, y)));
 }
-return encodeLight(mix(sum / 4.0, decodeLight(level.eval(position)), levelShare));`;
+return encodeLight(mix(sum / 4.0, levelLight, levelShare));`;
 
 /**
  * Returns the weighted mean of the encoded `light` and its blurs, where each entry of `weights` doubles the radius.

@@ -13,7 +13,6 @@ import { createHighlightShader, LIGHT_ENCODING_SKSL } from './highlights';
 
 /** Halation's finest pass is twice as large. */
 const BLOOM_PASS_EDGE = 200;
-/** Each level nests two passes, and a sixth level overflows the stack of CanvasKit. */
 const LEVEL_COUNT = 5;
 const MAX_HALATION_GAIN = 2.4;
 const MAX_BLOOM_GAIN = 1.1;
