@@ -12,7 +12,7 @@ function toAssetDefinition(category: string, look: LookDefinition, isFree: boole
   const id = `${category}/${look.name.toLowerCase().replaceAll(' ', '_')}`;
   return {
     asset: { id, kind: 'look', category, name: look.name, path: getLutPath(id), premium: !isFree, isBundled: isFree },
-    renderFile: async () => new Uint8Array(await encodeLutFile(sampleLut(LUT_SIZE, createLookTransform(look)))),
+    renderFile: async () => new Uint8Array(await encodeLutFile(await sampleLut(LUT_SIZE, createLookTransform(look)))),
   };
 }
 

@@ -1,7 +1,7 @@
-import { unzipSync, type UnzipFileInfo } from 'fflate';
 import { checkCubeByteCount } from '../domain/lut/parseCube';
 import { getNameFromFileName } from '../domain/name';
 import { getErrorMessage, UserError } from '../domain/userError';
+import { listZipEntries, readZipEntry, type ZipEntry } from '../domain/zipArchive';
 import type { FileSystem } from '../services/FileSystem';
 import type { PickedFile } from '../services/PickedFile';
 import { getBaseName, runWithTemporaryPath } from '../storage/files';
@@ -25,17 +25,17 @@ function throwTooLarge(): never {
 }
 
 /** Reads only the archive's directory. Hidden files, such as the resource forks that macOS adds, are left out. */
-function listCubeEntries(archive: Uint8Array): UnzipFileInfo[] {
-  const entries: UnzipFileInfo[] = [];
+function listCubeEntries(archive: ArrayBuffer): ZipEntry[] {
+  let entries: ZipEntry[];
   try {
-    unzipSync(archive, { filter: (entry) => entries.push(entry) > MAX_ENTRY_COUNT && throwTooLarge() });
+    entries = listZipEntries(archive, MAX_ENTRY_COUNT + 1);
   } catch (error) {
-    throw error instanceof UserError ? error : new UserError('fileUnreadable', { cause: getErrorMessage(error) });
+    throw new UserError('fileUnreadable', { cause: getErrorMessage(error) });
   }
+  if (entries.length > MAX_ENTRY_COUNT) throwTooLarge();
   const cubeEntries = entries.filter(({ name }) => /^[^.].*\.cube$/i.test(getBaseName(name)));
   if (cubeEntries.length === 0) throw new UserError('packEmpty');
-  if (cubeEntries.reduce((sum, entry) => sum + entry.originalSize, 0) > MAX_EXPANDED_MEGABYTES * MEGABYTE)
-    throwTooLarge();
+  if (cubeEntries.reduce((sum, entry) => sum + entry.byteCount, 0) > MAX_EXPANDED_MEGABYTES * MEGABYTE) throwTooLarge();
   return cubeEntries;
 }
 
@@ -43,18 +43,14 @@ async function openZip(fileSystem: FileSystem, file: PickedFile): Promise<LutFil
   const archive = await runWithTemporaryPath(fileSystem, async (path) => {
     await file.copyTo(path);
     if ((await fileSystem.getFileByteCount(path)) > MAX_ARCHIVE_MEGABYTES * MEGABYTE) throwTooLarge();
-    return new Uint8Array(await fileSystem.readBytes(path));
+    return fileSystem.readBytes(path);
   });
-  return listCubeEntries(archive).map(({ name, originalSize }) => ({
-    name: getBaseName(name),
+  return listCubeEntries(archive).map((entry) => ({
+    name: getBaseName(entry.name),
     packName: getNameFromFileName(file.name),
     async copyTo(path) {
-      // fflate never expands an entry beyond its declared size.
-      checkCubeByteCount(originalSize);
-      const contents = unzipSync(archive, {
-        filter: (entry) => entry.name === name && entry.originalSize === originalSize,
-      });
-      await fileSystem.writeBytes(path, contents[name].slice().buffer);
+      checkCubeByteCount(entry.byteCount);
+      await fileSystem.writeBytes(path, await readZipEntry(archive, entry));
     },
   }));
 }

@@ -30,7 +30,7 @@ async function sampleGrade(
   editStack: EditStack,
 ): Promise<Float32Array> {
   const resources = await loadRenderResources(services, editStack);
-  const { pixels, imageSize } = createLattice(size);
+  const { pixels, imageSize } = await createLattice(size);
   const image = createRasterImage(pixels, imageSize, 'rgbaF16');
   const source = {
     ...(includesConversion && describeSource(project)),

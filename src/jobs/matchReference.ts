@@ -48,6 +48,6 @@ export async function matchReference(
   const sourcePixels = await services.renderQueue.runTask('interactive', () =>
     services.backgroundRuntime.runWorklet(readGradedPixels, frame),
   );
-  const lut = createReferenceLook(toColors(sourcePixels), toColors(referencePixels));
+  const lut = await createReferenceLook(toColors(sourcePixels), toColors(referencePixels));
   return storeUserLut(services, lut, { name: getNameFromFileName(file.name), packName: null, suggestedInput: null });
 }

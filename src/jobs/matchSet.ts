@@ -57,7 +57,7 @@ export async function matchSet(
     if (measured)
       corrections.set(
         projectId,
-        matchLighting(measured.statistics, reference.statistics, reference.editStack.adjustments),
+        await matchLighting(measured.statistics, reference.statistics, reference.editStack.adjustments),
       );
     throwIfAborted(signal);
     onProgress?.((index + 1) / projectIds.length);

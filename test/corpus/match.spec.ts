@@ -85,9 +85,8 @@ async function readColors(name) {
 
 /** Returns a lookup, at the nearest point, in the look from a neutral portrait to the photo `name`. */
 async function createLookup(name) {
-  const { size, values } = createReferenceLook(
-    await readColors('portrait_medium_skin_man.jpg'),
-    await readColors(name),
+  const { size, values } = (
+    await createReferenceLook(await readColors('portrait_medium_skin_man.jpg'), await readColors(name))
   ).cube;
   const lookUp = (color) => {
     const [red, green, blue] = color.map((level) => Math.round(level * (size - 1)));

@@ -1,10 +1,10 @@
 import { strToU8 } from 'fflate';
-import { yieldToEventLoop } from '../async';
 import { NEUTRAL_EDIT_STACK, type EditStack } from '../editStack/editStack';
+import { TimeSlice } from '../TimeSlice';
 
 export const LUT_EXPORT_SIZES = [33, 65] as const;
 
-const VALUES_PER_CHUNK = 3 * 4096;
+const VALUES_PER_CHUNK = 3 * 512;
 const DECIMAL_COUNT = 6;
 /** One digit, the point, the decimals and a separator. */
 const BYTES_PER_VALUE = DECIMAL_COUNT + 3;
@@ -45,8 +45,9 @@ export async function formatCube(title: string, size: number, values: Float32Arr
   const header = strToU8(`TITLE "${title.replace(/[^\w .()-]/g, '_')}"\nLUT_3D_SIZE ${size}\n`);
   const bytes = new Uint8Array(header.length + values.length * BYTES_PER_VALUE);
   bytes.set(header);
+  const slice = new TimeSlice();
   for (let start = 0; start < values.length; start += VALUES_PER_CHUNK) {
-    await yieldToEventLoop();
+    if (slice.hasExpired()) await slice.waitForNext();
     const fields = Array.from(
       values.subarray(start, start + VALUES_PER_CHUNK),
       (value, index) => value.toFixed(DECIMAL_COUNT) + (index % 3 === 2 ? '\n' : ' '),

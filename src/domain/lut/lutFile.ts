@@ -3,8 +3,8 @@
  * the format version as float32; for the shaper and then the cube, the size (0 if absent), domain minimum and
  * domain maximum as 7 float32 values; the shaper atlas and the cube atlas as RGBA float16 texels.
  */
-import { setFloat16 } from '@petamoriken/float16';
-import { yieldToEventLoop } from '../async';
+import { encodeFloat16 } from '../float16';
+import { TimeSlice } from '../TimeSlice';
 import type { Size } from '../geometry';
 import {
   CUBE_ATLAS_COLUMN_COUNT,
@@ -26,7 +26,7 @@ const HEADER_FLOAT_COUNT = 1 + 2 * LAYOUT_FLOAT_COUNT;
 const HEADER_BYTE_COUNT = HEADER_FLOAT_COUNT * Float32Array.BYTES_PER_ELEMENT;
 const BYTES_PER_CHANNEL = 2;
 const BYTES_PER_TEXEL = 4 * BYTES_PER_CHANNEL;
-const ROWS_PER_CHUNK = 8192;
+const OPAQUE_ALPHA = encodeFloat16(1);
 
 function getAtlasByteCount({ width, height }: Size): number {
   return width * height * BYTES_PER_TEXEL;
@@ -42,16 +42,17 @@ function getCubeTexelIndex(size: number, rowIndex: number): number {
 }
 
 async function writeTexels(
-  view: DataView,
+  texels: Uint16Array,
   { values }: LutTable,
   getTexelIndex: (rowIndex: number) => number,
 ): Promise<void> {
+  const slice = new TimeSlice();
   for (let rowIndex = 0; rowIndex < values.length / 3; rowIndex++) {
-    if (rowIndex % ROWS_PER_CHUNK === 0) await yieldToEventLoop();
-    const offset = getTexelIndex(rowIndex) * BYTES_PER_TEXEL;
-    for (let channel = 0; channel < 4; channel++) {
-      setFloat16(view, offset + channel * BYTES_PER_CHANNEL, channel < 3 ? values[rowIndex * 3 + channel] : 1, true);
-    }
+    if (slice.hasExpired()) await slice.waitForNext();
+    const offset = getTexelIndex(rowIndex) * 4;
+    for (let channel = 0; channel < 3; channel++)
+      texels[offset + channel] = encodeFloat16(values[rowIndex * 3 + channel]);
+    texels[offset + 3] = OPAQUE_ALPHA;
   }
 }
 
@@ -63,9 +64,9 @@ export async function encodeLutFile({ shaper, cube }: Lut): Promise<ArrayBuffer>
   const cubeOffset = HEADER_BYTE_COUNT + getAtlasByteCount(getShaperAtlasSize(shaper?.size ?? 0));
   const bytes = new ArrayBuffer(cubeOffset + getAtlasByteCount(getCubeAtlasSize(cube?.size ?? 0)));
   new Float32Array(bytes, 0, HEADER_FLOAT_COUNT).set([FORMAT_VERSION, ...encodeLayout(shaper), ...encodeLayout(cube)]);
-  if (shaper) await writeTexels(new DataView(bytes, HEADER_BYTE_COUNT), shaper, (rowIndex) => rowIndex);
+  if (shaper) await writeTexels(new Uint16Array(bytes, HEADER_BYTE_COUNT), shaper, (rowIndex) => rowIndex);
   if (cube)
-    await writeTexels(new DataView(bytes, cubeOffset), cube, (rowIndex) => getCubeTexelIndex(cube.size, rowIndex));
+    await writeTexels(new Uint16Array(bytes, cubeOffset), cube, (rowIndex) => getCubeTexelIndex(cube.size, rowIndex));
   return bytes;
 }
 

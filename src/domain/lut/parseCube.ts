@@ -1,12 +1,24 @@
-import { yieldToEventLoop } from '../async';
+import { TimeSlice } from '../TimeSlice';
 import { CubeParseError, parseNumbers, parseTableLayouts, type CubeHeader } from './cubeHeader';
 import type { Lut } from './lut';
 
 export const MAX_CUBE_BYTE_COUNT = 8 * 1024 * 1024;
 
-/** Keeps each run on Hermes, which has no JIT, well under 50 ms. */
-const LINES_PER_CHUNK = 8192;
+const TEXT_CHUNK_LENGTH = 16384;
 const KEYWORD_PATTERN = /^(?!nan$|inf(inity)?$)[a-z]\w*$/i;
+
+async function splitLines(text: string, slice: TimeSlice): Promise<string[]> {
+  const lines = [''];
+  for (let start = 0, end = 0; start < text.length; start = end) {
+    if (slice.hasExpired()) await slice.waitForNext();
+    // A chunk never ends between CR and LF.
+    end = start + TEXT_CHUNK_LENGTH + (text[start + TEXT_CHUNK_LENGTH] === '\n' ? 1 : 0);
+    const chunkLines = text.slice(start, end).replaceAll('\r\n', '\n').replaceAll('\r', '\n').split('\n');
+    lines[lines.length - 1] += chunkLines[0];
+    lines.push(...chunkLines.slice(1));
+  }
+  return lines;
+}
 
 function splitFields(line: string): string[] {
   const commentIndex = line.indexOf('#');
@@ -27,14 +39,24 @@ function parseHeader(lines: string[]): { header: CubeHeader; firstRowIndex: numb
   return { header, firstRowIndex: lines.length };
 }
 
-async function parseRows(lines: string[], firstRowIndex: number): Promise<Float32Array> {
-  const values: number[] = [];
+/** Most rows are three values with single spaces, which need no regular expression. Those are slow on Hermes. */
+function splitRowFields(line: string): string[] {
+  const fields = line.split(' ');
+  const isPlainRow = fields.length === 3 && !fields.includes('') && !line.includes('#') && !line.includes('\t');
+  return isPlainRow ? fields : splitFields(line);
+}
+
+async function parseRows(lines: string[], firstRowIndex: number, slice: TimeSlice): Promise<Float32Array> {
+  const values = new Float32Array((lines.length - firstRowIndex) * 3);
+  let valueCount = 0;
   for (let index = firstRowIndex; index < lines.length; index++) {
-    if (index % LINES_PER_CHUNK === 0) await yieldToEventLoop();
-    const fields = splitFields(lines[index]);
-    if (fields.length > 0) values.push(...parseNumbers({ lineNumber: index + 1, fields }, 3));
+    if (slice.hasExpired()) await slice.waitForNext();
+    const fields = splitRowFields(lines[index]);
+    if (fields.length === 0) continue;
+    const row = parseNumbers({ lineNumber: index + 1, fields }, 3);
+    for (let channel = 0; channel < 3; channel++) values[valueCount++] = row[channel];
   }
-  return new Float32Array(values);
+  return values.subarray(0, valueCount);
 }
 
 export function checkCubeByteCount(byteCount: number): void {
@@ -46,10 +68,11 @@ export function checkCubeByteCount(byteCount: number): void {
 
 /** Parses an Adobe Cube LUT 1.0 file, or Resolve's variant with a shaper. Rejects with `CubeParseError`. */
 export async function parseCube(text: string): Promise<Lut> {
-  const lines = text.split(/\r\n?|\n/);
+  const slice = new TimeSlice();
+  const lines = await splitLines(text, slice);
   const { header, firstRowIndex } = parseHeader(lines);
   const { shaper, cube } = parseTableLayouts(header);
-  const values = await parseRows(lines, firstRowIndex);
+  const values = await parseRows(lines, firstRowIndex, slice);
 
   const shaperRowCount = shaper?.size ?? 0;
   const expectedRowCount = shaperRowCount + (cube?.size ?? 0) ** 3;

@@ -11,10 +11,10 @@ test.each([
   ['# Input: Panasonic V-Log', 'panasonic_v_log'],
   ['DJI D-Log M to Rec.709.cube', null],
   ['Summer vlog.cube', null],
-])('the label %j suggests %s', (label, expectedInput) => {
-  expect(suggestLutInput(identityLut, [label])).toBe(expectedInput);
+])('the label %j suggests %s', async (label, expectedInput) => {
+  expect(suggestLutInput(await identityLut, [label])).toBe(expectedInput);
 });
 
-test('an unnamed LUT with the response of a log conversion suggests log', () => {
-  expect(suggestLutInput(conversionLut, ['look.cube'])).toBe('log');
+test('an unnamed LUT with the response of a log conversion suggests log', async () => {
+  expect(suggestLutInput(await conversionLut, ['look.cube'])).toBe('log');
 });

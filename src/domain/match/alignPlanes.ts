@@ -1,4 +1,5 @@
 import { clamp, mix } from '../math';
+import { TimeSlice } from '../TimeSlice';
 import { getMean } from './quantiles';
 
 export const PLANE_EDGE = 32;
@@ -45,15 +46,17 @@ function getMeanDeviation(values: number[]): number {
 }
 
 /** Finds the framing in which two planes differ most uniformly. `mismatch` is 0 for one scene, and about 1 or more for two. */
-export function alignPlanes(plane: Plane, reference: Plane): { edges: Edges; mismatch: number } {
+export async function alignPlanes(plane: Plane, reference: Plane): Promise<{ edges: Edges; mismatch: number }> {
   function getSpread(edges: Edges): number {
     const differences = getDifferences(plane, reference, edges, SEARCH_STRIDE);
     return differences.length < MIN_PAIR_COUNT ? Infinity : getMeanDeviation(differences);
   }
 
+  const slice = new TimeSlice();
   let edges = [0, 0, 1, 1];
   let spread = getSpread(edges);
   for (const step of SEARCH_STEPS.flatMap((length) => [length, -length])) {
+    if (slice.hasExpired()) await slice.waitForNext();
     for (let side = 0; side < edges.length; side++) {
       const candidate = edges.map((edge, index) => (index === side ? edge + step : edge));
       const candidateSpread = getSpread(candidate);

@@ -1,3 +1,4 @@
+import { yieldToEventLoop } from '../async';
 import { getDotProduct, mapVector, type Vector3 } from '../color/matrix';
 import { REC709_TO_XYZ } from '../color/srgb';
 import type { Lut } from '../lut/lut';
@@ -52,7 +53,7 @@ function getCast(zoneCasts: Vector3[], luma: number): Vector3 {
   );
 }
 
-function measureColors(colors: Vector3[]): ColorStatistics {
+async function measureColors(colors: Vector3[]): Promise<ColorStatistics> {
   const parts = colors.map(splitColor);
   const chromas = parts.map(({ chroma }) => chroma);
   const zoneCasts = ZONE_LUMAS.map((zoneLuma) => {
@@ -62,9 +63,11 @@ function measureColors(colors: Vector3[]): ColorStatistics {
     // A zone with few near-neutral pixels has little cast.
     return getWeightedMean(chromas, weights, colors.length / 200);
   });
+  await yieldToEventLoop();
   const distances = parts.map(({ luma, chroma }) =>
     Math.hypot(...mapVector(getCast(zoneCasts, luma), (cast, channel) => chroma[channel] - cast)),
   );
+  await yieldToEventLoop();
   return {
     lumaBands: getBandMeans(
       parts.map(({ luma }) => luma),
@@ -103,9 +106,9 @@ function getSkinWeight(chroma: Vector3): number {
 }
 
 /** Returns a smooth look that gives a picture the tone, casts and saturation of a reference. Both are display colors. */
-export function createReferenceLook(sourceColors: Vector3[], referenceColors: Vector3[]): Lut {
-  const source = measureColors(sourceColors);
-  const reference = measureColors(referenceColors);
+export async function createReferenceLook(sourceColors: Vector3[], referenceColors: Vector3[]): Promise<Lut> {
+  const source = await measureColors(sourceColors);
+  const reference = await measureColors(referenceColors);
   const mapLuma = createToneCurve(source, reference);
   const isMonochrome = reference.peakColorfulness < MONOCHROME_COLORFULNESS;
   const saturationGain = isMonochrome

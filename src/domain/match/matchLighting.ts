@@ -74,9 +74,9 @@ function getDifferentSceneStops(statistics: LightingStatistics, reference: Light
 }
 
 /** Returns the gain of each cone channel. Two frames of one scene are compared point by point. */
-function getCorrectionStops(statistics: LightingStatistics, reference: LightingStatistics): Vector3 {
+async function getCorrectionStops(statistics: LightingStatistics, reference: LightingStatistics): Promise<Vector3> {
   const differentSceneStops = getDifferentSceneStops(statistics, reference);
-  const { edges, mismatch } = alignPlanes(statistics.planes[1], reference.planes[1]);
+  const { edges, mismatch } = await alignPlanes(statistics.planes[1], reference.planes[1]);
   const { same, different } = SCENE_MISMATCHES;
   if (mismatch >= different) return differentSceneStops;
   return mapVector(differentSceneStops, (stops, channel) => {
@@ -86,12 +86,12 @@ function getCorrectionStops(statistics: LightingStatistics, reference: LightingS
 }
 
 /** Returns the slider values that give a picture the light that the reference has with `referenceLighting`. */
-export function matchLighting(
+export async function matchLighting(
   statistics: LightingStatistics,
   reference: LightingStatistics,
   referenceLighting: Lighting,
-): Lighting {
-  const stops = getCorrectionStops(statistics, reference);
+): Promise<Lighting> {
+  const stops = await getCorrectionStops(statistics, reference);
   const referenceNeutral = transformVector(
     invertMatrix(getWhiteBalanceMatrix(referenceLighting.temp, referenceLighting.tint)),
     [1, 1, 1],

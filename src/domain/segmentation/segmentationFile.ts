@@ -1,6 +1,6 @@
 // A segmentation file starts with six float64 values: the format version, the grid's width and height, and the sample
 // times. An RGBA half-float atlas follows, with one tile of guided filter coefficients per sample, in row-major order.
-import { setFloat16 } from '@petamoriken/float16';
+import { encodeFloat16 } from '../float16';
 import type { Size } from '../geometry';
 import { COEFFICIENT_COUNT } from './guidedFilter';
 import type { SampleTimes } from './sequence';
@@ -55,12 +55,13 @@ export function readAtlasPixels(file: ArrayBuffer): ArrayBuffer {
 
 export function writeSample(file: ArrayBuffer, sampleIndex: number, coefficients: Float32Array): void {
   const layout = readLayout(file);
-  const atlas = new DataView(file, HEADER_BYTE_COUNT);
+  const atlas = new Uint16Array(file, HEADER_BYTE_COUNT);
   const atlasWidth = getAtlasSize(layout).width;
   const [x, y] = getTileOrigin(layout, sampleIndex);
   const rowLength = layout.gridSize.width * COEFFICIENT_COUNT;
-  coefficients.forEach((value, index) => {
-    const rowOffset = ((y + Math.floor(index / rowLength)) * atlasWidth + x) * COEFFICIENT_COUNT;
-    setFloat16(atlas, (rowOffset + (index % rowLength)) * BYTES_PER_COEFFICIENT, value, true);
-  });
+  for (let row = 0; row < layout.gridSize.height; row++) {
+    const rowOffset = ((y + row) * atlasWidth + x) * COEFFICIENT_COUNT;
+    for (let index = 0; index < rowLength; index++)
+      atlas[rowOffset + index] = encodeFloat16(coefficients[row * rowLength + index]);
+  }
 }

@@ -18,12 +18,14 @@ export function floodFill(
   const seedIndex =
     clamp(Math.floor(point.y * height), 0, height - 1) * width + clamp(Math.floor(point.x * width), 0, width - 1);
   const pendingIndexes: number[] = [];
+  const [similarReds, similarGreens, similarBlues] = [0, 1, 2].map((channel) =>
+    Array.from({ length: 256 }, (_value, code) => Math.abs(code - pixels[seedIndex * 4 + channel]) <= maxDifference),
+  );
 
   function visitPixel(index: number): void {
     if (filled[index] !== 0) return;
-    for (let channel = 0; channel < 3; channel++) {
-      if (Math.abs(pixels[index * 4 + channel] - pixels[seedIndex * 4 + channel]) > maxDifference) return;
-    }
+    const offset = index * 4;
+    if (!similarReds[pixels[offset]] || !similarGreens[pixels[offset + 1]] || !similarBlues[pixels[offset + 2]]) return;
     filled[index] = OPAQUE_WHITE;
     pendingIndexes.push(index);
   }

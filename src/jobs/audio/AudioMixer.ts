@@ -3,6 +3,7 @@ import { addSamples, getAudioGain } from '../../domain/audio/audioGain';
 import { AudioResampler } from '../../domain/audio/AudioResampler';
 import { Limiter } from '../../domain/audio/Limiter';
 import { getEndMs, type CompositionAudio } from '../../domain/composition';
+import { TimeSlice } from '../../domain/TimeSlice';
 import type { AudioDecoder } from '../../services/VideoCodec';
 import { getDocumentPath } from '../../storage/files';
 import type { AppServices } from '../AppServices';
@@ -34,6 +35,7 @@ export class AudioMixer {
     const startFrame = this.positionFrame;
     const endFrame = Math.max(startFrame, toSampleFrames(endMs));
     const output = new Float32Array((endFrame - startFrame) * CHANNEL_COUNT);
+    const slice = new TimeSlice();
     for (const item of this.items) {
       const itemEndFrame = toSampleFrames(getEndMs(item));
       const firstFrame = Math.max(startFrame, toSampleFrames(item.startMs));
@@ -41,6 +43,7 @@ export class AudioMixer {
       if (frameCount <= 0) continue;
       const { resampler } = this.openItems.get(item) ?? (await this.openItem(item, firstFrame));
       const samples = await resampler.readSamples(frameCount);
+      if (slice.hasExpired()) await slice.waitForNext();
       const getGain = (offsetMs: number) => getAudioGain(item, this.voiceItems, toDurationMs(firstFrame) + offsetMs);
       addSamples(output.subarray((firstFrame - startFrame) * CHANNEL_COUNT), samples, getGain);
       if (itemEndFrame <= endFrame) this.closeItem(item);

@@ -1,5 +1,6 @@
-import { setFloat16 } from '@petamoriken/float16';
+import { encodeFloat16 } from '../../domain/float16';
 import type { Size } from '../../domain/geometry';
+import { TimeSlice } from '../../domain/TimeSlice';
 import type { Frame } from '../frame';
 import { GRADE_OPERATIONS } from '../gradeShader';
 import { fuseOperations, type GradeStage } from '../gradeStage';
@@ -21,16 +22,21 @@ const POINT_OPERATIONS = GRADE_OPERATIONS.map((operation) =>
 );
 
 /** Returns the half-float RGBA image of every input color of a 3D LUT with `size` points, in the order of its rows. */
-export function createLattice(size: number): { pixels: ArrayBuffer; imageSize: Size } {
-  const levels = new Uint16Array(size);
-  for (let index = 0; index < size; index++)
-    setFloat16(new DataView(levels.buffer), index * 2, index / (size - 1), true);
+export async function createLattice(size: number): Promise<{ pixels: ArrayBuffer; imageSize: Size }> {
+  const levels = Uint16Array.from({ length: size }, (_value, index) => encodeFloat16(index / (size - 1)));
   const imageSize = { width: LATTICE_WIDTH, height: Math.ceil(size ** 3 / LATTICE_WIDTH) };
   const texels = new Uint16Array(imageSize.width * imageSize.height * 4).fill(levels[size - 1]);
-  for (let index = 0; index < size ** 3; index++) {
-    texels[index * 4] = levels[index % size];
-    texels[index * 4 + 1] = levels[Math.floor(index / size) % size];
-    texels[index * 4 + 2] = levels[Math.floor(index / (size * size))];
+  const slice = new TimeSlice();
+  for (let row = 0; row < size ** 2; row++) {
+    if (slice.hasExpired()) await slice.waitForNext();
+    const green = levels[row % size];
+    const blue = levels[Math.floor(row / size)];
+    for (let column = 0; column < size; column++) {
+      const offset = (row * size + column) * 4;
+      texels[offset] = levels[column];
+      texels[offset + 1] = green;
+      texels[offset + 2] = blue;
+    }
   }
   return { pixels: texels.buffer, imageSize };
 }

@@ -24,7 +24,8 @@ export interface WandFill {
   isErasing: boolean;
 }
 
-function updatePaint(
+/** Returns the paint image `png`, or a neutral one, with what `draw` adds. */
+export function updatePaint(
   png: ArrayBuffer | null,
   sourceSize: Size,
   draw: (canvas: SkCanvas, size: Size) => void,
