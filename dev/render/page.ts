@@ -1,5 +1,5 @@
 // The browser side of the render command. It only connects the app's own jobs to file inputs and a download.
-import { ASSET_CATALOG } from '../../src/domain/asset';
+import { getAssetCatalog } from '../../src/domain/asset';
 import { createVideoComposition } from '../../src/domain/composition';
 import { parseEditStack, type EditStack } from '../../src/domain/editStack/editStack';
 import { isSegmentedKind } from '../../src/domain/editStack/selection';
@@ -98,9 +98,9 @@ async function renderJob(services: AppServices, job: RenderJob): Promise<void> {
 }
 
 // The command runs without a server: `serveGeneratedAssets` provides the files that the app would download.
-const catalog = ASSET_CATALOG.map((asset) => ({ ...asset, isBundled: true }));
+const getCatalog = () => getAssetCatalog().map((asset) => ({ ...asset, isBundled: true }));
 
-void openAppServices(createBrowserServices(), catalog).then((services) => {
+void openAppServices(createBrowserServices(), getCatalog).then((services) => {
   const { t } = createI18n(['en']);
   globalThis.runRenderJob = (job) =>
     renderJob(services, job).then(

@@ -9,7 +9,7 @@ export function createDatabaseDriver(documentsDirectory: string): DatabaseDriver
   const isAndroid = Platform.OS === 'android';
   const path = `${documentsDirectory}${isAndroid ? '/..' : ''}/${DATABASE_NAME}.db`;
   return {
-    filePaths: [path, `${path}-wal`],
+    filePaths: [path, `${path}-wal`, `${path}-journal`],
     async openAdapter(schema, migrations) {
       // WatermelonDB's JSI mode depends on the legacy bridge.
       const adapter = new SQLiteAdapter({ dbName: isAndroid ? DATABASE_NAME : path, schema, migrations, jsi: false });

@@ -1,5 +1,4 @@
 import type { ManifestEntry } from '@color-grading/contract';
-import catalog from '../../assets/catalog.json';
 import type { TemplateFormat } from './editStack/template';
 import type { OverlayDefaults } from './layers/layerAssets';
 
@@ -21,14 +20,20 @@ export interface Asset {
   templateFormat?: TemplateFormat;
 }
 
-export const ASSET_CATALOG = catalog as readonly Asset[];
+/** Loads the catalog on first use, so that start-up does not. Do not call it at module level. */
+export function getAssetCatalog(): readonly Asset[] {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- An import would be evaluated with this module.
+  return require('../../assets/catalog.json') as readonly Asset[];
+}
 
-const ASSETS_BY_ID = new Map(ASSET_CATALOG.map((asset) => [asset.id, asset]));
+let assetsById: Map<string, Asset> | undefined;
 
 export function findAsset(assetId: string | null): Asset | undefined {
-  return assetId === null ? undefined : ASSETS_BY_ID.get(assetId);
+  if (assetId === null) return undefined;
+  assetsById ??= new Map(getAssetCatalog().map((asset) => [asset.id, asset]));
+  return assetsById.get(assetId);
 }
 
 export function getAssets(kind: Asset['kind']): Asset[] {
-  return ASSET_CATALOG.filter((asset) => asset.kind === kind);
+  return getAssetCatalog().filter((asset) => asset.kind === kind);
 }

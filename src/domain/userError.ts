@@ -31,6 +31,7 @@ export type UserErrorCode =
   | 'nameInvalid'
   | 'tooDarkToBalance'
   | 'galleryPermissionDenied'
+  | 'databaseDamaged'
   | 'databaseTooNew'
   | 'editStackTooNew';
 

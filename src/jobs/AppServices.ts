@@ -3,7 +3,7 @@ import { ApiClient } from '../api/ApiClient';
 import { createEntitlementServer } from '../api/entitlementServer';
 import { createMusicCatalog } from '../api/musicCatalog';
 import { Subscription } from '../api/Subscription';
-import { ASSET_CATALOG } from '../domain/asset';
+import { getAssetCatalog } from '../domain/asset';
 import { AsyncCache } from '../domain/AsyncCache';
 import type { Lut } from '../domain/lut/lut';
 import type { LutTexture, SourceImage } from '../render/frame';
@@ -12,6 +12,7 @@ import type { Segmentation } from '../render/selection/selectionTextures';
 import type { MusicCatalog } from '../services/MusicCatalog';
 import type { Services } from '../services/Services';
 import { deleteTemporaryFiles } from '../storage/files';
+import { deleteOrphanedFiles } from '../storage/fileReferences';
 import { openDatabase } from '../storage/openDatabase';
 import type { Storage } from '../storage/Storage';
 import { AssetStore } from './assets/AssetStore';
@@ -47,10 +48,10 @@ export interface AppServices extends Services, Storage {
 }
 
 /** Reads only local state, so the first screen never waits for the network. */
-export async function openAppServices(services: Services, catalog = ASSET_CATALOG): Promise<AppServices> {
+export async function openAppServices(services: Services, getCatalog = getAssetCatalog): Promise<AppServices> {
   const { createBilling, downloader, fileSystem, secretStore, urls } = services;
   const api = new ApiClient(urls.server, secretStore);
-  const assetStore = new AssetStore(fileSystem, createAssetFetcher(urls.server, downloader), catalog);
+  const assetStore = new AssetStore(fileSystem, createAssetFetcher(urls.server, downloader), getCatalog);
   const subscription = new Subscription(createBilling(createEntitlementServer(api)), secretStore);
   const [database] = await Promise.all([
     openDatabase(services),
@@ -59,6 +60,7 @@ export async function openAppServices(services: Services, catalog = ASSET_CATALO
     assetStore.loadDownloads(),
     subscription.loadCache(),
   ]);
+  await deleteOrphanedFiles({ database, fileSystem });
   return {
     ...services,
     api,

@@ -13,7 +13,7 @@ const HISTORY_WITH_LOOK = recordStep(createHistory(NEUTRAL_EDIT_STACK), { lookId
 async function openServicesWithDownload() {
   const services = await openTestServices();
   const fetchAsset = (_asset, path) => services.fileSystem.writeBytes(path, new ArrayBuffer(DOWNLOAD_BYTE_COUNT));
-  const assetStore = new AssetStore(services.fileSystem, fetchAsset, [PREMIUM_LOOK]);
+  const assetStore = new AssetStore(services.fileSystem, fetchAsset, () => [PREMIUM_LOOK]);
   await assetStore.ensureAvailable(PREMIUM_LOOK.id);
   return { ...services, assetStore };
 }

@@ -1,9 +1,19 @@
 import path from 'node:path';
-import { createStorageRoot, importTestPhoto, openTestServices, readLiveQuery } from '../../test/fakes/testServices';
+import {
+  createPickedFile,
+  createStorageRoot,
+  importTestPhoto,
+  openTestServices,
+  readLiveQuery,
+} from '../../test/fakes/testServices';
+import { createSolidPng } from '../../test/support/images';
+import { trackDecoding } from '../../test/support/trackDecoding';
 import { enqueueExportJobs, observeExportJobs, updatePendingJobs } from '../storage/exportJobRepository';
 import { deleteProjects } from '../storage/projectRepository';
+import { importMedia } from './importMedia';
 import { runExportQueue } from './runExportQueue';
 
+const settings = { preset: 'original', border: 'none', omitsPremiumItems: false };
 const options = { tier: 'free', describeError: (error) => error.code };
 const getSavedNames = ({ gallery }) => gallery.saveFile.mock.calls.map(([filePath]) => path.basename(filePath));
 const getJobs = (services) => readLiveQuery(observeExportJobs(services));
@@ -12,7 +22,7 @@ async function enqueuePhotos(rootDirectory?) {
   const services = await openTestServices({}, rootDirectory);
   const projects = [];
   for (const name of ['c.png', 'a.png', 'b.png']) projects.push(await importTestPhoto(services, name));
-  await enqueueExportJobs(services, projects, { preset: 'original', border: 'none', omitsPremiumItems: false });
+  await enqueueExportJobs(services, projects, settings);
   return { services, projects };
 }
 
@@ -50,4 +60,21 @@ test('after a restart the queue saves only the remaining projects', async () => 
   const restartedServices = await openTestServices({}, rootDirectory);
   await runExportQueue(restartedServices, options);
   expect(getSavedNames(restartedServices)).toEqual(['a.jpg', 'b.jpg']);
+});
+
+test('the queue holds one original open at a time, whatever its length', async () => {
+  const { services, usage } = trackDecoding((await enqueuePhotos()).services);
+  await runExportQueue(services, options);
+  expect(usage).toMatchObject({ peakReaderCount: 1, openReaderCount: 0 });
+});
+
+test('a batch export keeps the capture metadata and removes the location', async () => {
+  const encodeFile = jest.fn();
+  const services = await openTestServices();
+  const createWriter = (size) => ({ ...services.imageCodec.createWriter(size), encodeFile });
+  const metadata = { cameraModel: 'X100', location: { latitude: -33.5, longitude: 151.25 } };
+  const file = { ...createPickedFile('located.png', await createSolidPng([1, 2, 3])), metadata };
+  await enqueueExportJobs(services, [await importMedia(services, file)], settings);
+  await runExportQueue({ ...services, imageCodec: { ...services.imageCodec, createWriter } }, options);
+  expect(encodeFile.mock.lastCall[1].metadata).toEqual({ cameraModel: 'X100' });
 });

@@ -3,6 +3,7 @@ import { commitBatch } from './commitBatch';
 import { getDocumentPath, getFileCacheDirectory } from './files';
 import { FileReferenceModel } from './models/FileReferenceModel';
 import type { Storage } from './Storage';
+import { listStoredFiles } from './storedFiles';
 
 function getReferences({ database }: Storage) {
   return database.get<FileReferenceModel>(FileReferenceModel.table);
@@ -11,14 +12,19 @@ function getReferences({ database }: Storage) {
 async function deleteUnreferencedFiles(storage: Storage, candidatePaths: string[]): Promise<void> {
   if (candidatePaths.length === 0) return;
   const unreferencedPaths = new Set(candidatePaths);
-  const references = await getReferences(storage)
+  const references = (await getReferences(storage)
     .query(Q.where('path', Q.oneOf([...unreferencedPaths])))
-    .fetch();
+    .unsafeFetchRaw()) as { path: string }[];
   for (const { path } of references) unreferencedPaths.delete(path);
   for (const path of unreferencedPaths) {
     await storage.fileSystem.deletePath(getDocumentPath(storage.fileSystem, path));
     await storage.fileSystem.deletePath(getFileCacheDirectory(storage.fileSystem, path));
   }
+}
+
+/** Deletes the files that interrupted work stored but no row refers to. Call it at launch, before any job starts. */
+export async function deleteOrphanedFiles(storage: Storage): Promise<void> {
+  await deleteUnreferencedFiles(storage, await listStoredFiles(storage.fileSystem));
 }
 
 /**

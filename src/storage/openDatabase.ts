@@ -1,6 +1,7 @@
 import { Database } from '@nozbe/watermelondb';
 import { UserError } from '../domain/userError';
 import type { Services } from '../services/Services';
+import { checkDatabaseFile } from './checkDatabaseFile';
 import { getBaseName, getDocumentPath } from './files';
 import { EditStackModel } from './models/EditStackModel';
 import { ExportJobModel } from './models/ExportJobModel';
@@ -36,8 +37,8 @@ async function backUpDatabase({ databaseDriver, fileSystem }: DatabaseServices, 
 }
 
 /**
- * Opens the database, after copying it if it needs a migration. Rejects with `databaseTooNew`, and leaves the file
- * alone, if a newer release has opened it: WatermelonDB would erase it.
+ * Opens the database, after copying it if it needs a migration. Rejects with `databaseTooNew` or
+ * `databaseDamaged`, and changes nothing, in the cases in which WatermelonDB would erase it.
  */
 export async function openDatabase(services: DatabaseServices): Promise<Database> {
   const { databaseDriver, fileSystem } = services;
@@ -45,6 +46,7 @@ export async function openDatabase(services: DatabaseServices): Promise<Database
   const isFirstLaunch = !(await fileSystem.hasPath(versionPath));
   const storedVersion = isFirstLaunch ? 0 : new Uint32Array(await fileSystem.readBytes(versionPath))[0];
   if (storedVersion > schema.version) throw new UserError('databaseTooNew');
+  if (databaseDriver.filePaths.length > 0) await checkDatabaseFile(fileSystem, databaseDriver.filePaths);
   if (storedVersion !== schema.version) {
     if (!isFirstLaunch) await backUpDatabase(services, storedVersion);
     await fileSystem.createDirectory(fileSystem.documentsDirectory);

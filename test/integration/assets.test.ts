@@ -4,7 +4,7 @@ import { createFetchDownloader } from '../../dev/standIns/downloader';
 import { listAllAssets } from '../../generators/assetGenerators';
 import { generateServerAssets } from '../../generators/generateServerAssets';
 import { setUpTestServer } from '../../server/test/testServer';
-import { ASSET_CATALOG } from '../../src/domain/asset';
+import { getAssetCatalog } from '../../src/domain/asset';
 import { AssetStore } from '../../src/jobs/assets/AssetStore';
 import { createAssetFetcher } from '../../src/jobs/assets/createAssetFetcher';
 import { createNodeFileSystem, listFiles } from '../fakes/nodeFileSystem';
@@ -22,7 +22,7 @@ afterAll(() => rmSync(directory, { recursive: true }));
 async function openStore(root = mkdtempSync(`${directory}/phone-`)) {
   const fileSystem = createNodeFileSystem(root);
   const downloader = createFetchDownloader(fileSystem);
-  const store = new AssetStore(fileSystem, createAssetFetcher(server.url, downloader), ASSET_CATALOG);
+  const store = new AssetStore(fileSystem, createAssetFetcher(server.url, downloader), getAssetCatalog);
   await store.loadDownloads();
   const readLook = async (look = PREMIUM_LOOK) => Buffer.from(await store.readBytes(look.id));
   return {
@@ -38,11 +38,11 @@ const failNextRequest = () =>
   jest.spyOn(globalThis, 'fetch').mockRejectedValueOnce(new TypeError('Network request failed'));
 
 test('the committed catalog is that of the generators', () => {
-  expect(ASSET_CATALOG).toEqual(listAllAssets().map(({ asset }) => asset));
+  expect(getAssetCatalog()).toEqual(listAllAssets().map(({ asset }) => asset));
 });
 
 test('asset ids are unique across kinds', () => {
-  expect(new Set(ASSET_CATALOG.map(({ id }) => id)).size).toBe(ASSET_CATALOG.length);
+  expect(new Set(getAssetCatalog().map(({ id }) => id)).size).toBe(getAssetCatalog().length);
 });
 
 test('the manifest also describes bundled assets', async () => {

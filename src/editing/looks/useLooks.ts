@@ -1,18 +1,14 @@
 import { useMemo } from 'react';
 import { useUserLuts } from '../../context/useUserLuts';
-import { getAssets } from '../../domain/asset';
+import { getAssets, type Asset } from '../../domain/asset';
 import { toUserLook, type Look } from '../../domain/look';
 
-const BUILTIN_LOOKS = getAssets('look').map(({ id, category, name, premium }): Look => ({
-  id,
-  collection: category,
-  name,
-  premium,
-  source: 'builtin',
-}));
+function toBuiltinLook({ id, category, name, premium }: Asset): Look {
+  return { id, collection: category, name, premium, source: 'builtin' };
+}
 
 /** Returns the built-in looks in catalog order, followed by the imported LUTs. */
 export function useLooks(): Look[] {
   const userLuts = useUserLuts().value;
-  return useMemo(() => [...BUILTIN_LOOKS, ...(userLuts ?? []).map(toUserLook)], [userLuts]);
+  return useMemo(() => [...getAssets('look').map(toBuiltinLook), ...(userLuts ?? []).map(toUserLook)], [userLuts]);
 }

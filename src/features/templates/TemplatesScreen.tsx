@@ -18,7 +18,6 @@ import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { TemplateGrid } from './TemplateGrid';
 
-const TEMPLATES = getAssets('template');
 const CATEGORY_FILTERS = ['all', ...TEMPLATE_CATEGORIES] as const;
 
 export function TemplatesScreen() {
@@ -30,14 +29,15 @@ export function TemplatesScreen() {
   const isFocused = useIsFocused();
   const [category, setCategory] = useState<TemplateCategory | 'all'>('all');
   const [format, setFormat] = useState<TemplateFormat>('9:16');
-  const chosenTemplate = useRef(TEMPLATES[0]);
+  const templates = getAssets('template');
+  const chosenTemplate = useRef(templates[0]);
   const { showClipPicker, progressBar } = useClipPicker((clips) =>
     createTemplateProject(services, chosenTemplate.current, clips).then(
       (project) => navigation.navigate('TemplateEditor', { projectId: project.id }),
       showError,
     ),
   );
-  const assets = TEMPLATES.filter(
+  const assets = templates.filter(
     (asset) => asset.templateFormat === format && (category === 'all' || asset.category === category),
   );
 

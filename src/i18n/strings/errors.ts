@@ -26,6 +26,8 @@ export const errors = defineStrings({
     serverTimeout: 'The server took too long to answer. Try again.',
     serverUnavailable: 'The server cannot be reached. Check your connection and try again.',
     storeUnavailable: 'The store could not complete the request. {{cause}}',
+    databaseDamaged:
+      'Your library is damaged and cannot be opened. Nothing was deleted. Restore this phone from a backup, or contact support before you reinstall the app.',
     databaseTooNew:
       'Your projects were saved by a newer version of the app. Update the app to open them. Nothing was changed.',
     editStackTooNew:
@@ -69,6 +71,8 @@ export const errors = defineStrings({
     serverTimeout: 'El servidor tardó demasiado en responder. Vuelve a intentarlo.',
     serverUnavailable: 'No se puede conectar con el servidor. Revisa tu conexión y vuelve a intentarlo.',
     storeUnavailable: 'La tienda no pudo completar la solicitud. {{cause}}',
+    databaseDamaged:
+      'Tu biblioteca está dañada y no se puede abrir. No se ha borrado nada. Restaura una copia de seguridad del teléfono o contacta con soporte antes de reinstalar la app.',
     databaseTooNew:
       'Tus proyectos se guardaron con una versión más reciente. Actualiza la app para abrirlos. No se ha cambiado nada.',
     editStackTooNew:
@@ -112,6 +116,8 @@ export const errors = defineStrings({
     serverTimeout: 'Der Server hat zu lange gebraucht. Versuche es erneut.',
     serverUnavailable: 'Der Server ist nicht erreichbar. Prüfe deine Verbindung und versuche es erneut.',
     storeUnavailable: 'Der Store konnte die Anfrage nicht abschließen. {{cause}}',
+    databaseDamaged:
+      'Deine Mediathek ist beschädigt und lässt sich nicht öffnen. Es wurde nichts gelöscht. Stelle ein Backup des Telefons wieder her oder wende dich an den Support, bevor du die App neu installierst.',
     databaseTooNew:
       'Deine Projekte stammen aus einer neueren Version. Aktualisiere die App, um sie zu öffnen. Es wurde nichts geändert.',
     editStackTooNew:
@@ -155,6 +161,8 @@ export const errors = defineStrings({
     serverTimeout: 'サーバーが時間内に応答しませんでした。再試行してください。',
     serverUnavailable: 'サーバーに接続できません。接続を確認して再試行してください。',
     storeUnavailable: 'ストアでリクエストを完了できませんでした。{{cause}}',
+    databaseDamaged:
+      'ライブラリが破損しているため開けません。データは削除されていません。アプリを再インストールする前に、バックアップから復元するかサポートにお問い合わせください。',
     databaseTooNew:
       'プロジェクトは新しいバージョンで保存されています。アプリを更新してください。データは変更されていません。',
     editStackTooNew:

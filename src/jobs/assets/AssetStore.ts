@@ -25,27 +25,20 @@ function getFileName(asset: Asset): string {
 
 /** Provides the files of looks, overlays, fonts and templates by id, whether they are bundled or downloaded. */
 export class AssetStore {
-  private readonly entries = new Map<string, Entry>();
+  private entries?: Map<string, Entry>;
+  private earlierDownloadNames = new Set<string>();
 
   constructor(
     private readonly fileSystem: FileSystem,
     private readonly fetchAsset: FetchAsset,
-    catalog: readonly Asset[],
-  ) {
-    for (const asset of catalog) {
-      const status = new ObservableValue<AssetStatus>({ state: asset.isBundled ? 'available' : 'remote' });
-      this.entries.set(asset.id, { asset, status });
-    }
-  }
+    private readonly getCatalog: () => readonly Asset[],
+  ) {}
 
-  /** Marks the downloads of earlier launches as available. */
+  /** Finds the downloads of earlier launches, without loading the catalog. Call it before any other method. */
   async loadDownloads(): Promise<void> {
     const directory = getDocumentPath(this.fileSystem, DOWNLOADS_DIRECTORY);
     if (!(await this.fileSystem.hasPath(directory))) return;
-    const fileNames = new Set(await this.fileSystem.listDirectory(directory));
-    for (const { asset, status } of this.entries.values()) {
-      if (fileNames.has(getFileName(asset))) status.setValue({ state: 'available' });
-    }
+    this.earlierDownloadNames = new Set(await this.fileSystem.listDirectory(directory));
   }
 
   observeStatus(assetId: string): ObservableValue<AssetStatus> {
@@ -69,7 +62,7 @@ export class AssetStore {
   }
 
   listDownloads(): { assetId: string; path: string }[] {
-    return [...this.entries.values()]
+    return [...this.getEntries().values()]
       .filter(({ asset, status }) => !asset.isBundled && status.getValue().state === 'available')
       .map(({ asset }) => ({ assetId: asset.id, path: this.getDownloadPath(asset) }));
   }
@@ -99,8 +92,19 @@ export class AssetStore {
     return getDocumentPath(this.fileSystem, `${DOWNLOADS_DIRECTORY}/${getFileName(asset)}`);
   }
 
+  private getEntries(): Map<string, Entry> {
+    this.entries ??= new Map(
+      this.getCatalog().map((asset) => {
+        const isAvailable = asset.isBundled || this.earlierDownloadNames.has(getFileName(asset));
+        const status = new ObservableValue<AssetStatus>({ state: isAvailable ? 'available' : 'remote' });
+        return [asset.id, { asset, status }];
+      }),
+    );
+    return this.entries;
+  }
+
   private getEntry(assetId: string): Entry {
-    const entry = this.entries.get(assetId);
+    const entry = this.getEntries().get(assetId);
     if (!entry) throw new Error(`The catalog has no asset with the id "${assetId}"`);
     return entry;
   }

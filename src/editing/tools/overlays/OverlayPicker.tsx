@@ -10,8 +10,6 @@ import { AssetTile } from '../../assets/AssetTile';
 import { useAssetSelection } from '../../assets/useAssetSelection';
 import { useEditSession } from '../../session/EditSession';
 
-const OVERLAYS = getAssets('overlay');
-
 interface TileOptions {
   /** In points. */
   tileEdge: number;
@@ -55,7 +53,7 @@ export function OverlayPicker({ category, onCategoryChange, onSelect, ...tileOpt
       />
       <AssetStrip
         key={category}
-        assets={OVERLAYS.filter((asset) => asset.category === category)}
+        assets={getAssets('overlay').filter((asset) => asset.category === category)}
         renderTile={(asset) => <OverlayTile {...tileOptions} asset={asset} onSelect={selectWhenAvailable} />}
       />
     </>

@@ -14,8 +14,6 @@ import { layout, spacing } from '../../../ui/theme';
 import { AssetStrip } from '../../assets/AssetStrip';
 import { FontTile } from './FontTile';
 
-const FONTS = getAssets('font');
-
 interface FontPickerProps {
   selectedId: string;
   onSelect: (fontId: string) => void;
@@ -24,7 +22,7 @@ interface FontPickerProps {
 function FontSearchSheet({ onClose, ...props }: FontPickerProps & { onClose: () => void }) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
-  const fonts = FONTS.filter(({ name }) => name.toLowerCase().includes(query.trim().toLowerCase()));
+  const fonts = getAssets('font').filter(({ name }) => name.toLowerCase().includes(query.trim().toLowerCase()));
   return (
     <Sheet title={t('text.searchFonts')} onClose={onClose}>
       <TextField autoFocus autoCorrect={false} label={t('common.name')} value={query} onChangeText={setQuery} />
@@ -68,7 +66,7 @@ export function FontPicker({ selectedId, onSelect }: FontPickerProps) {
       </View>
       <AssetStrip
         key={category}
-        assets={FONTS.filter((font) => font.category === category)}
+        assets={getAssets('font').filter((font) => font.category === category)}
         renderTile={(font) => <FontTile font={font} selectedId={selectedId} onSelect={onSelect} />}
       />
     </>
