@@ -18,7 +18,9 @@ const ARRAY_UNIFORM_TYPES: Record<number, string> = { 2: 'float2', 3: 'float3', 
 function getEffect(source: string): SkRuntimeEffect {
   'worklet';
   const { effects } = getRenderContext();
-  const effect = effects.get(source) ?? Skia.RuntimeEffect.Make(source);
+  const cachedEffect = effects.get(source);
+  if (cachedEffect) return cachedEffect;
+  const effect = Skia.RuntimeEffect.Make(source);
   if (!effect) throw new Error(`SkSL compilation failed for source:\n${source}`);
   effects.set(source, effect);
   return effect;
@@ -33,7 +35,8 @@ export function createShader(parts: readonly ShaderCode[], mainBody: string): Sk
   const declarations: string[] = [];
   const uniformValues: UniformValue[] = [];
   const children: SkShader[] = [];
-  const definitions = new Set<string>();
+  // Hermes would hash every character of each entry of a Set.
+  const definitions: string[] = [];
   for (const part of parts) {
     for (const [name, value] of Object.entries(part.uniforms ?? {})) {
       declarations.push(`uniform ${typeof value === 'number' ? 'float' : ARRAY_UNIFORM_TYPES[value.length]} ${name};`);
@@ -43,7 +46,7 @@ export function createShader(parts: readonly ShaderCode[], mainBody: string): Sk
       declarations.push(`uniform shader ${name};`);
       children.push(child);
     }
-    for (const definition of part.definitions ?? []) definitions.add(definition);
+    for (const definition of part.definitions ?? []) if (!definitions.includes(definition)) definitions.push(definition);
   }
   const source = [...declarations, ...definitions, `half4 main(float2 position) {\n${mainBody}\n}`].join('\n');
   return disposeAfterFrame(getEffect(source).makeShaderWithChildren(uniformValues.flat(), children));
