@@ -46,7 +46,8 @@ export function createShader(parts: readonly ShaderCode[], mainBody: string): Sk
       declarations.push(`uniform shader ${name};`);
       children.push(child);
     }
-    for (const definition of part.definitions ?? []) if (!definitions.includes(definition)) definitions.push(definition);
+    for (const definition of part.definitions ?? [])
+      if (!definitions.includes(definition)) definitions.push(definition);
   }
   const source = [...declarations, ...definitions, `half4 main(float2 position) {\n${mainBody}\n}`].join('\n');
   return disposeAfterFrame(getEffect(source).makeShaderWithChildren(uniformValues.flat(), children));

@@ -1,3 +1,4 @@
+import { recoverCaptures } from '../../src/jobs/capture/saveCapture';
 import { observeUserLuts } from '../../src/storage/userLutRepository';
 import { listFiles } from '../fakes/nodeFileSystem';
 import {
@@ -16,9 +17,9 @@ const initialDirectory = createStorageRoot();
 let initialState;
 
 async function describeRows(storage) {
-  const projects = Object.entries(await readProjects(storage));
+  const projects = Object.values(await readProjects(storage));
   return {
-    undoStepCounts: Object.fromEntries(projects.map(([name, { history }]) => [name, history.undoSteps.length])),
+    projects: projects.map(({ project, history }) => ({ type: project.type, undoStepCount: history.undoSteps.length })),
     lutNames: (await readLiveQuery(observeUserLuts(storage))).map(({ name }) => name),
   };
 }
@@ -26,15 +27,16 @@ async function describeRows(storage) {
 /** Launches the app on `rootDirectory`, and returns its rows, its files and the render of every project. */
 async function readStateAfterRestart(rootDirectory) {
   const services = await openTestServices({}, rootDirectory);
+  await recoverCaptures(services);
   const { fileSystem } = services;
   const state = {
     rows: await describeRows(services),
     documents: await hashFiles(fileSystem, fileSystem.documentsDirectory),
     cachedFiles: await listFiles(fileSystem.cacheDirectory),
-    renderHashes: {},
+    renderHashes: [],
   };
-  for (const [name, stored] of Object.entries(await readProjects(services)))
-    state.renderHashes[name] = await fileSystem.getFileHash(await renderProject(services, stored));
+  for (const stored of Object.values(await readProjects(services)))
+    state.renderHashes.push(await fileSystem.getFileHash(await renderProject(services, stored)));
   return state;
 }
 

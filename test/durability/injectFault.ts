@@ -28,6 +28,12 @@ function interceptWrites(services, intercept) {
   };
 }
 
+/** Returns false for the injected error, and rethrows any other. */
+export function ignoreFullDisk(error) {
+  if (!error.message.includes('ENOSPC')) throw error;
+  return false;
+}
+
 /**
  * Runs `operation` with a fault from its write at `faultIndex` on. After `termination` no write returns, so no cleanup
  * runs. On a `fullDisk` every write but a deletion rejects. A write that is not atomic leaves half of its file.
@@ -48,10 +54,7 @@ export async function injectFault(services, operation, fault: 'termination' | 'f
     return new Promise(() => {});
   });
 
-  const completion = operation(services).then(
-    () => true,
-    (error) => (error.message.includes('ENOSPC') ? false : Promise.reject(error)),
-  );
+  const completion = operation(services).then(() => true, ignoreFullDisk);
   const isAcknowledged = await Promise.race([completion, termination]);
   return { isAcknowledged, writeCount };
 }
