@@ -3,7 +3,7 @@ import { stat, truncate } from 'node:fs/promises';
 /** Routes every write of `services` through `intercept(write, { partialPath, isDeletion })`. */
 function interceptWrites(services, intercept) {
   const { database, fileSystem, gallery, imageCodec, secretStore, videoCodec } = services;
-  function wrapMethod(target, name, describeWrite = (..._args) => ({})) {
+  function wrapMethod(target, name, describeWrite = () => ({})) {
     const method = target[name].bind(target);
     target[name] = (...args) => intercept(() => method(...args), describeWrite(...args));
     return target;
