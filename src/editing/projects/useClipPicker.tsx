@@ -26,10 +26,7 @@ export function useClipPicker(onPick: (clips: Clip[]) => unknown): {
     if (clips.length > 0) await onPick(clips);
   }
 
-  // Both files of a RAW+JPEG pair return the same project.
-  const importSources = useMediaSources(async (files) =>
-    pickProjects([...new Set((await runImport(files)).map(({ id }) => id))]),
-  );
+  const importSources = useMediaSources(async (files) => pickProjects((await runImport(files)).map(({ id }) => id)));
   const librarySource = {
     label: t('organize.myProjects'),
     icon: LayoutGrid,

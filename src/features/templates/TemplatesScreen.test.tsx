@@ -8,11 +8,8 @@ test('choosing a template and a photo opens the template editor', async () => {
   await importTestPhoto(services);
   await renderApp(services);
   await pressControl(/^Templates/, /tab|button/);
-  await pressControl(
-    new RegExp(`^${getAssets('template').find((asset) => asset.templateFormat === '9:16').name}`),
-    /radio|button/,
-  );
-  await pressControl('Library');
+  await pressControl(new RegExp(`^${getAssets('template').find((asset) => asset.templateFormat === '9:16').name}`));
+  await pressControl('My projects');
   await pressControl('photo', 'checkbox');
   await pressControl('Add 1');
   expect(await screen.findByRole('button', { name: 'Replace' })).toBeOnTheScreen();
