@@ -6,6 +6,7 @@ export const DEV_ENVIRONMENT = {
   MAIL_FROM: 'Color Grading <no-reply@example.com>',
   ASSETS_DIRECTORY: path.join(__dirname, '../../.cache/assets'),
   MUSIC_DIRECTORY: path.join(__dirname, '../../.cache/music'),
+  PROXY_COUNT: '0',
   CORS_ORIGIN: '*',
   LOG_LEVEL: 'warn',
 };

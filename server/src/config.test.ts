@@ -3,9 +3,12 @@ import { parseConfig } from './config';
 
 const ENVIRONMENT = { ...DEV_ENVIRONMENT, DATABASE_URL: 'postgres://localhost/test', SMTP_URL: 'smtp://localhost' };
 
-test.each(['DATABASE_URL', 'SESSION_SECRET', 'SMTP_URL', 'MAIL_FROM'])('a missing %s is named', (name) => {
-  expect(() => parseConfig({ ...ENVIRONMENT, [name]: undefined })).toThrow(name);
-});
+test.each(['DATABASE_URL', 'SESSION_SECRET', 'SMTP_URL', 'MAIL_FROM', 'PROXY_COUNT'])(
+  'a missing %s is named',
+  (name) => {
+    expect(() => parseConfig({ ...ENVIRONMENT, [name]: undefined })).toThrow(name);
+  },
+);
 
 test('an invalid PORT is named', () => {
   expect(() => parseConfig({ ...ENVIRONMENT, PORT: '70000' })).toThrow('PORT');

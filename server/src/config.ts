@@ -18,7 +18,8 @@ const serverSchema = v.object({
   MODELS_DIRECTORY: v.optional(textSchema, path.join(__dirname, '../../models')),
   ERASE_WORKER_COUNT: v.optional(v.pipe(integerSchema, v.minValue(1)), '1'),
   PORT: v.optional(v.pipe(integerSchema, v.maxValue(MAX_PORT)), '3000'),
-  PROXY_COUNT: v.optional(integerSchema, '0'),
+  // No default is safe: with too low a count, all users share the rate limits of the proxy's address.
+  PROXY_COUNT: integerSchema,
   CORS_ORIGIN: v.optional(textSchema),
   LOG_LEVEL: v.optional(v.picklist(['debug', 'info', 'warn', 'error', 'silent']), 'info'),
 });

@@ -1,4 +1,4 @@
-import { PRO_PLANS, type CustomerInfo, type StoreName } from '@color-grading/contract';
+import { ApiError, PRO_PLANS, type CustomerInfo, type StoreName } from '@color-grading/contract';
 import type { Purchase } from 'react-native-iap';
 import { hasErrorCode } from '../domain/userError';
 import type { Billing, EntitlementServer } from '../services/Billing';
@@ -57,8 +57,9 @@ export function createStoreBilling(iap: IapModule, store: StoreName, server: Ent
         hasSubmittedOwnedPurchases = true;
         return updatedInfo;
       } catch (error) {
-        // A phone without a working store still has the entitlements of its account.
-        if (hasErrorCode(error, 'storeUnavailable')) return customerInfo;
+        // A phone without a working store, or with a refused purchase, still has the entitlements of its account.
+        const isRefused = error instanceof ApiError && error.code === 'purchaseRefused';
+        if (isRefused || hasErrorCode(error, 'storeUnavailable')) return customerInfo;
         throw error;
       }
     },

@@ -89,6 +89,15 @@ test('a phone without a working store gets Pro from its account', async () => {
   expect(app.getExpiry()).toBe(EXPIRY_DATE);
 });
 
+test('a phone with a refused purchase gets Pro from its account', async () => {
+  const { token } = (await launchSubscribedApp()).api.session.getValue();
+  const app = await launchApp();
+  await expect(app.buyPlan('pro_monthly')).rejects.toMatchObject({ code: 'purchaseRefused' });
+  await app.api.saveSession(await server.signInByCode({ token }));
+  await app.subscription.refreshEntitlement();
+  expect(app.getExpiry()).toBe(EXPIRY_DATE);
+});
+
 test('cached customer info serves offline', async () => {
   const app = await launchApp(await launchSubscribedApp());
   disconnectNetwork();

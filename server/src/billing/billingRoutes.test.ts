@@ -68,6 +68,16 @@ test('an expiry or refund notification ends the entitlement', async () => {
   expect(await getExpiry(token)).toBeUndefined();
 });
 
+test('a notification about another product is acknowledged', async () => {
+  store.setSubscription('purchase', { productId: 'stickers' });
+  expect((await sendNotification()).status).toBe(200);
+});
+
+test('a notification fails during an outage of the store, so that it is sent again', async () => {
+  jest.spyOn(store.verifier, 'getSubscription').mockRejectedValueOnce(new Error('Service unavailable'));
+  expect((await sendNotification()).status).toBe(500);
+});
+
 test('submitting a refunded transaction again grants nothing', async () => {
   await subscribeAnonymously();
   store.setSubscription('purchase', { expiresAt: 0 });

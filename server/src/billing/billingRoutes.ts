@@ -37,6 +37,16 @@ async function refreshSubscription(services: ServerServices, store: StoreName, p
   return saveSubscription(services.database, { store, purchaseId, expiresAt, checkedAt });
 }
 
+/** A store resends a notification until it succeeds, so one about a purchase that grants nothing must not fail. */
+async function applyNotification(services: ServerServices, store: StoreName, purchaseId: string): Promise<void> {
+  try {
+    await refreshSubscription(services, store, purchaseId);
+  } catch (error) {
+    if (!(error instanceof ApiError && error.code === 'purchaseRefused')) throw error;
+    services.logger.warn({ err: error, store }, 'Ignored a store notification');
+  }
+}
+
 export function addBillingRoutes(router: Router, services: ServerServices): void {
   const { database, rateLimiter } = services;
   const middleware = requireSession(services);
@@ -63,7 +73,7 @@ export function addBillingRoutes(router: Router, services: ServerServices): void
       async handleRequest(body, context) {
         const notification = { body, bearerToken: getBearerToken(context) };
         const purchaseId = await getVerifier(services, store).verifyNotification(notification);
-        if (purchaseId !== undefined) await refreshSubscription(services, store, purchaseId);
+        if (purchaseId !== undefined) await applyNotification(services, store, purchaseId);
         return {};
       },
     });
