@@ -12,6 +12,7 @@ export type UserErrorCode =
   | 'videoTrackMissing'
   | 'assetFailed'
   | 'assetOffline'
+  | 'assetUnavailable'
   | 'modelMissing'
   | 'noSubjectFound'
   | 'nothingToErase'

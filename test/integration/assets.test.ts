@@ -118,3 +118,21 @@ test('a download fails after 20 seconds, and a retry succeeds', async () => {
   expect(status.getValue()).toEqual({ state: 'failed' });
   expect(isServerFile(await readLook(), PREMIUM_LOOK)).toBe(true);
 });
+
+describe('an asset that the server has not generated yet', () => {
+  const laterLook = getAssetCatalog().find(
+    ({ id, kind, isBundled }) => kind === 'look' && !isBundled && !ASSET_IDS.includes(id),
+  );
+  afterEach(() => generateServerAssets(serverDirectory, ASSET_IDS));
+
+  test('is reported as unavailable', async () => {
+    await expect((await openStore()).readLook(laterLook)).rejects.toMatchObject({ code: 'assetUnavailable' });
+  });
+
+  test('downloads once it is generated, although the app has cached an earlier manifest', async () => {
+    const { readLook } = await openStore();
+    await readLook();
+    await generateServerAssets(serverDirectory, [...ASSET_IDS, laterLook.id]);
+    expect(isServerFile(await readLook(laterLook), laterLook)).toBe(true);
+  });
+});

@@ -11,16 +11,18 @@ const DOWNLOAD_TIMEOUT_MS = 20_000;
 export function createAssetFetcher(serverUrl: string, downloader: Downloader): FetchAsset {
   let manifest: Promise<{ assets: ManifestEntry[] }> | undefined;
 
-  async function getManifestEntry(assetId: string): Promise<ManifestEntry> {
-    manifest ??= fetchEndpoint({ serverUrl, token: undefined }, manifestEndpoint, {}, {});
-    const entry = (await manifest).assets.find(({ id }) => id === assetId);
-    if (!entry) throw new Error(`The manifest has no asset with the id "${assetId}"`);
-    return entry;
+  /** Fetches the manifest again if the cached one lacks the asset, which the server may have gained since. */
+  async function findManifestEntry(assetId: string): Promise<ManifestEntry | undefined> {
+    const cachedEntry = manifest && (await manifest).assets.find(({ id }) => id === assetId);
+    if (cachedEntry) return cachedEntry;
+    manifest = fetchEndpoint({ serverUrl, token: undefined }, manifestEndpoint, {}, {});
+    return (await manifest).assets.find(({ id }) => id === assetId);
   }
 
   return async ({ id, name }, path, onProgress) => {
     async function downloadVerifiedFile(signal: AbortSignal): Promise<void> {
-      const entry = await getManifestEntry(id);
+      const entry = await findManifestEntry(id);
+      if (!entry) throw new UserError('assetUnavailable', { name });
       const url = `${serverUrl}/${entry.path}?sha256=${entry.sha256}`;
       const reportByteCount = (byteCount: number) => {
         if (!signal.aborted) onProgress(Math.min(1, byteCount / entry.byteCount));
@@ -39,6 +41,7 @@ export function createAssetFetcher(serverUrl: string, downloader: Downloader): F
     } catch (error) {
       // The manifest may have failed to load, or be outdated.
       manifest = undefined;
+      if (hasErrorCode(error, 'assetUnavailable')) throw error;
       const code = hasErrorCode(error, 'serverUnavailable') ? 'assetOffline' : 'assetFailed';
       throw new UserError(code, { name, cause: getErrorMessage(error) });
     }
