@@ -8,7 +8,8 @@ export const fx = defineStrings({
     dateStamp: 'Date stamp',
     filmSize: '{{size}} mm',
     leakHint: 'Drag to move the leak',
-    zoomHint: 'Zoom plays on video only',
+    zoomHint: 'Drag the start and end points',
+    photoZoomHint: 'Zoom plays on video only',
     start: 'Start',
     end: 'End',
     types: {
@@ -66,7 +67,8 @@ export const fx = defineStrings({
     dateStamp: 'Fecha',
     filmSize: '{{size}} mm',
     leakHint: 'Arrastra para mover la fuga',
-    zoomHint: 'El zoom solo se aplica al vídeo',
+    zoomHint: 'Arrastra el inicio y el final',
+    photoZoomHint: 'El zoom solo se aplica al vídeo',
     start: 'Inicio',
     end: 'Fin',
     types: {
@@ -124,7 +126,8 @@ export const fx = defineStrings({
     dateStamp: 'Datumsstempel',
     filmSize: '{{size}} mm',
     leakHint: 'Ziehen, um das Licht zu verschieben',
-    zoomHint: 'Zoom wirkt nur im Video',
+    zoomHint: 'Start- und Endpunkt ziehen',
+    photoZoomHint: 'Zoom wirkt nur im Video',
     start: 'Start',
     end: 'Ende',
     types: {
@@ -173,7 +176,7 @@ export const fx = defineStrings({
       endY: 'Ende Y',
     },
     formats: { '8mm': '8 mm', '16mm': '16 mm', '35mm': '35 mm', square: 'Quadrat', wide: 'Breitbild' },
-    easings: { linear: 'Gleichmäßig', easeIn: 'Beschleunigt', easeOut: 'Gebremst', easeInOut: 'Weich' },
+    easings: { linear: 'Linear', easeIn: 'Schneller', easeOut: 'Langsamer', easeInOut: 'Weich' },
   },
   ja: {
     title: 'ラボFX',
@@ -182,7 +185,8 @@ export const fx = defineStrings({
     dateStamp: '日付スタンプ',
     filmSize: '{{size}} mm',
     leakHint: 'ドラッグして光漏れを移動',
-    zoomHint: 'ズームは動画にのみ適用されます',
+    zoomHint: '開始点と終了点をドラッグ',
+    photoZoomHint: 'ズームは動画にのみ適用されます',
     start: '開始',
     end: '終了',
     types: {

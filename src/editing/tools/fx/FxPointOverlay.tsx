@@ -17,6 +17,8 @@ import type { CanvasOverlayProps } from '../../canvas/CanvasOverlay';
 import { useEditSession } from '../../session/EditSession';
 import { getSliderValue, type FxSliderName } from './fxControls';
 
+const DOT_SIZE = 18;
+
 /** Two parameters of an effect that locate a point, in percentages of the frame. */
 export interface FxPoint {
   type: FxType;
@@ -43,7 +45,9 @@ function PointMarker({ point, geometry }: { point: FxPoint } & Pick<CanvasOverla
   });
   return (
     <Animated.View style={[layout.centered, styles.marker, positionStyle]}>
-      {point.labelKey && <Text variant="caption">{t(point.labelKey)}</Text>}
+      <View style={[layout.centered, styles.dot, point.labelKey && styles.labeledDot]}>
+        {point.labelKey && <Text variant="caption">{t(point.labelKey)}</Text>}
+      </View>
     </Animated.View>
   );
 }
@@ -101,10 +105,16 @@ const styles = StyleSheet.create({
     top: -MIN_TOUCH_SIZE / 2,
     width: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,
+    pointerEvents: 'none',
+  },
+  dot: {
+    width: DOT_SIZE,
+    aspectRatio: 1,
     borderRadius: MIN_TOUCH_SIZE / 2,
     borderWidth: 1.5,
     borderColor: colors.text,
     backgroundColor: colors.scrim,
-    pointerEvents: 'none',
   },
+  // Opaque, so that the labels of coincident points do not overprint.
+  labeledDot: { width: MIN_TOUCH_SIZE, backgroundColor: colors.control },
 });

@@ -7,7 +7,7 @@ import { FX_TYPES, getFxParams, isFxActive, type FxType } from '../../../domain/
 import { findFxPreset, getFxPresets } from '../../../domain/editStack/fxPresets';
 import { isFxLocked } from '../../../domain/tier';
 import { ChipRow } from '../../../ui/ChipRow';
-import type { CanvasOverlay } from '../../canvas/CanvasOverlay';
+import type { CanvasOverlay, CanvasOverlayProps } from '../../canvas/CanvasOverlay';
 import { useEditSession } from '../../session/EditSession';
 import { useCanvasOverlay } from '../../session/useCanvasOverlay';
 import { usePinnedOperations } from '../../session/usePinnedOperations';
@@ -25,9 +25,14 @@ const ZOOM_POINTS: FxPoint[] = [
   { type: 'zoom', xName: 'endX', yName: 'endY', labelKey: 'fx.end' },
 ];
 
+function ZoomOverlay(props: CanvasOverlayProps) {
+  const { video } = useEditSession().mediaSource;
+  return <FxPointOverlay {...props} points={ZOOM_POINTS} hintKey={video ? 'fx.zoomHint' : 'fx.photoZoomHint'} />;
+}
+
 const FX_OVERLAYS: Partial<Record<FxType, CanvasOverlay>> = {
   leak: { renderContent: (props) => <FxPointOverlay {...props} points={LEAK_POINTS} hintKey="fx.leakHint" /> },
-  zoom: { renderContent: (props) => <FxPointOverlay {...props} points={ZOOM_POINTS} hintKey="fx.zoomHint" /> },
+  zoom: { renderContent: (props) => <ZoomOverlay {...props} /> },
 };
 
 function PresetRow({ type }: { type: FxType }) {
