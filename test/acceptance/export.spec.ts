@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import piexif from 'piexifjs';
 import sharp from 'sharp';
 import { createSolidPng } from '../support/images';
 import { openNewPhoto, pressControl, saveExport, test } from './app';
@@ -48,3 +49,27 @@ test('the location is exported when the user turns it on', async ({ page }) => {
   await page.getByRole('switch', { name: 'Include location' }).check();
   expect((await readExportedMetadata(page)).location).toEqual({ latitude: -33.5, longitude: 151.25 });
 });
+
+async function createJpegWithThumbnail() {
+  const jpeg = (
+    await sharp(await createSolidPng([1, 2, 3]))
+      .jpeg()
+      .toBuffer()
+  ).toString('binary');
+  return Buffer.from(piexif.insert(piexif.dump({ '1st': {}, thumbnail: jpeg }), jpeg), 'binary');
+}
+
+/** Counts start-of-image markers, so that it finds a thumbnail in any kind of segment. */
+function countJpegImages(bytes) {
+  return bytes.toString('binary').split('\xff\xd8\xff').length - 1;
+}
+
+for (const buttonName of ['Save to Photos', 'Share']) {
+  test(`${buttonName} omits the embedded thumbnail of the source`, async ({ page }) => {
+    const source = await createJpegWithThumbnail();
+    await openNewPhoto(page, source);
+    await pressControl(page, 'Export');
+    expect(countJpegImages(source)).toBe(2);
+    expect(countJpegImages(await saveExport(page, buttonName))).toBe(1);
+  });
+}

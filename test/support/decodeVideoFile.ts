@@ -18,7 +18,8 @@ export function decodeVideoFile(page, bytes, timesSeconds) {
         await new Promise((resolve) => Object.assign(video, { onseeked: resolve, currentTime: seconds + 0.01 }));
         context.drawImage(video, 0, 0);
         const { data } = context.getImageData(0, 0, video.videoWidth, video.videoHeight);
-        const frame = { cornerCode: data[1], maxCode: 0, maxWarmth: 0 };
+        const centerCode = context.getImageData(video.videoWidth / 2, video.videoHeight / 2, 1, 1).data[1];
+        const frame = { cornerCode: data[1], centerCode, maxCode: 0, maxWarmth: 0 };
         for (let offset = 0; offset < data.length; offset += 4) {
           frame.maxCode = Math.max(frame.maxCode, data[offset + 1]);
           frame.maxWarmth = Math.max(frame.maxWarmth, data[offset] - data[offset + 2]);
