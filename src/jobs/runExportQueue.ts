@@ -22,7 +22,8 @@ async function createJobRequest(
   const { project, history } = await getStoredProject(services, projectId);
   if (!history) throw new UserError('editStackTooNew');
   const editStack = settings.omitsPremiumItems ? removePremiumItems(history.present) : history.present;
-  return { project, editStack, composition: createBatchComposition(project, editStack, settings), tier };
+  const composition = createBatchComposition(project, editStack, settings);
+  return { project, editStack, composition, tier };
 }
 
 async function runJob(services: AppServices, job: ExportJob, options: QueueOptions): Promise<void> {
