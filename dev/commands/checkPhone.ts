@@ -5,6 +5,7 @@ import { checkReleaseBundle } from '../phoneChecks/bundles';
 import { checkAutolinking, checkCodegen, checkNitrogenOutput } from '../phoneChecks/nativeModules';
 import { runTool } from '../phoneChecks/runTool';
 import { checkKotlinSyntax, checkSwiftSyntax, checkXcodeProject, checkXmlSyntax } from '../phoneChecks/syntax';
+import { checkWorkletClosures } from '../phoneChecks/workletClosures';
 import { runMain } from './runMain';
 
 /** Each check receives a directory for its temporary files, and throws if it fails. */
@@ -16,6 +17,7 @@ const CHECKS: Record<string, (outputDirectory: string) => unknown> = {
   autolinking: checkAutolinking,
   codegen: checkCodegen,
   nitrogen: checkNitrogenOutput,
+  closures: checkWorkletClosures,
   worklets: () => runTool('jest', ['--selectProjects', 'worklets']),
   ios: (outputDirectory) => checkReleaseBundle('ios', outputDirectory),
   android: (outputDirectory) => checkReleaseBundle('android', outputDirectory),
