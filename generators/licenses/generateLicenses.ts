@@ -1,6 +1,7 @@
 import { readdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { LICENSES_PATH, type License } from '../../src/domain/license';
+import { fontGenerator } from '../fonts/fontGenerator';
 
 interface PackageManifest {
   private?: boolean;
@@ -42,6 +43,10 @@ const OTHER_LICENSES: License[] = [
   },
 ];
 
+const FONT_NAMES_BY_PACKAGE = new Map(
+  fontGenerator.listAssets().map(({ asset }) => [`@expo-google-fonts/${asset.id}`, `${asset.name} font`]),
+);
+
 async function readManifest(directory: string): Promise<PackageManifest> {
   return JSON.parse(await readFile(path.join(directory, 'package.json'), 'utf8')) as PackageManifest;
 }
@@ -53,7 +58,11 @@ async function readPackageLicense(name: string): Promise<License | undefined> {
   if (isPrivate) return undefined;
   const fileNames = (await readdir(directory)).filter((fileName) => /^(licen[cs]e|notice)/i.test(fileName));
   const texts = await Promise.all(fileNames.map((fileName) => readFile(path.join(directory, fileName), 'utf8')));
-  return { name, identifier, text: texts.join('\n').trim() || `https://spdx.org/licenses/${identifier}` };
+  return {
+    name: FONT_NAMES_BY_PACKAGE.get(name) ?? name,
+    identifier,
+    text: texts.join('\n').trim() || `https://spdx.org/licenses/${identifier}`,
+  };
 }
 
 /** Writes the licenses of the app's dependencies under `outputDirectory`. */
