@@ -18,8 +18,23 @@ test('the sample count is bounded', () => {
   expect(getSampleTimes(HOUR_MS, 60, { inMs: 0, outMs: HOUR_MS }).sampleCount).toBeLessThanOrEqual(1800);
 });
 
-test('smoothing weakens a flicker and keeps a steady change', () => {
-  const [flicker, steadyChange] = smoothSample(Float32Array.of(0, 0), Float32Array.of(1, 0.5), Float32Array.of(0, 1));
-  expect(flicker).toBeCloseTo(0.6);
-  expect(steadyChange).toBe(0.5);
+/** Smooths the middle one of three samples of a gray cell. */
+function smoothCell(probabilities, grayCodes = [100, 100, 100]) {
+  const samples = probabilities.map((probability, index) => ({
+    coefficients: Float32Array.of(0, 0, 0, probability),
+    cellColors: new Uint8Array(4).fill(grayCodes[index]),
+  }));
+  return smoothSample(...samples)[3];
+}
+
+test('smoothing deselects a static cell that only one sample selects', () => {
+  expect(smoothCell([0, 1, 0])).toBeCloseTo(0.3);
+});
+
+test('smoothing keeps a cell that an object crosses within one sample', () => {
+  expect(smoothCell([0, 1, 0], [100, 180, 100])).toBe(1);
+});
+
+test('smoothing keeps a steady change', () => {
+  expect(smoothCell([0, 0.5, 1])).toBeCloseTo(0.5);
 });

@@ -1,9 +1,13 @@
 import type { TimeRange } from '../editStack/trim';
+import { COEFFICIENT_COUNT } from './guidedFilter';
 
 const MAX_SAMPLE_RATE = 15;
 /** Bounds the texture of a sequence to about 33 MB at 16:9. */
 const MAX_SAMPLE_COUNT = 1800;
-const NEIGHBOR_WEIGHT = 0.2;
+/** Two neighbors together outweigh a sample, so an error in that sample alone falls below the mask's threshold of 0.5. */
+const MAX_NEIGHBOR_WEIGHT = 0.35;
+/** The distance between two 8-bit colors of a cell from which it counts as motion. */
+const MOTION_COLOR_DISTANCE = 64;
 
 /** The source times at which a source is segmented. */
 export interface SampleTimes {
@@ -29,7 +33,37 @@ export function getSampleTimes(durationMs: number, frameRate: number, trim: Time
   };
 }
 
-/** Blends a sample's coefficients with those on both sides, which reduces flicker without adding lag. */
-export function smoothSample(previous: Float32Array, current: Float32Array, next: Float32Array): Float32Array {
-  return current.map((value, index) => value + NEIGHBOR_WEIGHT * (previous[index] + next[index] - 2 * value));
+export interface SegmentationSample {
+  coefficients: Float32Array;
+  /** The 8-bit RGBA color of each cell, at the same offset as its coefficients. */
+  cellColors: Uint8Array;
+}
+
+function getNeighborWeight(colors: Uint8Array, neighborColors: Uint8Array, offset: number): number {
+  const distance = Math.hypot(
+    colors[offset] - neighborColors[offset],
+    colors[offset + 1] - neighborColors[offset + 1],
+    colors[offset + 2] - neighborColors[offset + 2],
+  );
+  return MAX_NEIGHBOR_WEIGHT * Math.max(0, 1 - (distance / MOTION_COLOR_DISTANCE) ** 2);
+}
+
+/**
+ * Blends a sample's coefficients with those on both sides, in the cells whose color is unchanged. This temporal
+ * bilateral filter removes flicker, but keeps a hand that crosses a cell within one sample.
+ */
+export function smoothSample(
+  previous: SegmentationSample,
+  current: SegmentationSample,
+  next: SegmentationSample,
+): Float32Array {
+  const smoothed = current.coefficients.slice();
+  for (const neighbor of [previous, next]) {
+    for (let offset = 0; offset < smoothed.length; offset += COEFFICIENT_COUNT) {
+      const weight = getNeighborWeight(current.cellColors, neighbor.cellColors, offset);
+      for (let index = offset; index < offset + COEFFICIENT_COUNT; index++)
+        smoothed[index] += weight * (neighbor.coefficients[index] - current.coefficients[index]);
+    }
+  }
+  return smoothed;
 }

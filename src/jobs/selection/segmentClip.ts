@@ -1,7 +1,8 @@
 import type { TaskOptions } from '../../domain/async';
 import { resolveTrim } from '../../domain/editStack/trim';
 import { createSegmentationFile, writeSample } from '../../domain/segmentation/segmentationFile';
-import { getSampleTimes, smoothSample } from '../../domain/segmentation/sequence';
+import { getSampleTimes, smoothSample, type SegmentationSample } from '../../domain/segmentation/sequence';
+import { readSignalPixels } from '../../render/analysis/sourcePixels';
 import { getWholeRegion } from '../../render/sourceRegion';
 import type { AppServices } from '../AppServices';
 import { loadRenderResources } from '../loadRenderResources';
@@ -30,10 +31,16 @@ export async function segmentClip(
   const proxy = await getVideoProxy(services, mediaSource, signal);
   const track = await openVideoTrack(services, mediaSource, proxy ?? getOriginalVideoFile(services, mediaSource));
 
-  async function segmentSample(index: number): Promise<FrameSegmentation> {
+  async function segmentSample(index: number): Promise<FrameSegmentation & SegmentationSample> {
     const timeMs = times.startMs + index * times.intervalMs + halfFrameMs;
     const source = await readVideoStill(services, track, timeMs, getWholeRegion(mediaSource, FRAME_MAX_EDGE));
-    return segmentFrame(services, { source, editStack, resources }, settings).finally(() => source.image.dispose());
+    const frame = { source, editStack, resources };
+    try {
+      const cellColors = await services.backgroundRuntime.runWorklet(readSignalPixels, frame, settings.gridSize);
+      return { ...(await segmentFrame(services, frame, settings)), cellColors: new Uint8Array(cellColors) };
+    } finally {
+      source.image.dispose();
+    }
   }
   const queueSample = (index: number) => services.renderQueue.runTask('export', () => segmentSample(index), signal);
 
@@ -43,7 +50,7 @@ export async function segmentClip(
     let isFound = false;
     for (let index = 0; index < times.sampleCount; index++) {
       const next = index + 1 < times.sampleCount ? await queueSample(index + 1) : current;
-      writeSample(file, index, smoothSample(previous.coefficients, current.coefficients, next.coefficients));
+      writeSample(file, index, smoothSample(previous, current, next));
       isFound ||= current.isFound;
       [previous, current] = [current, next];
       onProgress?.((index + 1) / times.sampleCount);
