@@ -1,9 +1,10 @@
 import Mic from 'lucide-react-native/icons/mic';
 import Square from 'lucide-react-native/icons/square';
 import { useTranslation } from 'react-i18next';
-import { Linking, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { Button } from '../../../ui/Button';
+import { PermissionNotice } from '../../../ui/PermissionNotice';
 import { Text } from '../../../ui/Text';
 import { colors, spacing } from '../../../ui/theme';
 import { useStudio } from '../StudioSession';
@@ -17,10 +18,7 @@ export function VoiceoverPanel() {
   return (
     <ScrollView contentContainerStyle={styles.content}>
       {status === 'denied' ? (
-        <>
-          <Text role="alert">{t('studio.microphoneDenied')}</Text>
-          <Button label={t('common.openSettings')} onPress={() => void Linking.openSettings()} />
-        </>
+        <PermissionNotice message={t('studio.microphoneDenied')} />
       ) : (
         <>
           <Text color="textMuted">{t('studio.voiceoverHint')}</Text>
