@@ -23,6 +23,7 @@ const PHONE_ONLY_PACKAGES = [
   'react-native-inappbrowser-reborn',
   'react-native-keychain',
   'react-native-localize',
+  'react-native-nitro-image',
   'react-native-nitro-modules',
   'react-native-share',
   'react-native-vision-camera',

@@ -37,8 +37,10 @@ export interface CameraSessionOptions {
 
 export interface CameraSession {
   capabilities: CameraCapabilities;
-  /** The encoding that the phone selected for frames and recordings, which may not be the preferred one. */
+  /** The encoding that the phone selected for recordings, which may not be the preferred one. */
   encoding: CameraEncodingId | null;
+  /** Null for SDR frames, which Android delivers whatever it records. */
+  frameEncoding: CameraEncodingId | null;
   /** `onFrame` is a worklet, which runs on the camera's own runtime. */
   setFrameCallback(onFrame: (frame: CameraFrame) => void): void;
   /** Returns what automatic exposure has chosen, where the platform reports it. */

@@ -21,6 +21,7 @@ export function createFakeSession(format = 'jpeg', overrides = {}): CameraSessio
   return {
     capabilities: FAKE_CAPABILITIES,
     encoding: null,
+    frameEncoding: null,
     setFrameCallback: jest.fn(),
     getMeteredExposure: () => ({ iso: 100, exposureSeconds: 1 / 100 }),
     applyControls: jest.fn(async () => {}),

@@ -1,3 +1,4 @@
+import { readScanPixels } from '../../src/device/camera/readScanPixels';
 import { FRAMING_GUIDES, MONITORING_AIDS } from '../../src/domain/camera/cameraSettings';
 import { formatDialValue } from '../../src/domain/camera/dials';
 import { readFrameSample, renderViewfinder } from '../../src/render/viewfinder/renderViewfinder';
@@ -17,6 +18,11 @@ test('the viewfinder is the same on a worklet runtime', () => {
 test('a frame sample is the same on a worklet runtime', () => {
   const { pixels } = runInWorkletRuntime(readFrameSample, frame, state);
   expect([...new Uint8Array(pixels)]).toEqual([...new Uint8Array(readFrameSample(frame, state).pixels)]);
+});
+
+test('the pixels for the QR scanner are read on a worklet runtime', () => {
+  const { buffer } = runInWorkletRuntime(readScanPixels, frame.image);
+  expect([...new Uint8Array(buffer)]).toEqual([...frame.image.readPixels()]);
 });
 
 test('a dial value is formatted on a worklet runtime', () => {

@@ -82,6 +82,7 @@ export async function openSession(options: CameraSessionOptions): Promise<Camera
   return {
     capabilities: CAPABILITIES,
     encoding: null,
+    frameEncoding: null,
     setFrameCallback: (callback) => void (onFrame = callback),
     getMeteredExposure: () => undefined,
     applyControls: (controls) => Promise.resolve(void (context.filter = getCanvasFilter(controls))),

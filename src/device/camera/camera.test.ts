@@ -10,6 +10,7 @@ const DEVICE = {
   supportsFocusMetering: true,
   supportsExposureMetering: true,
   supportsExposureBias: true,
+  supportsExposureLocking: true,
 };
 
 function createMocks(...names) {
@@ -21,11 +22,18 @@ function createController() {
     device: DEVICE,
     minZoom: 1,
     maxZoom: 8,
+    maxExposureDuration: 1,
     ...createMocks('focusTo', 'resetFocus', 'setFocusLocked', 'setExposureLocked', 'setExposureBias'),
   };
 }
 
-function createAdapter({ controller = createController(), cameraDevices = [DEVICE], selectedVideoDynamicRange } = {}) {
+function createAdapter({
+  controller = createController(),
+  cameraDevices = [DEVICE],
+  selectedVideoDynamicRange,
+  videoOutput = {},
+  ...overrides
+} = {}) {
   const session = {
     ...createMocks('start', 'addOnErrorListener', 'addOnInterruptionStartedListener', 'addOnInterruptionEndedListener'),
     async configure([connection]) {
@@ -35,7 +43,8 @@ function createAdapter({ controller = createController(), cameraDevices = [DEVIC
   };
   return createCamera({
     factory: {
-      ...createMocks('createVideoOutput', 'createNormalizedMeteringPoint'),
+      ...createMocks('createNormalizedMeteringPoint'),
+      createVideoOutput: () => videoOutput,
       createDeviceFactory: async () => ({ cameraDevices, getCameraForId: () => DEVICE }),
       createCameraSession: async () => session,
       createFrameOutput: () => ({}),
@@ -45,6 +54,7 @@ function createAdapter({ controller = createController(), cameraDevices = [DEVIC
     runtimeProvider: createMocks('createRuntimeForThread'),
     createPhotoCapture: () => ({ supportsRaw: true, ...createMocks('createOutput') }),
     createControls: createIosControls,
+    ...overrides,
   });
 }
 
@@ -59,6 +69,36 @@ test.each([
 ])('a session that preferred log and was given %s reports %s', async (colorSpace, expectedEncoding) => {
   const camera = createAdapter({ selectedVideoDynamicRange: { colorSpace } });
   expect((await camera.openSession({ format: 'video', prefersLog: true })).encoding).toBe(expectedEncoding);
+});
+
+test.each([
+  [true, 'bt2100_hlg'],
+  [false, null],
+])(
+  'with hasLogFrames %s, the frames of an HLG session have the encoding %s',
+  async (hasLogFrames, expectedEncoding) => {
+    const camera = createAdapter({ hasLogFrames, selectedVideoDynamicRange: { colorSpace: 'hlg-bt2020' } });
+    expect((await camera.openSession({ format: 'video', prefersLog: true })).frameEncoding).toBe(expectedEncoding);
+  },
+);
+
+test.each([
+  ['jpeg', 1],
+  ['video', 1 / 30],
+])('the longest exposure of a %s session is %f s', async (format, expectedSeconds) => {
+  const { capabilities } = await createAdapter().openSession({ format });
+  expect(capabilities.dialRanges.exposureSeconds.max).toBe(expectedSeconds);
+});
+
+test('a recording uses HEVC where the default codec is ProRes', async () => {
+  const videoOutput = {
+    getSupportedVideoCodecs: () => ['pro-res-422', 'h265'],
+    setOutputSettings: jest.fn(),
+    createRecorder: async () => ({ startRecording: async (onFinished) => onFinished() }),
+  };
+  const session = await createAdapter({ videoOutput }).openSession({ format: 'video' });
+  await session.recordVideo('/movie', new AbortController().signal);
+  expect(videoOutput.setOutputSettings).toHaveBeenCalledWith({ codec: 'h265' });
 });
 
 test('a RAW session does not zoom', async () => {

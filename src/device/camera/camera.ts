@@ -47,7 +47,7 @@ export function createCamera(native: NativeCamera): Camera {
           .deactivateAudioSession?.()
           .catch((error: unknown) => console.info('The audio session stays active', error));
       }
-      const videoKind = options.prefersLog && findLogRange(device) ? 'logVideo' : 'video';
+      const videoKind = native.hasLogFrames && options.prefersLog && findLogRange(device) ? 'logVideo' : 'video';
       const kind = options.format === 'video' ? videoKind : 'photo';
       streams[kind] ??= createFrameStream(native, kind);
       return openCameraSession(native, device, streams[kind], options);

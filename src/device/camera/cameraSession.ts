@@ -1,4 +1,5 @@
 import type { CameraController, CameraDevice, ListenerSubscription, MeteringMode } from 'react-native-vision-camera';
+import type { DialRanges } from '../../domain/camera/capabilities';
 import type { CameraEncodingId } from '../../domain/color/cameraEncodings';
 import type { CameraSession, CameraSessionOptions, SensorControls } from '../../services/Camera';
 import { createPhotoOutputs, createVideoOutputs } from './captureOutputs';
@@ -15,6 +16,11 @@ function getMeteringModes(device: CameraDevice, { focus, exposure }: SensorContr
   return modes;
 }
 
+function limitExposureRange(ranges: DialRanges, maxSeconds: number): DialRanges {
+  const range = ranges.exposureSeconds;
+  return { ...ranges, exposureSeconds: range && { min: range.min, max: Math.min(range.max, maxSeconds) } };
+}
+
 export async function openCameraSession(
   native: NativeCamera,
   device: CameraDevice,
@@ -22,10 +28,10 @@ export async function openCameraSession(
   options: CameraSessionOptions,
 ): Promise<CameraSession> {
   const { factory } = native;
-  const { outputs, constraints, scanning, getSupportsRaw, ...captureMethods } =
+  const { outputs, constraints, scanPixels, maxExposureSeconds, getSupportsRaw, ...captureMethods } =
     options.format === 'video'
       ? createVideoOutputs(native, device, options)
-      : await createPhotoOutputs(native, device, options);
+      : createPhotoOutputs(native, device, options);
   const session = await factory.createCameraSession(false);
   const subscriptions: ListenerSubscription[] = [
     session.addOnErrorListener(options.onError),
@@ -51,6 +57,8 @@ export async function openCameraSession(
     await session.stop();
     // This frees the frame output for the next session.
     await session.configure([]);
+    // On Android the React context retains a session's lifecycle until then.
+    session.dispose();
   }
 
   let encoding = null as CameraEncodingId | null;
@@ -84,7 +92,7 @@ export async function openCameraSession(
   return {
     ...captureMethods,
     capabilities: {
-      dialRanges: manualControls.dialRanges,
+      dialRanges: limitExposureRange(manualControls.dialRanges, maxExposureSeconds),
       zoomRange: isZoomFixed
         ? { min: 1, max: 1 }
         : { min: controller.minZoom, max: Math.min(controller.maxZoom, MAX_ZOOM) },
@@ -93,7 +101,8 @@ export async function openCameraSession(
       logEncoding: getRangeEncoding(findLogRange(device)),
     },
     encoding,
-    setFrameCallback: (onFrame) => stream.setCallback(onFrame, scanning),
+    frameEncoding: native.hasLogFrames ? encoding : null,
+    setFrameCallback: (onFrame) => stream.setCallback(onFrame, scanPixels),
     // Android reports an ISO of 0.
     getMeteredExposure: () =>
       controller.iso > 0 ? { iso: controller.iso, exposureSeconds: controller.exposureDuration } : undefined,

@@ -8,7 +8,7 @@ import type {
 import { waitForAbort } from '../../domain/async';
 import type { CameraSession, CameraSessionOptions } from '../../services/Camera';
 import { findLogRange, SDR_RANGE } from './dynamicRange';
-import type { CodeScanning } from './frameStream';
+import type { PixelScanner } from './frameStream';
 import type { NativeCamera } from './NativeCamera';
 
 const VIDEO_SIZE = { width: 2160, height: 3840 };
@@ -19,7 +19,9 @@ interface CaptureOutputs extends Pick<CameraSession, 'capturePhoto' | 'recordVid
   outputs: CameraOutput[];
   /** From the most to the least important. */
   constraints: Constraint[];
-  scanning?: CodeScanning;
+  scanPixels?: PixelScanner;
+  /** A longer exposure would lower the frame rate of a recording. */
+  maxExposureSeconds: number;
   getSupportsRaw: () => boolean | undefined;
 }
 
@@ -32,18 +34,31 @@ function createCodeOutput({ factory }: NativeCamera, onCodeScanned: (text: strin
   return output;
 }
 
-export async function createPhotoOutputs(
+function createPixelScanner(
+  scanCode: Required<NativeCamera>['scanCode'],
+  onCodeScanned: (text: string) => void,
+): PixelScanner {
+  return (pixels) => {
+    scanCode(pixels)
+      .then((text) => text && onCodeScanned(text))
+      .catch((error: unknown) => console.warn('A frame was not scanned for QR codes', error));
+  };
+}
+
+export function createPhotoOutputs(
   native: NativeCamera,
   device: CameraDevice,
   { format, onCodeScanned }: CameraSessionOptions,
-): Promise<CaptureOutputs> {
+): CaptureOutputs {
   const photoCapture = native.createPhotoCapture();
   const output = photoCapture.createOutput(device, format === 'rawJpeg');
-  const scanner = await native.createFrameScanner?.();
+  const scanPixels = native.scanCode && createPixelScanner(native.scanCode, onCodeScanned);
   return {
-    outputs: scanner ? [output] : [output, createCodeOutput(native, onCodeScanned)],
-    constraints: [{ resolutionBias: output }],
-    scanning: scanner && { scanner, onCodeScanned },
+    outputs: scanPixels ? [output] : [output, createCodeOutput(native, onCodeScanned)],
+    // Without a dynamic range iOS selects Display P3, and the viewfinder reads its frames as sRGB.
+    constraints: [{ resolutionBias: output }, { videoDynamicRange: SDR_RANGE }],
+    scanPixels,
+    maxExposureSeconds: Infinity,
     getSupportsRaw: () => photoCapture.supportsRaw,
     capturePhoto: (basePath, flash) => photoCapture.capturePhoto(basePath, flash),
     recordVideo: () => Promise.reject(new Error('recordVideo requires a video session')),
@@ -51,6 +66,8 @@ export async function createPhotoOutputs(
 }
 
 async function recordMovie(output: CameraVideoOutput, filePath: string, stopSignal: AbortSignal): Promise<void> {
+  // Apple Log uses the 4:2:2 formats of ProRes, which takes gigabytes per minute. Android lists no codecs.
+  if (output.getSupportedVideoCodecs().includes('h265')) await output.setOutputSettings({ codec: 'h265' });
   const recorder = await output.createRecorder({ filePath });
   await new Promise((resolve, reject) => {
     recorder
@@ -78,6 +95,7 @@ export function createVideoOutputs(
       { fps: VIDEO_FRAME_RATE },
       { resolutionBias: output },
     ],
+    maxExposureSeconds: 1 / VIDEO_FRAME_RATE,
     getSupportsRaw: () => undefined,
     capturePhoto: () => Promise.reject(new Error('capturePhoto requires a photo session')),
     recordVideo: (basePath, stopSignal) => recordMovie(output, `${basePath}.${movieFileType}`, stopSignal),

@@ -12,6 +12,7 @@ export function getNativeCamera(): NativeCamera {
   const common = {
     // This is the package's `VisionCamera` object. Importing that starts CameraX at launch, and without the camera
     // permission CameraX caches characteristics that lack the calibration for DNGs and manual white balance.
+    // With the patch in `patches/`, this instance starts CameraX only when it first lists the cameras.
     factory: NitroModules.createHybridObject<CameraFactory>('CameraFactory'),
     runtimeProvider: provider,
     createPhotoCapture: () => NitroModules.createHybridObject<PlatformPhotoCapture>('PlatformPhotoCapture'),
@@ -21,6 +22,8 @@ export function getNativeCamera(): NativeCamera {
       ...common,
       createControls: createIosControls,
       deactivateAudioSession: () => AudioManager.setAudioSessionActivity(false),
+      pixelFormat: 'yuv',
+      hasLogFrames: true,
       movieFileType: 'mov',
     };
 
@@ -28,11 +31,10 @@ export function getNativeCamera(): NativeCamera {
   return {
     ...common,
     createControls: (controller) => createAndroidControls(controller, camera2),
-    async createFrameScanner() {
-      // The package creates its native object on import, and iOS does not link it.
-      const { createBarcodeScanner } = await import('react-native-vision-camera-barcode-scanner');
-      return createBarcodeScanner({ barcodeFormats: ['qr-code'] });
-    },
+    // The module creates its scanner on import, and iOS does not link the scanner's package.
+    scanCode: async (pixels) => (await import('./scanCode')).scanCode(pixels),
+    pixelFormat: 'native',
+    hasLogFrames: false,
     movieFileType: 'mp4',
   };
 }

@@ -29,7 +29,7 @@ function replaceImage(image: SharedValue<SkImage | null>, nextImage: SkImage | n
 /** Renders the frames of `camera` with the current settings, and meters them. */
 export function useViewfinder(camera: LiveCamera | undefined): ViewfinderFeed {
   const [{ grade, monitoring }] = useCameraSettings();
-  const encoding = camera?.session.encoding ?? null;
+  const encoding = camera?.session.frameEncoding ?? null;
   const editStack = useMemo(() => createCaptureStack(grade, encoding), [grade, encoding]);
   const resources = useRenderResources(editStack);
   const image = useSharedValue<SkImage | null>(null);
