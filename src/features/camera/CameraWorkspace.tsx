@@ -17,6 +17,7 @@ import { CodeBanner, useScannedCode } from './CodeBanner';
 import { ControlDeck } from './ControlDeck';
 import { LensBar } from './LensBar';
 import { Notice } from './Notice';
+import { PictureOverlay } from './PictureOverlay';
 import { RecordingClock } from './RecordingClock';
 import { ShutterButton } from './ShutterButton';
 import { TopBar } from './TopBar';
@@ -40,6 +41,7 @@ export function CameraWorkspace({ host, lens, lenses }: { host: CameraHost; lens
   const counter = useObservableValue(useServices().captureTrial.counter);
   const remainingCaptureCount = getRemainingCaptureCount(counter, useTier());
   const isIdle = state.matches('idle');
+  const isVideo = settings.format === 'video';
   const galleryError = latestCapture?.galleryError;
   const pressShutter =
     camera && (() => actor.send({ type: 'pressShutter', request: { camera, settings, remainingCaptureCount } }));
@@ -55,34 +57,36 @@ export function CameraWorkspace({ host, lens, lenses }: { host: CameraHost; lens
         ) : (
           <ErrorState error={error} onRetry={retry} />
         )}
-        <View style={styles.status}>
-          {state.matches({ capturing: 'recording' }) && <RecordingClock />}
-          {isInterrupted && <CanvasLabel text={t('camera.interrupted')} />}
-          {isIdle && remainingCaptureCount < Infinity && (
-            <CanvasLabel text={t('camera.remaining', { remaining: remainingCaptureCount })} />
-          )}
-        </View>
-        <View style={styles.footer}>
-          {isMicrophoneDenied && (
-            <Notice>
-              <PermissionNotice message={t('camera.microphoneDenied')} />
-            </Notice>
-          )}
-          {galleryError !== undefined && (
-            <Notice>
-              <Text role="alert">{t('camera.galleryFailed', { reason: describeError(t, galleryError) })}</Text>
-            </Notice>
-          )}
-          {scannedText !== null && <CodeBanner text={scannedText} onOpenUrl={host.openUrl} />}
-          {isIdle && <LensBar camera={camera} lens={lens} lenses={lenses} />}
-        </View>
+        <PictureOverlay isVideo={isVideo}>
+          <View style={styles.status}>
+            {state.matches({ capturing: 'recording' }) && <RecordingClock />}
+            {isInterrupted && <CanvasLabel text={t('camera.interrupted')} />}
+            {isIdle && remainingCaptureCount < Infinity && (
+              <CanvasLabel text={t('camera.remaining', { remaining: remainingCaptureCount })} />
+            )}
+          </View>
+          <View style={styles.footer}>
+            {isMicrophoneDenied && (
+              <Notice>
+                <PermissionNotice message={t('camera.microphoneDenied')} />
+              </Notice>
+            )}
+            {galleryError !== undefined && (
+              <Notice>
+                <Text role="alert">{t('camera.galleryFailed', { reason: describeError(t, galleryError) })}</Text>
+              </Notice>
+            )}
+            {scannedText !== null && <CodeBanner text={scannedText} onOpenUrl={host.openUrl} />}
+            {isIdle && <LensBar camera={camera} lens={lens} lenses={lenses} />}
+          </View>
+        </PictureOverlay>
       </View>
       <ControlDeck
         host={host}
         camera={camera}
         feed={feed}
         latestProject={latestCapture?.project}
-        shutter={<ShutterButton state={state} isVideo={settings.format === 'video'} onPress={pressShutter} />}
+        shutter={<ShutterButton state={state} isVideo={isVideo} onPress={pressShutter} />}
       />
     </>
   );
