@@ -26,8 +26,8 @@ export function MatchSetSheet({ route, navigation }: ScreenProps<'MatchSet'>) {
   const runMatch = useCallback(
     async (signal: AbortSignal) => {
       if (!request) return;
-      const batchEdit = await matchSet(services, request.referenceId, projectIds, { signal, onProgress: setProgress });
-      navigation.popTo('Tabs', { screen: 'Library', params: { batchEdit } });
+      const edit = await matchSet(services, request.referenceId, projectIds, { signal, onProgress: setProgress });
+      navigation.popTo('Tabs', { screen: 'Library', params: { batch: { projectIds, edit } } });
     },
     [services, navigation, request, projectIds],
   );
@@ -72,5 +72,5 @@ export function MatchSetSheet({ route, navigation }: ScreenProps<'MatchSet'>) {
 
 const styles = StyleSheet.create({
   strip: { gap: spacing.sm },
-  candidate: { width: 104, height: 130, backgroundColor: colors.control },
+  candidate: { width: 88, height: 110, backgroundColor: colors.control },
 });
