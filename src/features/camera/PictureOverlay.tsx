@@ -1,7 +1,6 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getContainScale, scaleSize, type Size } from '../../domain/geometry';
-import { MeasuredView } from '../../ui/MeasuredView';
 import { layout } from '../../ui/theme';
 
 const PHOTO_ASPECT = { width: 3, height: 4 };
@@ -10,16 +9,23 @@ const MIN_OVERLAY_WIDTH = 300;
 
 function getOverlaySize(aspect: Size, viewSize: Size): Size {
   const pictureSize = scaleSize(aspect, getContainScale(aspect, viewSize));
-  return pictureSize.width >= MIN_OVERLAY_WIDTH ? pictureSize : viewSize;
+  const { width, height } = pictureSize.width >= MIN_OVERLAY_WIDTH ? pictureSize : viewSize;
+  return { width, height };
 }
 
 /** Lays `children` out over the letterboxed picture, or over the whole stage if the picture is too narrow for them. */
 export function PictureOverlay({ isVideo, children }: { isVideo: boolean; children: ReactNode }) {
   const aspect = isVideo ? VIDEO_ASPECT : PHOTO_ASPECT;
+  const [viewSize, setViewSize] = useState<Size>();
   return (
-    <MeasuredView style={[StyleSheet.absoluteFill, layout.centered, styles.overlay]}>
-      {(viewSize) => <View style={[getOverlaySize(aspect, viewSize), styles.overlay]}>{children}</View>}
-    </MeasuredView>
+    <View
+      style={[StyleSheet.absoluteFill, layout.centered, styles.overlay]}
+      onLayout={({ nativeEvent }) => setViewSize(nativeEvent.layout)}
+    >
+      <View style={[viewSize ? getOverlaySize(aspect, viewSize) : StyleSheet.absoluteFill, styles.overlay]}>
+        {children}
+      </View>
+    </View>
   );
 }
 
