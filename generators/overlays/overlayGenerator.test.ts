@@ -4,6 +4,7 @@ import { OVERLAY_CATEGORIES } from '../../src/domain/layers/layerAssets';
 import * as overlaySets from './categories';
 import { listOverlays } from './overlayGenerator';
 
+const RENDER_ALL_TIMEOUT_MS = 300_000;
 const overlays = listOverlays();
 
 test('there are at least 340 overlays in at least 15 categories', () => {
@@ -26,15 +27,19 @@ test('an overlay renders the same pixels on every run', async () => {
   expect(await overlays[0].renderThumbnail()).toEqual(await overlays[0].renderThumbnail());
 });
 
-test('no two overlays correlate above 0.9', async () => {
-  const signatures = new Map();
-  const similarPairs = [];
-  for (const overlay of overlays) {
-    const signature = await renderSignature(overlay);
-    for (const [otherId, otherSignature] of signatures) {
-      if (!(getCorrelation(signature, otherSignature) <= 0.9)) similarPairs.push([overlay.asset.id, otherId]);
+test(
+  'no two overlays correlate above 0.9',
+  async () => {
+    const signatures = new Map();
+    const similarPairs = [];
+    for (const overlay of overlays) {
+      const signature = await renderSignature(overlay);
+      for (const [otherId, otherSignature] of signatures) {
+        if (!(getCorrelation(signature, otherSignature) <= 0.9)) similarPairs.push([overlay.asset.id, otherId]);
+      }
+      signatures.set(overlay.asset.id, signature);
     }
-    signatures.set(overlay.asset.id, signature);
-  }
-  expect(similarPairs).toEqual([]);
-});
+    expect(similarPairs).toEqual([]);
+  },
+  RENDER_ALL_TIMEOUT_MS,
+);

@@ -4,7 +4,7 @@ import { CaptureTrial } from '../api/CaptureTrial';
 import { createEntitlementServer } from '../api/entitlementServer';
 import { createMusicCatalog } from '../api/musicCatalog';
 import { Subscription } from '../api/Subscription';
-import { ASSET_CATALOG } from '../domain/asset';
+import { getAssetCatalog } from '../domain/asset';
 import { AsyncCache } from '../domain/AsyncCache';
 import type { CameraSettings } from '../domain/camera/cameraSettings';
 import { ObservableValue } from '../domain/ObservableValue';
@@ -15,6 +15,7 @@ import type { MusicCatalog } from '../services/MusicCatalog';
 import type { Services } from '../services/Services';
 import { getCameraSettings } from '../storage/cameraSettingsRepository';
 import { deleteTemporaryFiles } from '../storage/files';
+import { deleteOrphanedFiles } from '../storage/fileReferences';
 import { openDatabase } from '../storage/openDatabase';
 import type { Storage } from '../storage/Storage';
 import { AssetStore } from './assets/AssetStore';
@@ -59,10 +60,10 @@ export interface AppServices extends Services, Storage {
 }
 
 /** Reads only local state, so the first screen never waits for the network. */
-export async function openAppServices(services: Services, catalog = ASSET_CATALOG): Promise<AppServices> {
+export async function openAppServices(services: Services, getCatalog = getAssetCatalog): Promise<AppServices> {
   const { createBilling, downloader, fileSystem, secretStore, urls } = services;
   const api = new ApiClient(urls.server, secretStore);
-  const assetStore = new AssetStore(fileSystem, createAssetFetcher(urls.server, downloader), catalog);
+  const assetStore = new AssetStore(fileSystem, createAssetFetcher(urls.server, downloader), getCatalog);
   const subscription = new Subscription(createBilling(createEntitlementServer(api)), secretStore);
   const captureTrial = new CaptureTrial(api, secretStore);
   const [database] = await Promise.all([
@@ -73,6 +74,7 @@ export async function openAppServices(services: Services, catalog = ASSET_CATALO
     subscription.loadCache(),
     captureTrial.loadCounter(),
   ]);
+  await deleteOrphanedFiles({ database, fileSystem });
   return {
     ...services,
     api,
