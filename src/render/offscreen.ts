@@ -40,11 +40,12 @@ function getOffscreenSurface(tile: Size): SkSurface {
 export function renderPixels(tile: Rect, draw: (canvas: SkCanvas) => void): ArrayBuffer {
   'worklet';
   const canvas = getOffscreenSurface(tile).getCanvas();
+  // Clearing all of a surface is faster than clearing a clipped part.
+  canvas.clear(Skia.Color('black'));
   const saveCount = canvas.save();
   try {
     canvas.translate(-tile.x, -tile.y);
     canvas.clipRect(tile, ClipOp.Intersect, false);
-    canvas.clear(Skia.Color('black'));
     draw(canvas);
   } finally {
     canvas.restoreToCount(saveCount);
