@@ -1,5 +1,4 @@
 import { expect } from '@playwright/test';
-import sharp from 'sharp';
 import { openEntryPage } from '../../dev/preview/openEntryPage';
 import { getMeanCiede2000, readImage } from '../support/images';
 import { test } from '../support/rendererTest';
@@ -30,13 +29,9 @@ async function openClipPage(browser, baseURL, path) {
 }
 
 /** Returns the first frame as ffmpeg shows it, reduced to 16×16 green values with zero mean and unit length. */
-async function readFramePattern(path) {
-  const frame = runProgram('ffmpeg', [
-    '-i',
-    path,
-    ...'-frames:v 1 -pix_fmt rgb24 -c:v tiff -f image2pipe -'.split(' '),
-  ]);
-  const codes = [...(await sharp(frame).resize(16, 16, { fit: 'fill' }).extractChannel('green').raw().toBuffer())];
+function readFramePattern(path) {
+  const options = '-frames:v 1 -vf format=gbrp,extractplanes=g,scale=16:16:flags=area -f rawvideo -';
+  const codes = [...runProgram('ffmpeg', ['-i', path, ...options.split(' ')])];
   const mean = codes.reduce((sum, code) => sum + code) / codes.length;
   const offsets = codes.map((code) => code - mean);
   return offsets.map((offset) => offset / Math.hypot(...offsets));
@@ -65,8 +60,8 @@ for (const fileName of listCorpusFiles('video')) {
       { inputPath: getDecodableClip(fileName, testInfo), tier: 'free', editStack: { trim: { outMs: 70 } } },
       'mp4',
     );
-    const expectedPattern = await readFramePattern(getCorpusPath(`video/${fileName}`));
-    const correlation = (await readFramePattern(outputPath)).reduce(
+    const expectedPattern = readFramePattern(getCorpusPath(`video/${fileName}`));
+    const correlation = readFramePattern(outputPath).reduce(
       (sum, value, index) => sum + value * expectedPattern[index],
       0,
     );
