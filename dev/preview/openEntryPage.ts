@@ -2,7 +2,10 @@ import type { Browser, Page } from '@playwright/test';
 
 /** Builds the release bundle of `entry`, which takes minutes with a cold cache. Rejects with a build error. */
 export async function buildEntryBundle(previewUrl: string, entry: string): Promise<void> {
-  const response = await fetch(`${previewUrl}/${entry}.bundle?platform=web&dev=false&minify=false`);
+  // Callers block on other programs, during which an idle connection would go stale unnoticed.
+  const response = await fetch(`${previewUrl}/${entry}.bundle?platform=web&dev=false&minify=false`, {
+    headers: { connection: 'close' },
+  });
   const body = await response.text();
   if (!response.ok) throw new Error(`Bundling ${entry} failed with status ${response.status}: ${body}`);
 }

@@ -26,8 +26,8 @@ function throwTooLarge(): never {
 
 /** Windows PowerShell writes backslashes into entry names. */
 function splitEntryName(entryName: string): { fileName: string; directoryName: string | undefined } {
-  const [fileName, ...directoryNames] = entryName.split(/[/\\]/).reverse();
-  return { fileName, directoryName: directoryNames.at(0) };
+  const [fileName, directoryName] = entryName.split(/[/\\]/).reverse();
+  return { fileName, directoryName };
 }
 
 /** Packs repeat each LUT in a directory per camera, such as S-Log3. The directory then becomes part of the name. */

@@ -5,7 +5,7 @@ import { getSelections } from '../domain/editStack/stackSelections';
 import { getLookInputEncoding, getLutPath, isUserLookId } from '../domain/look';
 import type { LookTextures, RenderResources } from '../render/frame';
 import { createLutTextures } from '../render/operations/look/lutTextures';
-import { decodeImage } from '../render/png';
+import { decodeImage } from '../render/decodeImage';
 import { readEditFile } from '../storage/editFiles';
 import { getDocumentPath } from '../storage/files';
 import type { AppServices } from './AppServices';
@@ -32,7 +32,7 @@ async function loadPatches(
   const patches: RenderResources['patches'] = {};
   for (const { bitmapUri } of layers.filter(isPatchLayer)) {
     patches[bitmapUri] = await patchCache.getOrLoad(bitmapUri, () =>
-      readEditFile(fileSystem, bitmapUri).then(decodeImage),
+      readEditFile(fileSystem, bitmapUri).then((bytes) => decodeImage(bytes, bitmapUri)),
     );
   }
   return patches;

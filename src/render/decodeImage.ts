@@ -4,7 +4,10 @@ import type { SourceImage } from './frame';
 
 /** `name` identifies the file in the error message. */
 export function decodeImage(bytes: ArrayBuffer, name: string): SkImage {
-  const image = Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(new Uint8Array(bytes)));
+  'worklet';
+  const data = Skia.Data.fromBytes(new Uint8Array(bytes));
+  const image = Skia.Image.MakeImageFromEncoded(data);
+  data.dispose();
   if (!image) throw new Error(`Cannot decode the image ${name}`);
   return image;
 }

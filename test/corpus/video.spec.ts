@@ -30,8 +30,11 @@ async function openClipPage(browser, baseURL, path) {
 
 /** Returns the first frame as ffmpeg shows it, reduced to 16×16 green values with zero mean and unit length. */
 function readFramePattern(path) {
-  const options = '-frames:v 1 -vf format=gbrp,extractplanes=g,scale=16:16:flags=area -f rawvideo -';
-  const codes = [...runProgram('ffmpeg', ['-i', path, ...options.split(' ')])];
+  const framePath = test.info().outputPath('frame.ppm');
+  runProgram('ffmpeg', ['-y', '-i', path, '-frames:v', '1', '-pix_fmt', 'rgb24', framePath]);
+  const codes = [
+    ...runProgram('convert', [framePath, ...'-scale 16x16! -channel G -separate -depth 8 gray:-'.split(' ')]),
+  ];
   const mean = codes.reduce((sum, code) => sum + code) / codes.length;
   const offsets = codes.map((code) => code - mean);
   return offsets.map((offset) => offset / Math.hypot(...offsets));

@@ -3,9 +3,10 @@ import { limitLongEdge, type Point, type Size } from '../../domain/geometry';
 import { floodFill } from '../../domain/selection/floodFill';
 import type { Stroke } from '../../domain/selection/stroke';
 import { readDisplayPixels, type SourceFrame } from '../analysis/sourcePixels';
+import { decodeImage } from '../decodeImage';
 import { createRasterImage, createStretchedShader } from '../image';
 import { renderPixels } from '../offscreen';
-import { decodeImage, encodePng } from '../png';
+import { encodePng } from '../png';
 import { disposeAfterFrame, runInFrameScope } from '../renderContext';
 import { createShader, drawShader } from '../shader';
 import { drawStroke, NEUTRAL_PAINT_COLOR } from './drawStroke';
@@ -34,7 +35,7 @@ export function updatePaint(
   const size = limitLongEdge(sourceSize, PAINT_MAX_EDGE);
   const pixels = runInFrameScope(() =>
     renderPixels({ x: 0, y: 0, ...size }, (canvas) => {
-      if (png) drawShader(canvas, createStretchedShader(disposeAfterFrame(decodeImage(png)), size), size);
+      if (png) drawShader(canvas, createStretchedShader(disposeAfterFrame(decodeImage(png, 'paint')), size), size);
       else canvas.clear(Skia.Color(NEUTRAL_PAINT_COLOR));
       draw(canvas, size);
     }),
@@ -66,7 +67,7 @@ export function paintWandFill(png: ArrayBuffer | null, frame: SourceFrame, fill:
 export function packPaints(pngs: ArrayBuffer[]): { pixels: ArrayBuffer; size: Size } {
   'worklet';
   return runInFrameScope(() => {
-    const images = pngs.map((png) => disposeAfterFrame(decodeImage(png)));
+    const images = pngs.map((png) => disposeAfterFrame(decodeImage(png, 'paint')));
     const size = { width: images[0].width(), height: images[0].height() };
     const [red, green = red, blue = red] = images.map((image) => createStretchedShader(image, size));
     const shader = createShader(
