@@ -1,9 +1,14 @@
-import { createHistory, recordStep, redoStep, undoStep } from './history';
+import { amendPresent, createHistory, recordStep, redoStep, undoStep } from './history';
 
 const initialHistory = createHistory({ level: 0, label: 'first' });
 
 test('undoStep restores the previous document', () => {
   expect(undoStep(recordStep(initialHistory, { level: 1 })).present).toEqual(initialHistory.present);
+});
+
+test('an amendment outlasts the undo of the step before it', () => {
+  const history = amendPresent(recordStep(initialHistory, { level: 1 }), { label: 'derived' });
+  expect(undoStep(history).present).toEqual({ level: 0, label: 'derived' });
 });
 
 test('redoStep reverses undoStep', () => {

@@ -31,6 +31,11 @@ export function recordStep<Document>(history: History<Document>, changes: Partia
   };
 }
 
+/** Applies `changes` without an undo step, for data that is derived from the latest step. */
+export function amendPresent<Document>(history: History<Document>, changes: Partial<Document>): History<Document> {
+  return { ...history, present: { ...history.present, ...changes } };
+}
+
 export function undoStep<Document>(history: History<Document>): History<Document> {
   const step = history.undoSteps.at(-1);
   if (!step) return history;

@@ -1,10 +1,11 @@
 import { ClipOp, type SkCanvas } from '@shopify/react-native-skia';
+import { getOcclusion } from '../domain/editStack/stackSelections';
 import type { Point, Rect } from '../domain/geometry';
-import type { Frame } from './frame';
+import type { Frame, FrameContent } from './frame';
 import { applyFx } from './fxShader';
 import { createGradeShader } from './gradeShader';
 import { drawLayers } from './layers/drawLayers';
-import { eraseSubject } from './layers/eraseSubject';
+import { drawSubjectMatte } from './layers/eraseSubject';
 import { runInFrameScope } from './renderContext';
 import { drawShader } from './shader';
 
@@ -18,7 +19,7 @@ export function drawFrame(canvas: SkCanvas, frame: Frame): void {
     drawShader(canvas, applyFx(createGradeShader(frame), frame), frame.size);
     drawLayers(canvas, frame.editStack.layers, {
       ...frame,
-      eraseSubject: (layer) => eraseSubject(canvas, frame, layer),
+      drawMatte: (layer) => drawSubjectMatte(canvas, frame, getOcclusion(layer)),
     });
   });
 }
@@ -30,11 +31,16 @@ export interface PositionedFrame {
   visibleRect: Rect;
 }
 
-export function drawPositionedFrame(canvas: SkCanvas, { frame, origin, visibleRect }: PositionedFrame): void {
+export function drawPositionedFrame(
+  canvas: SkCanvas,
+  { frame, origin, visibleRect }: PositionedFrame,
+  content: FrameContent = 'image',
+): void {
   'worklet';
   canvas.save();
   canvas.clipRect(visibleRect, ClipOp.Intersect, false);
   canvas.translate(origin.x, origin.y);
-  drawFrame(canvas, frame);
+  if (content === 'image') drawFrame(canvas, frame);
+  else drawSubjectMatte(canvas, frame, frame.editStack.subject);
   canvas.restore();
 }

@@ -104,6 +104,9 @@ export interface Frame {
   pinnedOperations?: readonly OperationName[];
 }
 
+/** What is drawn of a frame: its edited image, or the matte of its edit stack's `subject`. */
+export type FrameContent = 'image' | 'subjectMatte';
+
 /** Returns whether the operation `name`, which has no effect while all of `parameters` are zero, joins the shader. */
 export function isOperationActive(frame: Frame, name: OperationName, parameters: number[]): boolean {
   'worklet';

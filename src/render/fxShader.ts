@@ -13,11 +13,13 @@ import { applyDateStamp } from './operations/vhs/dateStamp';
 import { applyVhs, MAX_VHS_OFFSET } from './operations/vhs/vhs';
 import { applyZoom } from './operations/zoom/zoom';
 
+/** These move the whole image, so a subject's matte needs them too. */
+const WARP_OPERATIONS: readonly FxOperation[] = [applyZoom, applyFisheye];
+
 /** In the order in which they apply. The glows come first, so that they move with the image. */
 const FX_OPERATIONS: readonly FxOperation[] = [
   applyGlow,
-  applyZoom,
-  applyFisheye,
+  ...WARP_OPERATIONS,
   applyPrism,
   applyVhs,
   applyDateStamp,
@@ -37,6 +39,16 @@ const MAX_SAMPLE_OFFSETS: Partial<Record<FxType, number>> = {
 export function applyFx(gradedImage: SkShader, frame: Frame): SkShader {
   'worklet';
   return FX_OPERATIONS.reduce((image, applyOperation) => applyOperation(image, frame), gradedImage);
+}
+
+/** Moves `matte` as `applyFx` moves the image. */
+export function applyWarpFx(matte: SkShader, frame: Frame): SkShader {
+  'worklet';
+  const fx = frame.editStack.fx.map((effect) =>
+    effect.type === 'fisheye' ? { ...effect, params: { ...effect.params, vignette: 0 } } : effect,
+  );
+  const unshadedFrame = { ...frame, editStack: { ...frame.editStack, fx } };
+  return WARP_OPERATIONS.reduce((image, applyOperation) => applyOperation(image, unshadedFrame), matte);
 }
 
 /** Returns the part of the graded still frame that `effects` sample in order to draw `outputRect`. Both are in pixels. */

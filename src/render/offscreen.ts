@@ -70,8 +70,8 @@ export function renderTile(
 ): ArrayBuffer {
   'worklet';
   return renderPixels(tile, (canvas) =>
-    drawWithGraphics(canvas, graphics, outputSize, () => {
-      for (const frame of frames) drawPositionedFrame(canvas, frame);
+    drawWithGraphics(canvas, graphics, outputSize, (content) => {
+      for (const frame of frames) drawPositionedFrame(canvas, frame, content);
     }),
   );
 }

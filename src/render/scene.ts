@@ -1,7 +1,7 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 import { toPixelRect, type Rect, type Size } from '../domain/geometry';
 import { drawPositionedFrame } from './drawFrame';
-import type { Frame, SourceImage } from './frame';
+import type { Frame, FrameContent, SourceImage } from './frame';
 import { drawWithGraphics, type Graphics } from './layers/graphics';
 import { runInFrameScope } from './renderContext';
 import { drawTransition, type ActiveTransition } from './transitions/drawTransition';
@@ -25,25 +25,26 @@ export interface Scene {
   graphics?: Graphics;
 }
 
-function drawSceneClip(canvas: SkCanvas, clip: SceneClip, outputSize: Size): void {
+function drawSceneClip(canvas: SkCanvas, clip: SceneClip, outputSize: Size, content: FrameContent): void {
   'worklet';
   const source = resolveSource(clip.source);
   if (!source) return;
   const frameRect = toPixelRect(clip.frameBounds, outputSize);
   const frame = { ...clip, source, size: { width: frameRect.width, height: frameRect.height } };
-  drawPositionedFrame(canvas, { frame, origin: frameRect, visibleRect: toPixelRect(clip.visibleBounds, outputSize) });
+  const visibleRect = toPixelRect(clip.visibleBounds, outputSize);
+  drawPositionedFrame(canvas, { frame, origin: frameRect, visibleRect }, content);
 }
 
-function drawSceneClips(canvas: SkCanvas, scene: Scene, outputSize: Size): void {
+function drawSceneClips(canvas: SkCanvas, scene: Scene, outputSize: Size, content: FrameContent): void {
   'worklet';
   runInFrameScope(() => {
-    const drawings = scene.clips.map((clip) => (target: SkCanvas) => drawSceneClip(target, clip, outputSize));
-    if (scene.transition) drawTransition(canvas, scene.transition, outputSize, drawings);
+    const drawings = scene.clips.map((clip) => (target: SkCanvas) => drawSceneClip(target, clip, outputSize, content));
+    if (scene.transition) drawTransition(canvas, scene.transition, outputSize, drawings, content);
     else for (const drawClip of drawings) drawClip(canvas);
   });
 }
 
 export function drawScene(canvas: SkCanvas, scene: Scene, outputSize: Size): void {
   'worklet';
-  drawWithGraphics(canvas, scene.graphics, outputSize, () => drawSceneClips(canvas, scene, outputSize));
+  drawWithGraphics(canvas, scene.graphics, outputSize, (content) => drawSceneClips(canvas, scene, outputSize, content));
 }

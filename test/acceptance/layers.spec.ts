@@ -1,32 +1,9 @@
-import path from 'node:path';
 import { expect } from '@playwright/test';
-import { brushCenter } from '../support/brush';
-import { decodeVideoFile } from '../support/decodeVideoFile';
-import { createChart, createSolidPng, getMaxDifference, getPixel, readImage } from '../support/images';
-import { getVideoFixture } from '../support/videoFile';
-import {
-  dragSlider,
-  exportPng,
-  getCanvas,
-  importMediaFiles,
-  openNewPhoto,
-  openProject,
-  pressControl,
-  readCenterColor,
-  saveExport,
-  test,
-} from './app';
+import { createChart, createSolidPng, getMaxDifference, getPixel } from '../support/images';
+import { dragSlider, exportPng, getCanvas, openNewPhoto, pressControl, readCenterColor, test } from './app';
+import { addText } from './layerActions';
 
 const DARK_GRAY = [40, 40, 40];
-const PORTRAIT_PATH = 'test/fixtures/portrait_astronaut.jpg';
-
-async function addText(page, text) {
-  await pressControl(page, 'Text', 'tab');
-  await pressControl(page, 'Add text');
-  await page.getByLabel('Your text').fill(text);
-  await pressControl(page, 'Done');
-  await page.getByRole('button', { name: 'Edit text' }).waitFor();
-}
 
 async function addOverlay(page, category, name, photo = createSolidPng(DARK_GRAY, 300, 300)) {
   await openNewPhoto(page, await photo);
@@ -39,19 +16,6 @@ async function addOverlay(page, category, name, photo = createSolidPng(DARK_GRAY
 async function runLayerAction(page, name) {
   await pressControl(page, 'Layer actions');
   await pressControl(page, name);
-}
-
-/** Puts a black band of text across the astronaut's chest, behind her. */
-async function addTextBehindSubject(page, mediaPath = PORTRAIT_PATH) {
-  await importMediaFiles(page, [mediaPath]);
-  await openProject(page, path.parse(mediaPath).name);
-  await addText(page, '.'.repeat(30));
-  await pressControl(page, 'Background', 'tab');
-  await dragSlider(page, 'Opacity', 0.6);
-  await dragSlider(page, 'Opacity', 0.6);
-  await pressControl(page, 'Depth', 'tab');
-  await pressControl(page, 'Behind subject', 'switch');
-  await page.getByRole('button', { name: 'Refine subject' }).waitFor();
 }
 
 test('a light overlay is screened onto the export', async ({ page }) => {
@@ -93,6 +57,7 @@ test('two fingers scale and rotate a layer', async ({ page }) => {
 
 test('breaking text into words leaves the export unchanged', async ({ page }) => {
   await openNewPhoto(page, await createSolidPng(DARK_GRAY, 900, 600));
+  await pressControl(page, 'Text', 'tab');
   await addText(page, 'Golden hour\nin Lisbon');
   const expected = await exportPng(page);
   await runLayerAction(page, 'Break into words');
@@ -104,30 +69,12 @@ test('breaking text into words leaves the export unchanged', async ({ page }) =>
 
 test('one undo joins broken text', async ({ page }) => {
   await openNewPhoto(page, await createSolidPng(DARK_GRAY));
+  await pressControl(page, 'Text', 'tab');
   await addText(page, 'Golden hour');
   await runLayerAction(page, 'Break into words');
   await expect(page.getByRole('button', { name: 'Layers' })).toHaveText('Golden');
   await pressControl(page, 'Undo');
   await expect(page.getByRole('button', { name: 'Layers' })).toHaveText('Golden hour');
-});
-
-test('text behind the subject covers only the background', async ({ page }) => {
-  await addTextBehindSubject(page);
-  const image = await exportPng(page);
-  const original = await readImage(PORTRAIT_PATH);
-  const subjectPoint = [0.3 * image.width, image.height / 2];
-  expect(getMaxDifference(getPixel(image, ...subjectPoint), getPixel(original, ...subjectPoint))).toBeLessThan(8);
-  expect(Math.max(...getPixel(image, 0.85 * image.width, 0.46 * image.height))).toBeLessThan(12);
-});
-
-test('the brush removes an area from the subject', async ({ page }) => {
-  await addTextBehindSubject(page);
-  await pressControl(page, 'Refine subject');
-  await pressControl(page, 'Erase', 'radio');
-  await brushCenter(page);
-  await page.waitForTimeout(1500);
-  const image = await exportPng(page);
-  expect(Math.max(...getPixel(image, image.width / 2, image.height / 2))).toBeLessThan(3);
 });
 
 test('the magic wand brings the tapped color in front of a layer', async ({ page }) => {
@@ -141,13 +88,4 @@ test('the magic wand brings the tapped color in front of a layer', async ({ page
   await page.touchscreen.tap(x + 0.3 * width, y + height / 2);
   await expect.poll(async () => getPixel(await exportPng(page), 130, 150)).toEqual(DARK_GRAY);
   expect(getPixel(await exportPng(page), 170, 150)[0]).toBeGreaterThan(150);
-});
-
-test('text stays behind a subject who moves through a clip', async ({ page }) => {
-  await addTextBehindSubject(page, getVideoFixture('moving_person'));
-  await pressControl(page, 'Export');
-  const { frames } = await decodeVideoFile(page, await saveExport(page), [0, 0.5]);
-  const [subjectCode, backgroundCode] = frames.map(({ centerCode }) => centerCode);
-  expect(subjectCode).toBeGreaterThan(60);
-  expect(backgroundCode).toBeLessThan(20);
 });

@@ -3,29 +3,11 @@ import { expect } from '@playwright/test';
 import { decodeVideoFile } from '../support/decodeVideoFile';
 import { createChart, createSolidPng, getPixel } from '../support/images';
 import { describeVideoFile, getVideoFixture } from '../support/videoFile';
-import {
-  createUpload,
-  dragSlider,
-  exportPng,
-  getCanvas,
-  pickFiles,
-  pressControl,
-  saveExport,
-  subscribeToPro,
-  test,
-} from './app';
+import { createUpload, dragSlider, exportPng, getCanvas, pressControl, saveExport, subscribeToPro, test } from './app';
+import { openTemplate } from './layerActions';
 
 const RED = [200, 40, 40];
 const BLUE = [40, 40, 200];
-
-async function openTemplate(page, category, name, files) {
-  await page.getByText('Templates').last().tap();
-  await pressControl(page, category, 'tab');
-  await pressControl(page, '4:5', 'tab');
-  await pressControl(page, name);
-  await pickFiles(page, 'Files', files);
-  await page.getByRole('img', { name: /pinch a slot/ }).waitFor();
-}
 
 async function openDiptych(page, firstPhoto = createSolidPng(RED)) {
   const files = [createUpload('first.png', await firstPhoto), createUpload('second.png', await createSolidPng(BLUE))];

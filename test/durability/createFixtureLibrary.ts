@@ -3,6 +3,7 @@ import sharp from 'sharp';
 import { parseEditStack } from '../../src/domain/editStack/editStack';
 import { createSelection } from '../../src/domain/editStack/selection';
 import { createHistory, recordStep, undoStep } from '../../src/domain/history';
+import { setClipSubjects } from '../../src/domain/layers/clipSubjects';
 import { getUserLookId } from '../../src/domain/look';
 import { importAudio } from '../../src/jobs/audio/importAudio';
 import { createTimeline, loadProjectClips } from '../../src/jobs/createTimeline';
@@ -11,6 +12,7 @@ import { importLut } from '../../src/jobs/importLut';
 import { importMedia } from '../../src/jobs/importMedia';
 import { createSegmentedSelection } from '../../src/jobs/selection/createSegmentedSelection';
 import { storeStroke } from '../../src/jobs/selection/refineSelection';
+import { segmentClipSubjects } from '../../src/jobs/selection/segmentClipSubjects';
 import { createTemplateProject } from '../../src/jobs/templates/createTemplateProject';
 import { createFolder } from '../../src/storage/folderRepository';
 import { createGradePreset } from '../../src/storage/gradePresetRepository';
@@ -55,10 +57,11 @@ async function createEditedTimeline(services, clips) {
   const project = await createTimeline(services, { name: 'timeline', folderId: null }, clips);
   const audio = await importAudio(services, createPickedFile('music.m4a', 'audio'));
   const timing = { startMs: 0, inMs: 0, outMs: 1500, fadeOutMs: 300 };
+  const [photo, video] = setClipSubjects(clips, await segmentClipSubjects(services, clips));
   await saveEdit(services, project, {
-    clips: [clips[0], { ...clips[1], transition: { type: 'dissolve', durationMs: 500 } }],
+    clips: [photo, { ...video, transition: { type: 'dissolve', durationMs: 500 } }],
     lookId: 'film/meadow',
-    layers: [TITLE],
+    layers: [{ ...TITLE, behindSubject: true, transform: { y: 0.4 } }],
     timeline: { audioItems: [{ id: 'music', track: 'music', ...audio, ...timing }], layerTimings: { title: timing } },
   });
 }

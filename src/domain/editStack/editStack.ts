@@ -10,16 +10,23 @@ import { HSL_BANDS, hslSchema } from './hsl';
 import { getLayerAssetId, isGraphicLayer, layerSchema } from './layer';
 import { maskSchema, MAX_MASK_COUNT } from './mask';
 import { isPatchLayer } from './patchLayer';
+import { selectionSchema } from './selection';
 import { sourceOverrideSchema } from './sourceOverride';
 import { splitToneSchema } from './splitTone';
 import { templateSchema } from './template';
 import { timelineSchema } from './timeline';
 import { trimSchema } from './trim';
 
-export const EDIT_STACK_FORMAT_VERSION = 1;
+export const EDIT_STACK_FORMAT_VERSION = 2;
+
+/** Version 1 lacks only `subject`, so that field's default migrates it. */
+const formatVersionSchema = v.pipe(
+  v.picklist([1, EDIT_STACK_FORMAT_VERSION]),
+  v.transform(() => EDIT_STACK_FORMAT_VERSION),
+);
 
 const editFieldsSchema = v.strictObject({
-  formatVersion: v.optional(v.literal(EDIT_STACK_FORMAT_VERSION), EDIT_STACK_FORMAT_VERSION),
+  formatVersion: v.optional(formatVersionSchema, EDIT_STACK_FORMAT_VERSION),
   logTo709: v.optional(v.boolean(), false),
   sourceOverride: v.optional(sourceOverrideSchema, {}),
   adjustments: v.optional(adjustmentsSchema, {}),
@@ -31,6 +38,8 @@ const editFieldsSchema = v.strictObject({
   masks: v.optional(v.pipe(v.array(maskSchema), v.maxLength(MAX_MASK_COUNT)), []),
   fx: v.optional(v.array(fxSchema), []),
   layers: v.optional(v.array(layerSchema), []),
+  /** In a clip or a slot, the area that stays in front of the `behindSubject` layers of its timeline or template. */
+  subject: v.optional(v.nullable(selectionSchema), null),
   crop: v.optional(cropSchema, {}),
   trim: v.optional(trimSchema, {}),
   isMuted: v.optional(v.boolean(), false),
@@ -71,12 +80,14 @@ export function parseEditStack(input: unknown): EditStack {
 export const NEUTRAL_EDIT_STACK = parseEditStack({});
 
 /** Returns the paths, relative to the documents directory, of the files that `fields` needs in order to render. */
-export function getReferencedPaths({ lookId, masks = [], layers = [], clips = [], timeline }: EditChanges): string[] {
+export function getReferencedPaths(fields: EditChanges): string[] {
+  const { lookId, masks = [], layers = [], subject, clips = [], timeline } = fields;
+  const selections = subject ? [...masks, subject] : masks;
   return [
     ...clips.flatMap(({ source, editStack }) => [source.sourceUri, source.rawUri, ...getReferencedPaths(editStack)]),
     ...(timeline?.audioItems ?? []).map((item) => item.sourceUri),
     lookId && isUserLookId(lookId) ? getLutPath(lookId) : null,
-    ...masks.flatMap(({ bitmapUri, paintUri }) => [bitmapUri, paintUri]),
+    ...selections.flatMap(({ bitmapUri, paintUri }) => [bitmapUri, paintUri]),
     ...layers.flatMap((layer) =>
       isPatchLayer(layer) ? layer.bitmapUri : [layer.occlusionMaskUri, layer.occlusionPaintUri],
     ),

@@ -8,6 +8,7 @@ const SUBJECT_SELECTION = createSelection({ kind: 'subject' });
 interface SelectionOwners {
   masks: Mask[];
   layers: Layer[];
+  subject: Selection | null;
 }
 
 /** Returns the area that stays in front of `layer`, as a selection with the layer's id. */
@@ -17,10 +18,10 @@ export function getOcclusion({ id, occlusionMaskUri, occlusionPaintUri }: Graphi
 }
 
 /** Returns every selection of a stack. Their files are kept and loaded, and `SelectionControls` can edit them. */
-export function getSelections({ masks = [], layers = [] }: Partial<SelectionOwners>): Selection[] {
+export function getSelections({ masks = [], layers = [], subject }: Partial<SelectionOwners>): Selection[] {
   'worklet';
   const occludedLayers = layers.filter(isGraphicLayer).filter((layer) => layer.behindSubject);
-  return [...masks, ...occludedLayers.map(getOcclusion)];
+  return [...masks, ...occludedLayers.map(getOcclusion), ...(subject ? [subject] : [])];
 }
 
 export function findSelection(editStack: SelectionOwners, id: string | null): Selection | undefined {
@@ -30,11 +31,12 @@ export function findSelection(editStack: SelectionOwners, id: string | null): Se
 
 /** Returns the changes that set `fields` of the selection `id`, wherever it is in the stack. */
 export function getSelectionChanges(
-  { masks, layers }: SelectionOwners,
+  { masks, layers, subject }: SelectionOwners,
   id: string,
   fields: Partial<Selection>,
 ): Partial<SelectionOwners> {
   'worklet';
+  if (subject?.id === id) return { subject: { ...subject, ...fields } };
   const owner = layers.filter(isGraphicLayer).find((layer) => layer.id === id);
   if (!owner) return { masks: masks.map((mask) => (mask.id === id ? { ...mask, ...fields } : mask)) };
   const { bitmapUri, paintUri } = { ...getOcclusion(owner), ...fields };

@@ -1,4 +1,4 @@
-import { getSampleTimes, smoothSample } from './sequence';
+import { getNeighborIndexes, getSampleTimes, smoothSample } from './sequence';
 
 const HOUR_MS = 3_600_000;
 
@@ -18,13 +18,22 @@ test('the sample count is bounded', () => {
   expect(getSampleTimes(HOUR_MS, 60, { inMs: 0, outMs: HOUR_MS }).sampleCount).toBeLessThanOrEqual(1800);
 });
 
+test.each([
+  [2, 5, [1, 3]],
+  [0, 5, [1, 2]],
+  [4, 5, [2, 3]],
+  [0, 1, []],
+])('the neighbors of sample %i of %i are %j', (index, sampleCount, expectedIndexes) => {
+  expect(getNeighborIndexes(index, sampleCount)).toEqual(expectedIndexes);
+});
+
 /** Smooths the middle one of three samples of a gray cell. */
 function smoothCell(probabilities, grayCodes = [100, 100, 100]) {
-  const samples = probabilities.map((probability, index) => ({
+  const [previous, current, next] = probabilities.map((probability, index) => ({
     coefficients: Float32Array.of(0, 0, 0, probability),
     cellColors: new Uint8Array(4).fill(grayCodes[index]),
   }));
-  return smoothSample(...samples)[3];
+  return smoothSample(current, [previous, next])[3];
 }
 
 test('smoothing deselects a static cell that only one sample selects', () => {

@@ -48,17 +48,19 @@ function getNeighborWeight(colors: Uint8Array, neighborColors: Uint8Array, offse
   return MAX_NEIGHBOR_WEIGHT * Math.max(0, 1 - (distance / MOTION_COLOR_DISTANCE) ** 2);
 }
 
+/** Returns the two samples nearest to `index`. At either end of the sequence, both are on one side. */
+export function getNeighborIndexes(index: number, sampleCount: number): number[] {
+  const firstIndex = Math.max(0, Math.min(index - 1, sampleCount - 3));
+  return [firstIndex, firstIndex + 1, firstIndex + 2].filter((other) => other !== index && other < sampleCount);
+}
+
 /**
- * Blends a sample's coefficients with those on both sides, in the cells whose color is unchanged. This temporal
+ * Blends a sample's coefficients with those of `neighbors`, in the cells whose color is unchanged. This temporal
  * bilateral filter removes flicker, but keeps a hand that crosses a cell within one sample.
  */
-export function smoothSample(
-  previous: SegmentationSample,
-  current: SegmentationSample,
-  next: SegmentationSample,
-): Float32Array {
+export function smoothSample(current: SegmentationSample, neighbors: SegmentationSample[]): Float32Array {
   const smoothed = current.coefficients.slice();
-  for (const neighbor of [previous, next]) {
+  for (const neighbor of neighbors) {
     for (let offset = 0; offset < smoothed.length; offset += COEFFICIENT_COUNT) {
       const weight = getNeighborWeight(current.cellColors, neighbor.cellColors, offset);
       for (let index = offset; index < offset + COEFFICIENT_COUNT; index++)

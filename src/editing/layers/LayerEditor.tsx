@@ -9,6 +9,7 @@ import { useEditSession } from '../session/EditSession';
 import { useCanvasOverlay } from '../session/useCanvasOverlay';
 import { PanelHeader } from '../tools/PanelHeader';
 import { BlendControls } from './BlendControls';
+import { CompositionDepthControls } from './CompositionDepthControls';
 import { DepthControls } from './DepthControls';
 import { LayerBar, type LayerBarProps } from './LayerBar';
 import { LayerHandles } from './LayerHandles';
@@ -40,7 +41,7 @@ function LayerCanvasOverlay({ layer: { id, kind }, selectLayer }: LayerBarProps)
 /** The panel of the selected overlay or text. */
 export function LayerEditor({ tabs: [firstTab, ...otherTabs], ...barProps }: LayerEditorProps) {
   const { t } = useTranslation();
-  const { mediaSource } = useEditSession();
+  const isComposition = useEditSession().editStack.clips.length > 0;
   const [tabIndex, setTabIndex] = useState(0);
   const [isRefining, setIsRefining] = useState(false);
   const { layer } = barProps;
@@ -57,15 +58,15 @@ export function LayerEditor({ tabs: [firstTab, ...otherTabs], ...barProps }: Lay
     );
   }
 
-  const depthTab = {
-    label: t('layers.tabs.depth'),
-    content: <DepthControls layer={layer} onRefine={() => setIsRefining(true)} />,
-  };
+  const depthControls = isComposition ? (
+    <CompositionDepthControls layer={layer} />
+  ) : (
+    <DepthControls layer={layer} onRefine={() => setIsRefining(true)} />
+  );
   const tabs = [
     firstTab,
     { label: t('layers.tabs.transform'), content: <TransformControls layer={layer} /> },
-    // A timeline or a template has no single source in which to find a subject.
-    ...(mediaSource.sourceUri === '' ? [] : [depthTab]),
+    { label: t('layers.tabs.depth'), content: depthControls },
     ...otherTabs,
     { label: t('layers.tabs.blend'), content: <BlendControls layer={layer} /> },
   ];

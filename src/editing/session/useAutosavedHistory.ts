@@ -1,7 +1,7 @@
 import { useCallback, useRef, useState } from 'react';
 import { useServices } from '../../context/services';
 import type { EditStack } from '../../domain/editStack/editStack';
-import { recordStep, redoStep, undoStep, type History } from '../../domain/history';
+import { amendPresent, recordStep, redoStep, undoStep, type History } from '../../domain/history';
 import { saveEditHistory } from '../../storage/projectRepository';
 import { useDialogs } from '../../ui/dialogs/useDialogs';
 
@@ -10,6 +10,8 @@ export interface HistoryControls<Document> {
   applyChanges: (changes: Partial<Document>) => void;
   /** Like `applyChanges`, for changes that depend on the latest document. */
   updateDocument: (getChanges: (document: Document) => Partial<Document>) => void;
+  /** Like `updateDocument`, without an undo step. */
+  amendDocument: (getChanges: (document: Document) => Partial<Document>) => void;
   undo: () => void;
   redo: () => void;
 }
@@ -41,6 +43,8 @@ export function useAutosavedHistory(projectId: string, initialHistory: History<E
     history,
     applyChanges: useCallback((changes) => updateDocument(() => changes), [updateDocument]),
     updateDocument,
+    amendDocument: (getChanges) =>
+      commitHistory(amendPresent(latestHistory.current, getChanges(latestHistory.current.present))),
     undo: () => commitHistory(undoStep(latestHistory.current)),
     redo: () => commitHistory(redoStep(latestHistory.current)),
   };

@@ -17,13 +17,15 @@ import { MediaWorkspace } from './MediaWorkspace';
 
 interface ClipEditorProps {
   clip: Clip;
+  /** The only tool that is offered. By default, all of the Editor's. */
+  tool?: Tool;
   /** The history of the timeline or template that holds `clip`. */
   controls: HistoryControls<EditStack>;
   onClose: () => void;
 }
 
-/** The whole Editor on one timeline clip or template slot. It replaces the content of its parent's screen. */
-export function ClipEditor({ clip, controls, onClose }: ClipEditorProps) {
+/** The Editor on one timeline clip or template slot. It replaces the content of its parent's screen. */
+export function ClipEditor({ clip, tool, controls, onClose }: ClipEditorProps) {
   const { t } = useTranslation();
   const services = useServices();
   const [selectedTool, setSelectedTool] = useState<Tool>();
@@ -46,7 +48,7 @@ export function ClipEditor({ clip, controls, onClose }: ClipEditorProps) {
 
   return (
     <>
-      <ScreenHeader title={t('editor.gradeClip')} onBack={onClose}>
+      <ScreenHeader title={t(tool?.labelKey ?? 'editor.gradeClip')} onBack={onClose}>
         <HistoryButtons controls={controls} />
       </ScreenHeader>
       {images.value ? (
@@ -57,7 +59,7 @@ export function ClipEditor({ clip, controls, onClose }: ClipEditorProps) {
           applyChanges={applyClipChanges}
         >
           <MediaWorkspace
-            tools={EDITOR_TOOLS}
+            tools={tool ? [tool] : EDITOR_TOOLS}
             selectedTool={selectedTool}
             onSelectTool={setSelectedTool}
             canvas={{ mediaSource, preview: images.value.preview }}

@@ -9,18 +9,25 @@ import type { SceneCanvasProps } from '../playback/SceneCanvas';
 import type { EditSession } from '../session/EditSession';
 import { EditSessionProvider } from '../session/EditSessionProvider';
 import type { Tool } from '../tools/Tool';
-import { Workspace } from './Workspace';
+import { Workspace, type ToolSelection } from './Workspace';
 
-interface CompositionWorkspaceProps extends Pick<EditSession, 'editStack' | 'mediaSource' | 'applyChanges'> {
+interface CompositionWorkspaceProps
+  extends ToolSelection, Pick<EditSession, 'editStack' | 'mediaSource' | 'applyChanges'> {
   tools: readonly Tool[];
   canvas: Omit<SceneCanvasProps, 'viewSize'>;
   children?: ReactNode;
 }
 
 /** An edit session and its workspace on a template or a timeline, which must have a clip. */
-export function CompositionWorkspace({ tools, canvas, children, ...session }: CompositionWorkspaceProps) {
+export function CompositionWorkspace({
+  tools,
+  selectedTool,
+  onSelectTool,
+  canvas,
+  children,
+  ...session
+}: CompositionWorkspaceProps) {
   const services = useServices();
-  const [selectedTool, setSelectedTool] = useState<Tool>();
   const [firstSource] = useState(session.editStack.clips[0].source);
   const thumbnail = useAsync(
     useCallback(() => loadSourceImage(services, firstSource, THUMBNAIL_SOURCE_MAX_EDGE), [services, firstSource]),
@@ -32,7 +39,7 @@ export function CompositionWorkspace({ tools, canvas, children, ...session }: Co
       <Workspace
         tools={tools}
         selectedTool={selectedTool}
-        onSelectTool={setSelectedTool}
+        onSelectTool={onSelectTool}
         renderCanvas={(viewSize) => <CompositionCanvas {...canvas} viewSize={viewSize} />}
       >
         {children}

@@ -8,6 +8,7 @@ import { getTimelineItems } from '../../domain/timeline/timelineItems';
 import { usePlayer } from '../../editing/playback/usePlayer';
 import type { LoadedProject } from '../../editing/projects/ProjectScreen';
 import { useAutosavedHistory } from '../../editing/session/useAutosavedHistory';
+import { ClipSubjectsProvider } from '../../editing/subjects/ClipSubjectsProvider';
 import { ClipEditor } from '../../editing/workspace/ClipEditor';
 import { StudioLayout } from './StudioLayout';
 import { StudioContext, type StudioMode, type StudioSession } from './StudioSession';
@@ -60,11 +61,13 @@ export function TimelineEditor({ project, initialHistory }: LoadedProject) {
         editTimeline,
       }}
     >
-      {mode === 'text' && editStack.clips.length > 0 ? (
-        <TitleEditor project={project} controls={controls} />
-      ) : (
-        <StudioLayout project={project} controls={controls} mode={mode} />
-      )}
+      <ClipSubjectsProvider composition={composition} controls={controls}>
+        {mode === 'text' && editStack.clips.length > 0 ? (
+          <TitleEditor project={project} controls={controls} />
+        ) : (
+          <StudioLayout project={project} controls={controls} mode={mode} />
+        )}
+      </ClipSubjectsProvider>
     </StudioContext>
   );
 }

@@ -23,6 +23,7 @@ export function TitleEditor({ project, controls }: { project: Project; controls:
   const [timeMs] = useState(() =>
     getFrameTimeMs(getFrameIndex(Math.min(playheadMs.get(), durationMs - 1), frameRate), frameRate),
   );
+  const [selectedTool, setSelectedTool] = useState(textTool);
   const showTracks = () => setMode('tracks');
   useBackButton(useIsFocused() ? showTracks : undefined);
 
@@ -39,6 +40,8 @@ export function TitleEditor({ project, controls }: { project: Project; controls:
       </ScreenHeader>
       <CompositionWorkspace
         tools={TITLE_TOOLS}
+        selectedTool={selectedTool}
+        onSelectTool={setSelectedTool}
         canvas={{ scene, compositionSize: composition.size }}
         editStack={useMemo(() => ({ ...editStack, layers: getTitlesAt(editStack, timeMs) }), [editStack, timeMs])}
         mediaSource={project}

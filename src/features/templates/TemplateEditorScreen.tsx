@@ -1,8 +1,11 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import type { ScreenProps } from '../../context/routes';
+import { createTemplateComposition } from '../../domain/template/templateComposition';
 import { ProjectHeader } from '../../editing/projects/ProjectHeader';
 import { ProjectScreen, type LoadedProject } from '../../editing/projects/ProjectScreen';
 import { useAutosavedHistory } from '../../editing/session/useAutosavedHistory';
+import { ClipSubjectsProvider } from '../../editing/subjects/ClipSubjectsProvider';
+import type { Tool } from '../../editing/tools/Tool';
 import { ClipEditor } from '../../editing/workspace/ClipEditor';
 import { SlotSelectionContext } from './SlotSelection';
 import { TemplateWorkspace } from './TemplateWorkspace';
@@ -11,7 +14,10 @@ function TemplateEditor({ project, initialHistory }: LoadedProject) {
   const controls = useAutosavedHistory(project.id, initialHistory);
   const [selectedIndex, selectSlot] = useState(0);
   const [isGrading, setIsGrading] = useState(false);
-  const { clips } = controls.history.present;
+  const [selectedTool, onSelectTool] = useState<Tool>();
+  const editStack = controls.history.present;
+  const composition = useMemo(() => createTemplateComposition(editStack), [editStack]);
+  const { clips } = editStack;
   // An undo can empty the selected slot.
   const slotIndex = Math.min(selectedIndex, clips.length - 1);
   const clip = clips[slotIndex];
@@ -20,8 +26,16 @@ function TemplateEditor({ project, initialHistory }: LoadedProject) {
     return <ClipEditor key={clip.id} clip={clip} controls={controls} onClose={() => setIsGrading(false)} />;
   return (
     <SlotSelectionContext value={{ slotIndex, selectSlot, gradeSlot: () => setIsGrading(true) }}>
-      <ProjectHeader project={project} controls={controls} />
-      <TemplateWorkspace project={project} controls={controls} />
+      <ClipSubjectsProvider composition={composition} controls={controls}>
+        <ProjectHeader project={project} controls={controls} />
+        <TemplateWorkspace
+          project={project}
+          composition={composition}
+          controls={controls}
+          selectedTool={selectedTool}
+          onSelectTool={onSelectTool}
+        />
+      </ClipSubjectsProvider>
     </SlotSelectionContext>
   );
 }

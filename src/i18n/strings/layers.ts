@@ -14,6 +14,7 @@ export const layers = defineStrings({
     behindSubject: 'Behind subject',
     refine: 'Refine subject',
     refineHint: 'The red area stays in front.',
+    clip: 'Clip {{number}}',
     tabs: { transform: 'Size', blend: 'Blend', depth: 'Depth' },
     transform: { scale: 'Size', rot: 'Rotation', x: 'Horizontal position', y: 'Vertical position' },
     fields: {
@@ -62,6 +63,7 @@ export const layers = defineStrings({
     behindSubject: 'Detrás del sujeto',
     refine: 'Refinar sujeto',
     refineHint: 'La zona roja queda delante.',
+    clip: 'Clip {{number}}',
     tabs: { transform: 'Tamaño', blend: 'Fusión', depth: 'Profundidad' },
     transform: { scale: 'Tamaño', rot: 'Rotación', x: 'Posición horizontal', y: 'Posición vertical' },
     fields: {
@@ -110,6 +112,7 @@ export const layers = defineStrings({
     behindSubject: 'Hinter dem Motiv',
     refine: 'Motiv verfeinern',
     refineHint: 'Der rote Bereich bleibt vorne.',
+    clip: 'Clip {{number}}',
     tabs: { transform: 'Größe', blend: 'Mischen', depth: 'Tiefe' },
     transform: { scale: 'Größe', rot: 'Drehung', x: 'Horizontale Position', y: 'Vertikale Position' },
     fields: {
@@ -158,6 +161,7 @@ export const layers = defineStrings({
     behindSubject: '被写体の背後',
     refine: '被写体を調整',
     refineHint: '赤い部分が手前に残ります。',
+    clip: 'クリップ{{number}}',
     tabs: { transform: 'サイズ', blend: 'ブレンド', depth: '奥行き' },
     transform: { scale: 'サイズ', rot: '回転', x: '水平位置', y: '垂直位置' },
     fields: {

@@ -1,7 +1,13 @@
 import type { TaskOptions } from '../../domain/async';
+import { AsyncCache } from '../../domain/AsyncCache';
 import { resolveTrim } from '../../domain/editStack/trim';
 import { createSegmentationFile, writeSample } from '../../domain/segmentation/segmentationFile';
-import { getSampleTimes, smoothSample, type SegmentationSample } from '../../domain/segmentation/sequence';
+import {
+  getNeighborIndexes,
+  getSampleTimes,
+  smoothSample,
+  type SegmentationSample,
+} from '../../domain/segmentation/sequence';
 import { readSignalPixels } from '../../render/analysis/sourcePixels';
 import { getWholeRegion } from '../../render/sourceRegion';
 import type { AppServices } from '../AppServices';
@@ -13,6 +19,8 @@ import { getOriginalVideoFile, openVideoTrack } from '../video/videoTrack';
 import { segmentFrame, type FrameSegmentation, type SegmentationSettings } from './segmentFrame';
 
 const FRAME_MAX_EDGE = 640;
+/** More than a sample and its neighbors, so that each frame is segmented once. */
+const SAMPLE_CACHE_CAPACITY = 5;
 
 /** Returns the segmentation file of a clip, or null if the model finds nothing in any frame. */
 export async function segmentClip(
@@ -42,17 +50,21 @@ export async function segmentClip(
       source.image.dispose();
     }
   }
-  const queueSample = (index: number) => services.renderQueue.runTask('export', () => segmentSample(index), signal);
+  const sampleCache = new AsyncCache<FrameSegmentation & SegmentationSample>(SAMPLE_CACHE_CAPACITY);
+  const getSample = (index: number) =>
+    sampleCache.getOrLoad(String(index), () =>
+      services.renderQueue.runTask('export', () => segmentSample(index), signal),
+    );
 
   try {
-    let current = await queueSample(0);
-    let previous = current;
     let isFound = false;
     for (let index = 0; index < times.sampleCount; index++) {
-      const next = index + 1 < times.sampleCount ? await queueSample(index + 1) : current;
-      writeSample(file, index, smoothSample(previous, current, next));
-      isFound ||= current.isFound;
-      [previous, current] = [current, next];
+      const sample = await getSample(index);
+      const neighbors: SegmentationSample[] = [];
+      for (const neighborIndex of getNeighborIndexes(index, times.sampleCount))
+        neighbors.push(await getSample(neighborIndex));
+      writeSample(file, index, smoothSample(sample, neighbors));
+      isFound ||= sample.isFound;
       onProgress?.((index + 1) / times.sampleCount);
     }
     return isFound ? file : null;

@@ -7,6 +7,7 @@ import { disposeAfterFrame } from '../renderContext';
 import { drawGroup } from './drawGroup';
 import { drawOverlay } from './drawOverlay';
 import { drawText, TEXT_OVERFLOW } from './drawText';
+import { eraseSubject } from './eraseSubject';
 import { getLayerBounds } from './layerBounds';
 import { createLayerPaint } from './layerPaint';
 import type { LayerResources } from './layerResources';
@@ -15,11 +16,11 @@ interface LayerTarget {
   /** The size of the frame in pixels. */
   size: Size;
   resources: LayerResources;
-  /** Erases the subject from the intermediate image of a layer that is behind it. */
-  eraseSubject?: (layer: GraphicLayer) => void;
+  /** Draws the matte of the subject that `layer` is behind. */
+  drawMatte: (layer: GraphicLayer) => void;
 }
 
-function drawLayer(canvas: SkCanvas, layer: GraphicLayer, { size, resources, eraseSubject }: LayerTarget): void {
+function drawLayer(canvas: SkCanvas, layer: GraphicLayer, { size, resources, drawMatte }: LayerTarget): void {
   'worklet';
   const bounds = getLayerBounds(layer, resources, size);
   if (!bounds) return;
@@ -33,7 +34,7 @@ function drawLayer(canvas: SkCanvas, layer: GraphicLayer, { size, resources, era
     if (layer.kind === 'text' && font) drawText(canvas, layer, font);
     if (overlay) drawOverlay(canvas, overlay.image, bounds, layer.feather);
     canvas.restore();
-    if (layer.behindSubject) eraseSubject?.(layer);
+    if (layer.behindSubject) eraseSubject(canvas, () => drawMatte(layer));
   });
 }
 

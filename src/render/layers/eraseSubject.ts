@@ -1,17 +1,26 @@
 import { BlendMode, Skia, type SkCanvas } from '@shopify/react-native-skia';
-import type { GraphicLayer } from '../../domain/editStack/layer';
-import { getOcclusion } from '../../domain/editStack/stackSelections';
+import type { Selection } from '../../domain/editStack/selection';
 import type { Frame } from '../frame';
+import { applyWarpFx } from '../fxShader';
+import { createPaint } from '../paint';
 import { disposeAfterFrame } from '../renderContext';
 import { createSelectionShader } from '../selection/coverageStage';
-import { createShader } from '../shader';
+import { drawShader } from '../shader';
 
-/** Makes the canvas, which holds only `layer`, transparent where the subject is in front of it. */
-export function eraseSubject(canvas: SkCanvas, frame: Frame, layer: GraphicLayer): void {
+/** Draws the matte of `frame`: white where it shows `subject`, and black elsewhere. Call it inside a frame scope. */
+export function drawSubjectMatte(canvas: SkCanvas, frame: Frame, subject: Selection | null): void {
   'worklet';
-  const coverage = createSelectionShader(frame, getOcclusion(layer));
+  if (subject) drawShader(canvas, applyWarpFx(createSelectionShader(frame, subject), frame), frame.size);
+  else canvas.drawRect({ x: 0, y: 0, ...frame.size }, createPaint('black'));
+}
+
+/** Makes the canvas, which holds only one layer, transparent where `drawMatte` draws white. */
+export function eraseSubject(canvas: SkCanvas, drawMatte: () => void): void {
+  'worklet';
   const paint = disposeAfterFrame(Skia.Paint());
   paint.setBlendMode(BlendMode.DstOut);
-  paint.setShader(createShader([{ children: { coverage } }], 'return coverage.eval(position).rrrr;'));
-  canvas.drawPaint(paint);
+  paint.setColorFilter(disposeAfterFrame(Skia.ColorFilter.MakeLumaColorFilter()));
+  canvas.saveLayer(paint);
+  drawMatte();
+  canvas.restore();
 }

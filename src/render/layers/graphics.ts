@@ -2,6 +2,7 @@ import { Skia, TileMode, type SkCanvas } from '@shopify/react-native-skia';
 import type { Layer } from '../../domain/editStack/layer';
 import type { Template, TemplateShape } from '../../domain/editStack/template';
 import type { Size } from '../../domain/geometry';
+import type { FrameContent } from '../frame';
 import { createPaint } from '../paint';
 import { disposeAfterFrame, runInFrameScope } from '../renderContext';
 import { drawLayers } from './drawLayers';
@@ -35,19 +36,23 @@ export function drawWithGraphics(
   canvas: SkCanvas,
   graphics: Graphics | undefined,
   size: Size,
-  drawClips: () => void,
+  drawClips: (content: FrameContent) => void,
 ): void {
   'worklet';
   if (!graphics) {
-    drawClips();
+    drawClips('image');
     return;
   }
   const { backgroundColor, template, layers, resources } = graphics;
   runInFrameScope(() => {
     if (backgroundColor) canvas.drawRect({ x: 0, y: 0, ...size }, createPaint(backgroundColor));
     if (template) drawShapes(canvas, template.background, template.size, size);
-    drawClips();
+    drawClips('image');
     if (template) drawShapes(canvas, template.foreground, template.size, size);
-    drawLayers(canvas, [...(template?.labels ?? []), ...layers], { size, resources });
+    drawLayers(canvas, [...(template?.labels ?? []), ...layers], {
+      size,
+      resources,
+      drawMatte: () => drawClips('subjectMatte'),
+    });
   });
 }

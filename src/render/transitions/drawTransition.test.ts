@@ -6,13 +6,13 @@ import { drawTransition } from './drawTransition';
 
 const SIZE = { width: 18, height: 32 };
 
-function renderTransition(type, progress, seed) {
+function renderTransition(type, progress, seed, content = 'image') {
   'worklet';
   const drawings = ['#404040', '#808080'].map((color) => (canvas) => canvas.drawColor(Skia.Color(color)));
   return [
     ...new Uint32Array(
       renderPixels({ x: 0, y: 0, ...SIZE }, (canvas) =>
-        drawTransition(canvas, { type, progress, seed }, SIZE, drawings),
+        drawTransition(canvas, { type, progress, seed }, SIZE, drawings, content),
       ),
     ),
   ];
@@ -28,6 +28,11 @@ test.each([
   ['dipToBlack', 0xff000000],
 ])('the middle of %s is uniform', (type, expectedPixel) => {
   expect(new Set(renderTransition(type, 0.5, 0))).toEqual(new Set([expectedPixel]));
+});
+
+test.each(TRANSITION_TYPES)('%s adds no light to a subject matte', (type) => {
+  const redCodes = renderTransition(type, 0.5, 0.3, 'subjectMatte').map((pixel) => pixel & 0xff);
+  expect(Math.max(...redCodes)).toBeLessThanOrEqual(0x80);
 });
 
 test('Film Burn depends on its seed', () => {

@@ -1,6 +1,7 @@
 import { Skia, type SkCanvas, type SkShader } from '@shopify/react-native-skia';
 import type { Transition } from '../../domain/editStack/clip';
 import type { Size } from '../../domain/geometry';
+import type { FrameContent } from '../frame';
 import { renderDrawingPass } from '../passes/pass';
 import { createShader, drawShader } from '../shader';
 import { TRANSITION_COMMON_SKSL, TRANSITION_SKSL } from './transitionSksl';
@@ -26,10 +27,13 @@ export function drawTransition(
   { type, progress, seed }: ActiveTransition,
   size: Size,
   [drawOutgoing, drawIncoming]: Drawing[],
+  content: FrameContent,
 ): void {
   'worklet';
+  // Stray light on a matte would enlarge the subject.
+  const strayLight = content === 'image' ? 1 : 0;
   const code = {
-    uniforms: { frameSize: [size.width, size.height], progress, seed },
+    uniforms: { frameSize: [size.width, size.height], progress, seed, strayLight },
     children: { outgoing: renderOverBlack(drawOutgoing, size), incoming: renderOverBlack(drawIncoming, size) },
     definitions: [TRANSITION_COMMON_SKSL],
   };

@@ -1,6 +1,6 @@
 import type { Transition } from '../../domain/editStack/clip';
 
-/** Every transition reads the children `outgoing` and `incoming`, and the uniforms `frameSize`, `progress` and `seed`. */
+/** Reads the children `outgoing` and `incoming`, and the uniforms `frameSize`, `progress`, `seed` and `strayLight`. */
 export const TRANSITION_COMMON_SKSL = `
 const float HALF_TURN = 3.14159265;
 
@@ -31,7 +31,7 @@ float getFractalNoise(float2 point) {
 
 // Stray light exposes the red layer of film first, then green, then blue.
 float3 fogFilm(float3 color, float exposure) {
-  return 1.0 - (1.0 - color) * exp(-exposure * float3(2.6, 0.3 + 0.35 * exposure, 0.03 + 0.07 * exposure * exposure));
+  return 1.0 - (1.0 - color) * exp(-strayLight * exposure * float3(2.6, 0.3 + 0.35 * exposure, 0.03 + 0.07 * exposure * exposure));
 }
 
 // Returns the offset from the center in fractions of the long edge.

@@ -1,12 +1,13 @@
 import { Model } from '@nozbe/watermelondb';
 import { field, json } from '@nozbe/watermelondb/decorators';
-import type { GradePreset, PresetGrade } from '../../domain/editStack/gradePreset';
+import { parseEditStack } from '../../domain/editStack/editStack';
+import { getPresetGrade, type GradePreset, type PresetGrade } from '../../domain/editStack/gradePreset';
 
 export class GradePresetModel extends Model {
   static table = 'grade_presets';
 
   @field('name') name!: string;
-  @json('grade_json', (grade: PresetGrade) => grade) grade!: PresetGrade;
+  @json('grade_json', (grade: unknown) => getPresetGrade(parseEditStack(grade))) grade!: PresetGrade;
   @field('created_at') createdAt!: number;
 
   toGradePreset(): GradePreset {

@@ -1,0 +1,43 @@
+import { useCallback, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '../../context/services';
+import { useAsync } from '../../context/useAsync';
+import type { CompositionClip } from '../../domain/composition';
+import type { SubjectsByClipId } from '../../domain/layers/clipSubjects';
+import { segmentClipSubjects } from '../../jobs/selection/segmentClipSubjects';
+import { PendingState } from '../../ui/PendingState';
+import { Progress } from '../../ui/Progress';
+import { Sheet } from '../../ui/Sheet';
+
+interface SubjectAnalysisSheetProps {
+  clips: CompositionClip[];
+  /** Receives null if the user cancels. */
+  onClose: (subjects: SubjectsByClipId | null) => void;
+}
+
+/** Segments `clips` while it is open, and offers a retry after a failure. */
+export function SubjectAnalysisSheet({ clips, onClose }: SubjectAnalysisSheetProps) {
+  const { t } = useTranslation();
+  const services = useServices();
+  const [progress, setProgress] = useState(0);
+  const subjects = useAsync(
+    useCallback(
+      (signal) => segmentClipSubjects(services, clips, { signal, onProgress: setProgress }),
+      [services, clips],
+    ),
+  );
+  useEffect(() => {
+    if (subjects.value) onClose(subjects.value);
+  }, [subjects.value, onClose]);
+
+  const cancelAnalysis = () => onClose(null);
+  return (
+    <Sheet title={t('layers.behindSubject')} onClose={cancelAnalysis}>
+      {subjects.error ? (
+        <PendingState result={subjects} />
+      ) : (
+        <Progress label={t('masks.analyzing')} progress={progress} onCancel={cancelAnalysis} />
+      )}
+    </Sheet>
+  );
+}
