@@ -20,7 +20,7 @@ import type { PlatformCameraBrowser } from '../../modules/raw-import/src/Platfor
 import type { PlatformPhotoLibrary } from '../../modules/raw-import/src/PlatformPhotoLibrary.nitro';
 import type { PlatformRawDecoder } from '../../modules/raw-import/src/PlatformRawDecoder.nitro';
 import type { PlatformVideoCodec } from '../../modules/video-codec/src/PlatformVideoCodec.nitro';
-import type { Services } from '../services/Services';
+import type { BackgroundRuntime, Services } from '../services/Services';
 import { appLinks } from './appLinks';
 import { audioOutput } from './audioOutput';
 import { createStoreBilling } from './billing';
@@ -36,6 +36,7 @@ import { requestGalleryAccess } from './galleryAccess';
 import { createMediaStoreFileLister, createPhotoKitFileLister } from './galleryFiles';
 import { createModelRunner } from './modelRunner';
 import { createMicrophone } from './microphone';
+import { restrictToForeground } from './restrictToForeground';
 import { retainLatestReader } from './retainLatestReader';
 import { screenLock } from './screenLock';
 import { createSecretStore } from './secretStore';
@@ -46,10 +47,13 @@ export function createDeviceServices(): Services {
   // By default the library polls a Google address to test reachability.
   NetInfo.configure({ reachabilityShouldRun: () => false });
   const workletRuntime = createWorkletRuntime({ name: 'background-render' });
+  const backgroundRuntime: BackgroundRuntime = {
+    runWorklet: (worklet, ...args) => runOnRuntimeAsync(workletRuntime, worklet, ...args),
+  };
   return {
     appLinks,
     audioOutput,
-    backgroundRuntime: { runWorklet: (worklet, ...args) => runOnRuntimeAsync(workletRuntime, worklet, ...args) },
+    backgroundRuntime: Platform.OS === 'ios' ? restrictToForeground(backgroundRuntime) : backgroundRuntime,
     camera: createCamera(getNativeCamera()),
     connectivity: {
       observeIsOnline: (listener) => NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)),
