@@ -8,8 +8,13 @@ const CACHE_CAPACITY = 256;
 const UNWRAPPED_WIDTH = 2000 * FONT_SIZE;
 /** Its contextual alternates cycle along a line, so its words would change shape when they are broken apart. */
 const CYCLING_FAMILY = 'caveat';
-/** Matches text whose first letter is Hebrew or Arabic (UAX #9, rule P2). */
-const RIGHT_TO_LEFT_PATTERN = '^[^A-Za-z\\u00c0-\\u058f\\u0904-\\u1fff\\u3040-\\ud7ff]*[\\u0590-\\u08ff]';
+const LEFT_TO_RIGHT_LETTERS = 'A-Za-z\\u00c0-\\u058f\\u0904-\\u1fff\\u3040-\\ud7ff';
+/** Hebrew to Arabic Extended-A, and their presentation forms. */
+const RIGHT_TO_LEFT_LETTERS = '\\u0590-\\u08ff\\ufb1d-\\ufdff\\ufe70-\\ufefc';
+/** The first letter of a line determines its direction (UAX #9, rule P2). */
+const RIGHT_TO_LEFT_PATTERN = `^[^${LEFT_TO_RIGHT_LETTERS}]*[${RIGHT_TO_LEFT_LETTERS}]`;
+const KANA_PATTERN = '[\\u3041-\\u30fa]';
+const HANGUL_PATTERN = '[\\uac00-\\ud7a3]';
 
 export interface LineStyle {
   font: LoadedFont;
@@ -18,6 +23,13 @@ export interface LineStyle {
   color: string;
   /** Draws the outline, in layer units, instead of the fill. */
   strokeWidth?: number;
+}
+
+/** Han characters have regional forms, and without a locale Android's fallback font has the Simplified Chinese ones. */
+export function getFallbackLocale(text: string): string | undefined {
+  'worklet';
+  if (new RegExp(KANA_PATTERN).test(text)) return 'ja';
+  return new RegExp(HANGUL_PATTERN).test(text) ? 'ko' : undefined;
 }
 
 function shapeLine(text: string, { font, letterSpacing, color, strokeWidth }: LineStyle): SkParagraph {
@@ -31,6 +43,7 @@ function shapeLine(text: string, { font, letterSpacing, color, strokeWidth }: Li
     fontFeatures,
     fontSize: FONT_SIZE,
     letterSpacing: (FONT_SIZE * letterSpacing) / 100,
+    locale: getFallbackLocale(text),
   };
   const paragraph = Skia.ParagraphBuilder.Make({ textAlign: TextAlign.Left, textDirection }, font.provider)
     .pushStyle(style, paint)
