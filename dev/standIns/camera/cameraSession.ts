@@ -1,5 +1,4 @@
 import jsQR from 'jsqr';
-import { waitForAbort } from '../../../src/domain/async';
 import type { CameraCapabilities } from '../../../src/domain/camera/capabilities';
 import { FOCUS_RANGE, INITIAL_DIALS, KELVIN_RANGE } from '../../../src/domain/camera/dials';
 import { getCoverScale, scaleSize } from '../../../src/domain/geometry';
@@ -8,6 +7,7 @@ import type { CameraFrame, CameraSession, CameraSessionOptions, SensorControls }
 import { browserFileSystem } from '../fileSystem';
 import { closeStream } from '../microphone';
 import { openFrameSource } from './frameSource';
+import { recordTracks } from './recordTracks';
 
 const FRAME_INTERVAL_MS = 33;
 const SCAN_INTERVAL_FRAMES = 10;
@@ -42,15 +42,6 @@ function getCanvasFilter({
   const warmth = Math.max(0, kelvin / INITIAL_DIALS.kelvin - 1);
   if (gain === 1 && blurPixels === 0 && warmth === 0) return 'none';
   return `brightness(${gain ** (1 / DISPLAY_GAMMA)}) blur(${blurPixels}px) sepia(${warmth})`;
-}
-
-async function recordTracks(tracks: MediaStreamTrack[], stopSignal: AbortSignal): Promise<ArrayBuffer> {
-  const recorder = new MediaRecorder(new MediaStream(tracks), { mimeType: 'video/mp4' });
-  const recorded = new Promise<BlobEvent>((resolve) => (recorder.ondataavailable = resolve));
-  recorder.start();
-  await waitForAbort(stopSignal);
-  recorder.stop();
-  return (await recorded).data.arrayBuffer();
 }
 
 export async function openSession(options: CameraSessionOptions): Promise<CameraSession> {
@@ -95,7 +86,7 @@ export async function openSession(options: CameraSessionOptions): Promise<Camera
     },
     async recordVideo(basePath, stopSignal) {
       const tracks = [...canvas.captureStream().getTracks(), ...stream.getAudioTracks()];
-      await browserFileSystem.writeBytes(`${basePath}.mp4`, await recordTracks(tracks, stopSignal));
+      await recordTracks(tracks, `${basePath}.mp4`, stopSignal);
     },
     close() {
       clearTimeout(timeout);

@@ -2,7 +2,7 @@ import { parseEditStack } from '../../domain/editStack/editStack';
 import type { Project } from '../../domain/project';
 import { createProjectComposition } from '../../domain/projectComposition';
 import { getTier } from '../../domain/tier';
-import { hasErrorCode } from '../../domain/userError';
+import { hasErrorCode, UserError } from '../../domain/userError';
 import { getBaseName } from '../../storage/files';
 import { findProjectByExposure } from '../../storage/originalRepository';
 import { listCaptureDirectories, listCaptureFiles, readCaptureManifest } from '../../storage/pendingCaptures';
@@ -31,7 +31,8 @@ async function importCaptureFile(services: AppServices, directory: string, path:
     await importMedia(services, file, null, { exposureKey, editStack: parseEditStack(editStack), encoding });
     return true;
   } catch (error) {
-    if (hasErrorCode(error, 'fileEmpty', 'fileTruncated')) return false;
+    // The camera writes only supported formats, so an unsupported file is one whose signature was not written.
+    if (hasErrorCode(error, 'fileEmpty', 'fileTruncated', 'fileUnsupported')) return false;
     throw error;
   }
 }
@@ -71,8 +72,30 @@ export async function saveCapture(services: AppServices, directory: string): Pro
   return saved;
 }
 
-/** Saves the captures that an earlier run left unfinished. Call it once, at launch. */
+/** Moves the remaining files of a capture to the gallery, where another app may be able to read them. */
+async function abandonCapture({ fileSystem, gallery }: AppServices, directory: string): Promise<void> {
+  for (const path of await listCaptureFiles(fileSystem, directory)) {
+    await gallery.saveFile(path).catch((error: unknown) => console.warn(`The gallery rejected ${path}`, error));
+  }
+  await fileSystem.deletePath(directory);
+}
+
+async function recoverCapture(services: AppServices, directory: string): Promise<void> {
+  try {
+    await saveCapture(services, directory);
+  } catch (error) {
+    // A `UserError` rejects a file's content, so it would recur on every launch. Other errors may be temporary.
+    if (!(error instanceof UserError)) throw error;
+    console.warn(`The Library rejected the capture in ${directory}`, error);
+    await abandonCapture(services, directory);
+  }
+}
+
+/**
+ * Saves the captures that an earlier run left unfinished. Call it once, at launch. Both platforms index a movie at
+ * intervals while they record it, so a terminated recording is imported up to its last index.
+ */
 export async function recoverCaptures(services: AppServices): Promise<void> {
   const directories = await listCaptureDirectories(services.fileSystem);
-  await Promise.all(directories.map((directory) => saveCapture(services, directory)));
+  await Promise.all(directories.map((directory) => recoverCapture(services, directory)));
 }
