@@ -12,11 +12,11 @@ export function createGallery(
   requestReadAccess: () => Promise<GalleryAccess>,
   listFiles: ListGalleryFiles,
 ): Gallery {
-  function toGalleryItem({ node: { id, image } }: PhotoIdentifier): GalleryItem {
+  function toGalleryItem({ node: { id, type, image } }: PhotoIdentifier): GalleryItem {
     const name = image.filename ?? id;
     return {
       uri: image.uri,
-      durationMs: image.playableDuration > 0 ? image.playableDuration * 1000 : undefined,
+      durationMs: type.startsWith('video') ? image.playableDuration * 1000 : undefined,
       name,
       listFiles: () => listFiles(image.uri, name),
     };

@@ -31,8 +31,7 @@ async function importCaptureFile(services: AppServices, directory: string, path:
     await importMedia(services, file, null, { exposureKey, editStack: parseEditStack(editStack), encoding });
     return true;
   } catch (error) {
-    // The camera writes only supported formats, so an unsupported file is one whose signature was not written.
-    if (hasErrorCode(error, 'fileEmpty', 'fileTruncated', 'fileUnsupported')) return false;
+    if (hasErrorCode(error, 'fileEmpty', 'fileTruncated')) return false;
     throw error;
   }
 }
@@ -73,9 +72,10 @@ export async function saveCapture(services: AppServices, directory: string): Pro
 }
 
 /** Moves the remaining files of a capture to the gallery, where another app may be able to read them. */
-async function abandonCapture({ fileSystem, gallery }: AppServices, directory: string): Promise<void> {
+async function moveCaptureToGallery({ fileSystem, gallery }: AppServices, directory: string): Promise<void> {
   for (const path of await listCaptureFiles(fileSystem, directory)) {
-    await gallery.saveFile(path).catch((error: unknown) => console.warn(`The gallery rejected ${path}`, error));
+    await gallery.saveFile(path);
+    await fileSystem.deletePath(path);
   }
   await fileSystem.deletePath(directory);
 }
@@ -87,7 +87,7 @@ async function recoverCapture(services: AppServices, directory: string): Promise
     // A `UserError` rejects a file's content, so it would recur on every launch. Other errors may be temporary.
     if (!(error instanceof UserError)) throw error;
     console.warn(`The Library rejected the capture in ${directory}`, error);
-    await abandonCapture(services, directory);
+    await moveCaptureToGallery(services, directory);
   }
 }
 
