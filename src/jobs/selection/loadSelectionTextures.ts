@@ -18,8 +18,8 @@ function loadSegmentation({ fileSystem, segmentationCache }: AppServices, path: 
 
 function loadPaintAtlas({ backgroundRuntime, fileSystem, paintCache }: AppServices, paths: string[]): Promise<SkImage> {
   return paintCache.getOrLoad(paths.join(), async () => {
-    const pngs = await Promise.all(paths.map((path) => readEditFile(fileSystem, path)));
-    const { pixels, size } = await backgroundRuntime.runWorklet(packPaints, pngs);
+    const paintFiles = await Promise.all(paths.map((path) => readEditFile(fileSystem, path)));
+    const { pixels, size } = await backgroundRuntime.runWorklet(packPaints, paintFiles);
     return createRasterImage(pixels, size, 'rgba8');
   });
 }

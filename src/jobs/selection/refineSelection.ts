@@ -15,10 +15,10 @@ function applyInversion<Edit extends { isErasing: boolean }>({ invert }: Selecti
 async function replacePaint(
   { fileSystem }: AppServices,
   { paintUri }: Selection,
-  renderPaint: (png: ArrayBuffer | null) => Promise<ArrayBuffer>,
+  renderPaint: (paintFile: ArrayBuffer | null) => Promise<ArrayBuffer>,
 ): Promise<string> {
-  const png = paintUri === null ? null : await readEditFile(fileSystem, paintUri);
-  return writeEditFile(fileSystem, 'png', await renderPaint(png));
+  const paintFile = paintUri === null ? null : await readEditFile(fileSystem, paintUri);
+  return writeEditFile(fileSystem, 'jpg', await renderPaint(paintFile));
 }
 
 /** Resolves with the `paintUri` that `selection` has after `stroke`. */
@@ -28,8 +28,8 @@ export function storeStroke(
   selection: Selection,
   stroke: Stroke,
 ): Promise<string> {
-  return replacePaint(services, selection, (png) =>
-    services.backgroundRuntime.runWorklet(paintStroke, png, { width, height }, applyInversion(selection, stroke)),
+  return replacePaint(services, selection, (paintFile) =>
+    services.backgroundRuntime.runWorklet(paintStroke, paintFile, { width, height }, applyInversion(selection, stroke)),
   );
 }
 
@@ -40,9 +40,9 @@ export function storeWandFill(
   selection: Selection,
   fill: WandFill,
 ): Promise<string> {
-  return replacePaint(services, selection, (png) =>
+  return replacePaint(services, selection, (paintFile) =>
     runWithSourceFrame(services, media, getWholeRegion(media.mediaSource, WAND_MAX_EDGE), (frame) =>
-      services.backgroundRuntime.runWorklet(paintWandFill, png, frame, applyInversion(selection, fill)),
+      services.backgroundRuntime.runWorklet(paintWandFill, paintFile, frame, applyInversion(selection, fill)),
     ),
   );
 }

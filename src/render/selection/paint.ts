@@ -1,4 +1,4 @@
-import { Skia, type SkCanvas } from '@shopify/react-native-skia';
+import { ImageFormat, Skia, type SkCanvas } from '@shopify/react-native-skia';
 import { limitLongEdge, type Point, type Size } from '../../domain/geometry';
 import { floodFill } from '../../domain/selection/floodFill';
 import type { Stroke } from '../../domain/selection/stroke';
@@ -6,7 +6,6 @@ import { readDisplayPixels, type SourceFrame } from '../analysis/sourcePixels';
 import { decodeImage } from '../decodeImage';
 import { createRasterImage, createStretchedShader } from '../image';
 import { renderPixels } from '../offscreen';
-import { encodePng } from '../png';
 import { disposeAfterFrame, runInFrameScope } from '../renderContext';
 import { createShader, drawShader } from '../shader';
 import { drawStroke, NEUTRAL_PAINT_COLOR } from './drawStroke';
@@ -15,6 +14,11 @@ import { drawStroke, NEUTRAL_PAINT_COLOR } from './drawStroke';
 export const PAINTS_PER_ATLAS = 3;
 
 const PAINT_MAX_EDGE = 1536;
+/**
+ * PNG takes eight times as long to encode, and longer with every stroke. At this quality JPEG keeps flat areas exact,
+ * and its error at an edge stops growing after a few generations.
+ */
+const PAINT_JPEG_QUALITY = 100;
 export const WAND_MAX_EDGE = 1024;
 const WAND_CODES_PER_TOLERANCE = 1.28;
 
@@ -25,38 +29,40 @@ export interface WandFill {
   isErasing: boolean;
 }
 
-/** Returns the paint image `png`, or a neutral one, with what `draw` adds. */
+/** Returns the paint image `paintFile`, or a neutral one, with what `draw` adds. */
 export function updatePaint(
-  png: ArrayBuffer | null,
+  paintFile: ArrayBuffer | null,
   sourceSize: Size,
   draw: (canvas: SkCanvas, size: Size) => void,
 ): ArrayBuffer {
   'worklet';
   const size = limitLongEdge(sourceSize, PAINT_MAX_EDGE);
-  const pixels = runInFrameScope(() =>
-    renderPixels({ x: 0, y: 0, ...size }, (canvas) => {
-      if (png) drawShader(canvas, createStretchedShader(disposeAfterFrame(decodeImage(png, 'paint')), size), size);
+  return runInFrameScope(() => {
+    const pixels = renderPixels({ x: 0, y: 0, ...size }, (canvas) => {
+      if (paintFile)
+        drawShader(canvas, createStretchedShader(disposeAfterFrame(decodeImage(paintFile, 'paint')), size), size);
       else canvas.clear(Skia.Color(NEUTRAL_PAINT_COLOR));
       draw(canvas, size);
-    }),
-  );
-  return encodePng(pixels, size);
+    });
+    const image = disposeAfterFrame(createRasterImage(pixels, size, 'rgba8'));
+    return image.encodeToBytes(ImageFormat.JPEG, PAINT_JPEG_QUALITY).slice().buffer;
+  });
 }
 
-/** Returns the paint image `png` with `stroke` added. Only pixels are kept, so earlier strokes cost nothing. */
-export function paintStroke(png: ArrayBuffer | null, sourceSize: Size, stroke: Stroke): ArrayBuffer {
+/** Returns the paint image `paintFile` with `stroke` added. Only pixels are kept, so earlier strokes cost nothing. */
+export function paintStroke(paintFile: ArrayBuffer | null, sourceSize: Size, stroke: Stroke): ArrayBuffer {
   'worklet';
-  return updatePaint(png, sourceSize, (canvas, size) => drawStroke(canvas, stroke, size));
+  return updatePaint(paintFile, sourceSize, (canvas, size) => drawStroke(canvas, stroke, size));
 }
 
-/** Returns the paint image `png` with the area of similar color around a point added or removed. */
-export function paintWandFill(png: ArrayBuffer | null, frame: SourceFrame, fill: WandFill): ArrayBuffer {
+/** Returns the paint image `paintFile` with the area of similar color around a point added or removed. */
+export function paintWandFill(paintFile: ArrayBuffer | null, frame: SourceFrame, fill: WandFill): ArrayBuffer {
   'worklet';
   const { sourceSize } = frame.source;
   const areaSize = limitLongEdge(sourceSize, WAND_MAX_EDGE);
   const pixels = new Uint8Array(readDisplayPixels(frame, areaSize));
   const areaPixels = floodFill(pixels, areaSize, fill.point, fill.tolerance * WAND_CODES_PER_TOLERANCE);
-  return updatePaint(png, sourceSize, (canvas, size) => {
+  return updatePaint(paintFile, sourceSize, (canvas, size) => {
     const area = createStretchedShader(disposeAfterFrame(createRasterImage(areaPixels, areaSize, 'rgba8')), size);
     const code = { uniforms: { level: fill.isErasing ? 0 : 1 }, children: { area } };
     drawShader(canvas, createShader([code], 'return half4(half3(level), 1.0) * area.eval(position).a;'), size);
@@ -64,10 +70,10 @@ export function paintWandFill(png: ArrayBuffer | null, frame: SourceFrame, fill:
 }
 
 /** Returns the RGBA pixels of an atlas of at most `PAINTS_PER_ATLAS` paint images. */
-export function packPaints(pngs: ArrayBuffer[]): { pixels: ArrayBuffer; size: Size } {
+export function packPaints(paintFiles: ArrayBuffer[]): { pixels: ArrayBuffer; size: Size } {
   'worklet';
   return runInFrameScope(() => {
-    const images = pngs.map((png) => disposeAfterFrame(decodeImage(png, 'paint')));
+    const images = paintFiles.map((paintFile) => disposeAfterFrame(decodeImage(paintFile, 'paint')));
     const size = { width: images[0].width(), height: images[0].height() };
     const [red, green = red, blue = red] = images.map((image) => createStretchedShader(image, size));
     const shader = createShader(
