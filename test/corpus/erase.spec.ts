@@ -3,7 +3,7 @@ import { expect, test } from '@playwright/test';
 import sharp from 'sharp';
 import { createMiganInpainter } from '../../server/src/erase/miganInpainter';
 import { startTestServer } from '../../server/test/testServer';
-import { readImage } from '../support/images';
+import { createSolidPng, readImage } from '../support/images';
 import { readBinaryMask } from '../support/masks';
 import { getCorpusPath } from './corpus';
 
@@ -49,3 +49,10 @@ for (const objectName of ['car_redcar', 'car_suv', 'plaza_bike', 'plaza_tower'])
     expect(getMeanDifference(original, erased, outside)).toBe(0);
   });
 }
+
+test('a mask that the worker refuses gives 422', async () => {
+  const blackFile = await createSolidPng([0, 0, 0], 32, 32);
+  const request = { imageBase64: blackFile.toString('base64'), maskBase64: blackFile.toString('base64') };
+  const response = await server.postJson('/erase', request, (await server.signInAnonymously()).token);
+  expect(response).toMatchObject({ status: 422, body: { error: { message: expect.stringContaining('must cover') } } });
+});

@@ -1,13 +1,12 @@
-export interface InpaintingInput {
+/** Two PNG or JPEG files of `width` × `height` pixels. The mask is white where the image is to be filled in. */
+export interface EraseFiles {
   width: number;
   height: number;
-  /** 8-bit RGB. */
-  image: Uint8Array;
-  /** One byte per pixel: 255 to fill in, and 0 to keep. */
-  mask: Uint8Array;
+  imageFile: Uint8Array;
+  maskFile: Uint8Array;
 }
 
 export interface Inpainter {
-  /** Resolves with 8-bit RGBA pixels that fill the mask and are transparent outside it. */
-  createPatch(input: InpaintingInput): Promise<Uint8Array>;
+  /** Resolves with a PNG file that fills the mask and is transparent outside it. */
+  createPatch(files: EraseFiles): Promise<Uint8Array>;
 }

@@ -1,8 +1,9 @@
 import sharp from 'sharp';
-import { FAKE_PATCH_COLOR, fakeInpainter } from '../../test/fakeInpainter';
+import { FAKE_PATCH_COLOR, fakeInpainter, fillWithFakeColor } from '../../test/fakeInpainter';
 import { runConcurrently } from '../../test/testClient';
 import { setUpTestServer } from '../../test/testServer';
 import { createMiganInpainter } from './miganInpainter';
+import { renderPatch } from './renderPatch';
 
 const createPatch = jest.fn();
 const server = setUpTestServer({ inpainter: { createPatch } });
@@ -34,8 +35,10 @@ test.each([
   ['16-bit', (image) => image.toColorspace('rgb16')],
   ['JPEG', (image) => image.jpeg()],
 ])('%s images reach the model as 8-bit RGB and a binary mask', async (_name, convertImage) => {
+  const fillMask = jest.fn(fillWithFakeColor);
+  createPatch.mockImplementation((files) => renderPatch(files, fillMask));
   await postErase({ image: convertImage(createImage(32, 32)), mask: convertImage(createLeftHalfMask()) });
-  const [[{ image, mask }]] = createPatch.mock.calls;
+  const [[{ image, mask }]] = fillMask.mock.calls;
   expect([image.length, mask.length, mask[0], mask[31]]).toEqual([32 * 32 * 3, 32 * 32, 255, 0]);
 });
 

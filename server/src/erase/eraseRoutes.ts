@@ -1,12 +1,11 @@
 import { ApiError, eraseEndpoint } from '@color-grading/contract';
 import type Router from '@koa/router';
 import type { Middleware } from 'koa';
-import sharp from 'sharp';
 import { requireSession, type SessionState } from '../auth/sessions';
 import { addEndpoint } from '../http/addEndpoint';
 import type { RateLimit } from '../http/rateLimiter';
 import type { ServerServices } from '../ServerServices';
-import { decodeEraseRequest } from './decodeEraseRequest';
+import { inspectEraseRequest } from './inspectEraseRequest';
 
 const MAX_BODY_BYTE_COUNT = 16 * 1024 * 1024;
 /** What a worker finishes within the app's timeout of 30 seconds. */
@@ -39,12 +38,8 @@ export function addEraseRoutes(router: Router, services: ServerServices): void {
     middleware: limitRequests(services),
     maxBodyByteCount: MAX_BODY_BYTE_COUNT,
     async handleRequest(request) {
-      const input = await decodeEraseRequest(request);
-      const patch = await services.inpainter.createPatch(input);
-      const png = await sharp(patch, { raw: { width: input.width, height: input.height, channels: 4 } })
-        .png()
-        .toBuffer();
-      return { patchBase64: png.toString('base64') };
+      const png = await services.inpainter.createPatch(await inspectEraseRequest(request));
+      return { patchBase64: Buffer.from(png).toString('base64') };
     },
   });
 }

@@ -1,23 +1,21 @@
+import { ApiError, type ErrorBody } from '@color-grading/contract';
 import { InferenceSession, Tensor } from 'onnxruntime-node';
-import type { InpaintingInput } from './Inpainter';
+import type { EraseFiles } from './Inpainter';
+import { renderPatch, type ErasePixels } from './renderPatch';
 
-export interface MiganTask extends InpaintingInput {
+/** An `ApiError` would lose its class and its code on the way to the main thread. */
+export type MiganResult = { png: Uint8Array } | ErrorBody;
+
+export interface MiganTask {
+  files: EraseFiles;
   modelPath: string;
   threadCount: number;
 }
 
-let session: InferenceSession | undefined;
+let cachedSession: InferenceSession | undefined;
 
 /** MI-GAN takes and returns one plane per channel, and its mask is 255 where the image is kept. */
-export default async function runMigan({
-  modelPath,
-  threadCount,
-  width,
-  height,
-  image,
-  mask,
-}: MiganTask): Promise<Uint8Array> {
-  session ??= await InferenceSession.create(modelPath, { intraOpNumThreads: threadCount, logSeverityLevel: 3 });
+async function runMigan(session: InferenceSession, { width, height, image, mask }: ErasePixels): Promise<Uint8Array> {
   const pixelCount = width * height;
   const planes = new Uint8Array(image.length);
   for (let index = 0; index < pixelCount; index++) {
@@ -37,4 +35,15 @@ export default async function runMigan({
     patch[index * 4 + 3] = 255;
   }
   return patch;
+}
+
+export default async function runTask({ files, modelPath, threadCount }: MiganTask): Promise<MiganResult> {
+  cachedSession ??= await InferenceSession.create(modelPath, { intraOpNumThreads: threadCount, logSeverityLevel: 3 });
+  const session = cachedSession;
+  try {
+    return { png: await renderPatch(files, (pixels) => runMigan(session, pixels)) };
+  } catch (error) {
+    if (!(error instanceof ApiError)) throw error;
+    return { error: { code: error.code, message: error.message } };
+  }
 }

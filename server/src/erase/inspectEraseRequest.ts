@@ -1,11 +1,11 @@
 import { ApiError, MAX_ERASE_EDGE, MIN_ERASE_EDGE, type EraseRequest } from '@color-grading/contract';
 import sharp from 'sharp';
-import type { InpaintingInput } from './Inpainter';
+import type { EraseFiles } from './Inpainter';
 
 /** The first bytes of PNG and JPEG. No other format reaches a parser. */
 const SIGNATURES = ['89504e470d0a1a0a', 'ffd8ff'].map((hex) => Buffer.from(hex, 'hex'));
 
-function throwUnreadable(fieldName: keyof EraseRequest): never {
+export function throwUnreadable(fieldName: keyof EraseRequest): never {
   throw new ApiError('eraseRefused', `${fieldName} is not a valid PNG or JPEG image`);
 }
 
@@ -26,32 +26,11 @@ async function inspectImage(request: EraseRequest, fieldName: keyof EraseRequest
   return { bytes, width, height };
 }
 
-/** Checks the formats and sizes of both images, and only then decodes them. */
-export async function decodeEraseRequest(request: EraseRequest): Promise<InpaintingInput> {
+/** Checks the formats and sizes of both images, without decoding them. */
+export async function inspectEraseRequest(request: EraseRequest): Promise<EraseFiles> {
   const { bytes, width, height } = await inspectImage(request, 'imageBase64');
-  const maskFile = await inspectImage(request, 'maskBase64');
-  if (maskFile.width !== width || maskFile.height !== height) {
-    throw new ApiError(
-      'eraseRefused',
-      `maskBase64 must be ${width}×${height}, received ${maskFile.width}×${maskFile.height}`,
-    );
-  }
-  const [image, mask] = await Promise.all([
-    sharp(bytes)
-      .toColorspace('srgb')
-      .removeAlpha()
-      .raw()
-      .toBuffer()
-      .catch(() => throwUnreadable('imageBase64')),
-    sharp(maskFile.bytes)
-      .flatten()
-      .threshold()
-      .toColorspace('b-w')
-      .raw()
-      .toBuffer()
-      .catch(() => throwUnreadable('maskBase64')),
-  ]);
-  if (!mask.includes(255) || !mask.includes(0))
-    throw new ApiError('eraseRefused', 'maskBase64 must cover a part of the image, but not all of it');
-  return { width, height, image, mask };
+  const mask = await inspectImage(request, 'maskBase64');
+  if (mask.width !== width || mask.height !== height)
+    throw new ApiError('eraseRefused', `maskBase64 must be ${width}×${height}, received ${mask.width}×${mask.height}`);
+  return { width, height, imageFile: bytes, maskFile: mask.bytes };
 }
