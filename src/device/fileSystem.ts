@@ -35,7 +35,7 @@ export function createFileSystem(nativeFs: typeof NativeFs, files: PlatformFiles
     hasPath: nativeFs.exists,
     getFileByteCount: async (path) => (await nativeFs.stat(path)).size,
     getFileHash: (path) => nativeFs.hash(path, 'sha256'),
-    getFreeByteCount: async () => (await nativeFs.getFSInfo()).freeSpace,
+    getFreeByteCount: () => files.getFreeByteCount(),
     getDisplayUri: (path) => Promise.resolve(toFileUri(path)),
   };
 }
