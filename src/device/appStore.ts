@@ -3,6 +3,9 @@ import { getErrorMessage, UserError } from '../domain/userError';
 
 export type IapModule = typeof Iap;
 
+/** StoreKit answers a retried purchase with its existing transaction, which the library by default reports only once. */
+const PURCHASE_LISTENER_OPTIONS = { dedupeTransactionIOS: false };
+
 /** Google Play lists promotions beside the base plan, which is the offer with a single pricing phase. */
 export function findBasePlan(product: Iap.ProductSubscription): Iap.SubscriptionOffer | undefined {
   if (product.platform !== 'android') return undefined;
@@ -16,6 +19,15 @@ export async function fetchSubscriptions(iap: IapModule, productIds: string[]): 
   return subscriptions;
 }
 
+/**
+ * The library queues events while it has no listener, and would replay them as the outcome of the next purchase. These
+ * permanent listeners keep the queues empty. Nothing is lost: a failed call also rejects, and purchases stay listed.
+ */
+export function preventEventReplay(iap: IapModule): void {
+  iap.purchaseErrorListener(() => undefined);
+  iap.purchaseUpdatedListener(() => undefined, PURCHASE_LISTENER_OPTIONS);
+}
+
 /** Shows the store's payment sheet. The library reports the outcome as an event, or else rejects the request. */
 function waitForPurchase(iap: IapModule, product: Iap.ProductSubscription): Promise<Iap.Purchase> {
   const sku = product.id;
@@ -27,7 +39,7 @@ function waitForPurchase(iap: IapModule, product: Iap.ProductSubscription): Prom
       iap.purchaseErrorListener(reject),
       iap.purchaseUpdatedListener((purchase) => {
         if (purchase.productId === sku) resolve(purchase);
-      }),
+      }, PURCHASE_LISTENER_OPTIONS),
     );
     iap.requestPurchase({ type: 'subs', request: { apple: { sku }, google } }).catch(reject);
   }).finally(() => listeners.forEach((listener) => listener.remove()));

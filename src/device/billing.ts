@@ -2,12 +2,21 @@ import { ApiError, PRO_PLANS, type CustomerInfo, type StoreName } from '@color-g
 import type { Purchase } from 'react-native-iap';
 import { hasErrorCode } from '../domain/userError';
 import type { Billing, EntitlementServer } from '../services/Billing';
-import { buySubscription, callStore, fetchSubscriptions, findBasePlan, type IapModule } from './appStore';
+import {
+  buySubscription,
+  callStore,
+  fetchSubscriptions,
+  findBasePlan,
+  preventEventReplay,
+  type IapModule,
+} from './appStore';
 
 const PRODUCT_IDS: string[] = PRO_PLANS.map((plan) => plan.productId);
 
 /** Pays through the app store. Only the server, which verifies each transaction, grants the entitlement. */
 export function createStoreBilling(iap: IapModule, store: StoreName, server: EntitlementServer): Billing {
+  preventEventReplay(iap);
+
   async function submitPurchase(purchase: Purchase): Promise<CustomerInfo> {
     const customerInfo = await server.submitTransaction({ store, purchaseToken: purchase.purchaseToken ?? '' });
     // Finished only now: Google Play refunds a purchase that the server never accepts.
