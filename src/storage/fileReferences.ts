@@ -9,13 +9,16 @@ function getReferences({ database }: Storage) {
   return database.get<FileReferenceModel>(FileReferenceModel.table);
 }
 
+async function fetchReferencedPaths(storage: Storage, ...clauses: Q.Clause[]): Promise<string[]> {
+  const rows = (await getReferences(storage).query(clauses).unsafeFetchRaw()) as { path: string }[];
+  return rows.map(({ path }) => path);
+}
+
 async function deleteUnreferencedFiles(storage: Storage, candidatePaths: string[]): Promise<void> {
   if (candidatePaths.length === 0) return;
   const unreferencedPaths = new Set(candidatePaths);
-  const references = (await getReferences(storage)
-    .query(Q.where('path', Q.oneOf([...unreferencedPaths])))
-    .unsafeFetchRaw()) as { path: string }[];
-  for (const { path } of references) unreferencedPaths.delete(path);
+  const referencedPaths = await fetchReferencedPaths(storage, Q.where('path', Q.oneOf([...unreferencedPaths])));
+  for (const path of referencedPaths) unreferencedPaths.delete(path);
   for (const path of unreferencedPaths) {
     await storage.fileSystem.deletePath(getDocumentPath(storage.fileSystem, path));
     await storage.fileSystem.deletePath(getFileCacheDirectory(storage.fileSystem, path));
@@ -24,7 +27,10 @@ async function deleteUnreferencedFiles(storage: Storage, candidatePaths: string[
 
 /** Deletes the files that interrupted work stored but no row refers to. Call it at launch, before any job starts. */
 export async function deleteOrphanedFiles(storage: Storage): Promise<void> {
-  await deleteUnreferencedFiles(storage, await listStoredFiles(storage.fileSystem));
+  // Nearly every file is referenced, so reading all rows is faster than a query that lists every path.
+  const orphanedPaths = new Set(await listStoredFiles(storage.fileSystem));
+  for (const path of await fetchReferencedPaths(storage)) orphanedPaths.delete(path);
+  await deleteUnreferencedFiles(storage, [...orphanedPaths]);
 }
 
 /**

@@ -1,5 +1,6 @@
 import { createVideoComposition } from '../../domain/composition';
 import { NEUTRAL_EDIT_STACK } from '../../domain/editStack/editStack';
+import { turnSize } from '../../domain/geometry';
 import type { MediaSource } from '../../domain/project';
 import { getEncoderConfig, getVideoResolutionOptions } from '../../domain/video/videoExport';
 import { getDocumentPath, getFileCacheDirectory, publishFile, runWithTemporaryPath } from '../../storage/files';
@@ -11,7 +12,7 @@ import type { VideoFile } from './videoTrack';
 const KEY_FRAME_INTERVAL_MS = 250;
 
 /**
- * Returns the 720p proxy of a video, and renders it first if the cache has none. A proxy is upright, silent, ungraded
+ * Returns the 720p proxy of a video, and renders it first if the cache has none. A proxy is silent, ungraded
  * and in the source's encoding. Returns null if the source is no larger than that, or has been deleted.
  * `signal` skips a proxy that is still waiting for its turn; one that has started is finished for the next visit.
  */
@@ -20,7 +21,7 @@ export async function getVideoProxy(
   source: MediaSource,
   signal?: AbortSignal,
 ): Promise<VideoFile | null> {
-  const { fileSystem, proxyQueue } = services;
+  const { fileSystem, proxyQueue, videoCodec } = services;
   if (getVideoResolutionOptions(source).length === 1) return null;
   const composition = createVideoComposition(
     { ...source, sourceEncoding: null },
@@ -42,6 +43,12 @@ export async function getVideoProxy(
 
   if (!(await fileSystem.hasPath(path)))
     await proxyQueue.runTask('background', () => runWithTemporaryPath(fileSystem, renderProxy), signal);
-  const storedSize = { width: config.width, height: config.height };
-  return (await fileSystem.hasPath(path)) ? { path, storedSize, rotationDegrees: 0 } : null;
+  if (!(await fileSystem.hasPath(path))) return null;
+  // Android stores a vertical video in landscape, with a rotation.
+  const rotationDegrees = (await videoCodec.probeMedia(path)).video?.rotationDegrees ?? 0;
+  return {
+    path,
+    storedSize: turnSize({ width: config.width, height: config.height }, rotationDegrees),
+    rotationDegrees,
+  };
 }
