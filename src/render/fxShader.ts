@@ -35,7 +35,7 @@ const MAX_SAMPLE_OFFSETS: Partial<Record<FxType, number>> = {
   gate: MAX_GATE_WEAVE,
 };
 
-/** Nests the active effects around `gradedImage`. They compile into one program, with no surface between them. */
+/** Nests the active effects around `gradedImage`. They compile into one program, unless VHS follows Prism. */
 export function applyFx(gradedImage: SkShader, frame: Frame): SkShader {
   'worklet';
   return FX_OPERATIONS.reduce((image, applyOperation) => applyOperation(image, frame), gradedImage);

@@ -3,6 +3,9 @@ import type { Size } from '../../domain/geometry';
 import { disposeAfterFrame } from '../renderContext';
 import { drawShader } from '../shader';
 
+/** Skia reduces the texture of a picture that has more pixels than a square of this edge. */
+export const MAX_PASS_EDGE = 2048;
+
 export function recordPass(draw: (canvas: SkCanvas) => void, size: Size): SkPicture {
   'worklet';
   const recorder = disposeAfterFrame(Skia.PictureRecorder());

@@ -1,4 +1,5 @@
 import type { SkShader } from '@shopify/react-native-skia';
+import { getLongEdge } from '../../../domain/geometry';
 import { getSeededRandom } from '../../../domain/random';
 import type { Frame } from '../../frame';
 import {
@@ -8,6 +9,7 @@ import {
   getNoiseOffset,
   getTimeSeconds,
 } from '../../fxOperation';
+import { MAX_PASS_EDGE, renderPass } from '../../passes/pass';
 import { NOISE_SKSL } from '../../sksl/noise';
 
 /** Lengths are fractions of the frame's long edge. */
@@ -15,6 +17,8 @@ const MAX_BLEED = 0.016;
 const MAX_LINE_SHIFT = 0.03;
 export const MAX_VHS_OFFSET = MAX_BLEED + MAX_LINE_SHIFT;
 const BAND_ROLL_SECONDS = 9;
+/** A thumbnail is fast without a pass, and its few pixels would show the pass's interpolation. */
+const MIN_PASS_EDGE = 512;
 
 const VHS_SKSL = `
 const float LINE_COUNT = 200.0;
@@ -59,7 +63,10 @@ export function applyVhs(image: SkShader, frame: Frame): SkShader {
   const amount = params.amount / 100;
   // The band starts in the lower part of the frame, clear of most faces.
   const bandStart = 0.72 + 0.15 * getSeededRandom(params.seed);
-  return createEffectShader(image, frame, {
+  const longEdge = getLongEdge(frame.size);
+  // Both effects sample six times per pixel. Without a pass between them, the grade would run 36 times.
+  const usesPass = getActiveFxParams(frame, 'prism') !== null && longEdge >= MIN_PASS_EDGE && longEdge <= MAX_PASS_EDGE;
+  return createEffectShader(usesPass ? renderPass(image, frame.size, 'linear') : image, frame, {
     uniforms: {
       amount,
       bleed: (amount * MAX_BLEED * params.bleed) / 100,
