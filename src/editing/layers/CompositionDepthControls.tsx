@@ -1,63 +1,60 @@
 import Brush from 'lucide-react-native/icons/brush';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { CompositionClip } from '../../domain/composition';
 import type { GraphicLayer } from '../../domain/editStack/layer';
-import { getClipsUnderLayers } from '../../domain/layers/clipSubjects';
+import { getClipsUnderLayers, isEmptySubject } from '../../domain/layers/clipSubjects';
 import { updateLayer } from '../../domain/layers/layerEditing';
 import { Button } from '../../ui/Button';
 import { useDialogs } from '../../ui/dialogs/useDialogs';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { Text } from '../../ui/Text';
+import { layout } from '../../ui/theme';
 import { useRequiredContext } from '../../ui/useRequiredContext';
 import { useEditSession } from '../session/EditSession';
 import { ClipSubjectsContext } from '../subjects/ClipSubjects';
-import { PanelHeader } from '../tools/PanelHeader';
+import { SubjectClipSheet } from '../subjects/SubjectClipSheet';
 import { SliderList } from '../tools/SliderList';
-
-function hasEmptySubject({ editStack: { subject } }: CompositionClip): boolean {
-  return subject?.bitmapUri === null && subject.paintUri === null;
-}
 
 /** The Depth tab of a layer over a whole timeline or template, where each clip has its own subject. */
 export function CompositionDepthControls({ layer }: { layer: GraphicLayer }) {
   const { t } = useTranslation();
-  const { showMenu } = useDialogs();
+  const { showDialog } = useDialogs();
   const { editStack, applyChanges } = useEditSession();
-  const { composition, refineSubject } = useRequiredContext(ClipSubjectsContext);
+  const { composition, refineSubject, clearReturnLayer } = useRequiredContext(ClipSubjectsContext);
   const layers = composition.layers.filter((item) => item.layer.id === layer.id);
   const clips = getClipsUnderLayers({ ...composition, layers });
+  useEffect(clearReturnLayer, [clearReturnLayer]);
 
-  function chooseClip() {
-    const items = clips.map((clip) => ({
-      label: t(composition.template ? 'templates.slot' : 'layers.clip', {
-        number: composition.clips.indexOf(clip) + 1,
-      }),
-      children: hasEmptySubject(clip) && <Text color="textMuted">{t('errors.noSubjectFound')}</Text>,
-      onSelect: () => refineSubject(clip.id),
-    }));
-    if (items.length === 1) items[0].onSelect();
-    else showMenu(t('layers.refine'), items);
+  async function chooseClip() {
+    const clip =
+      clips.length === 1
+        ? clips[0]
+        : await showDialog<CompositionClip | null>((close) => (
+            <SubjectClipSheet composition={composition} clips={clips} onClose={close} />
+          ));
+    if (clip) refineSubject(clip.id, layer.id);
   }
 
-  const canRefine = layer.behindSubject && clips.length > 0;
-  const isSubjectMissing = clips.every(hasEmptySubject);
+  const refineControls = clips.every((clip) => isEmptySubject(clip.editStack.subject)) ? (
+    <View style={layout.row}>
+      <Text variant="label" color="textMuted" style={layout.fill}>
+        {t('errors.noSubjectFound')}
+      </Text>
+      <Button isCompact icon={Brush} label={t('masks.useBrush')} onPress={() => void chooseClip()} />
+    </View>
+  ) : (
+    <Button isCompact icon={Brush} label={t('layers.refine')} onPress={() => void chooseClip()} />
+  );
   return (
-    <>
-      <SliderList>
-        <SwitchRow
-          label={t('layers.behindSubject')}
-          value={layer.behindSubject}
-          onChange={(behindSubject) => applyChanges(updateLayer(editStack, layer.id, { behindSubject }))}
-        />
-        {canRefine && !isSubjectMissing && (
-          <Button isCompact icon={Brush} label={t('layers.refine')} onPress={chooseClip} />
-        )}
-      </SliderList>
-      {canRefine && isSubjectMissing && (
-        <PanelHeader text={t('errors.noSubjectFound')}>
-          <Button isCompact icon={Brush} label={t('masks.useBrush')} onPress={chooseClip} />
-        </PanelHeader>
-      )}
-    </>
+    <SliderList>
+      <SwitchRow
+        label={t('layers.behindSubject')}
+        value={layer.behindSubject}
+        onChange={(behindSubject) => applyChanges(updateLayer(editStack, layer.id, { behindSubject }))}
+      />
+      {layer.behindSubject && clips.length > 0 && refineControls}
+    </SliderList>
   );
 }

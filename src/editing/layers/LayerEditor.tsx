@@ -1,12 +1,12 @@
-import { Fragment, useMemo, useState, type ReactNode } from 'react';
+import { Fragment, useContext, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getOcclusion } from '../../domain/editStack/stackSelections';
 import { Button } from '../../ui/Button';
 import { ChipRow } from '../../ui/ChipRow';
 import type { CanvasOverlay } from '../canvas/CanvasOverlay';
 import { SelectionControls } from '../selection/SelectionControls';
-import { useEditSession } from '../session/EditSession';
 import { useCanvasOverlay } from '../session/useCanvasOverlay';
+import { ClipSubjectsContext } from '../subjects/ClipSubjects';
 import { PanelHeader } from '../tools/PanelHeader';
 import { BlendControls } from './BlendControls';
 import { CompositionDepthControls } from './CompositionDepthControls';
@@ -14,6 +14,8 @@ import { DepthControls } from './DepthControls';
 import { LayerBar, type LayerBarProps } from './LayerBar';
 import { LayerHandles } from './LayerHandles';
 import { TransformControls } from './TransformControls';
+
+const DEPTH_TAB_INDEX = 2;
 
 export interface LayerTab {
   label: string;
@@ -41,8 +43,8 @@ function LayerCanvasOverlay({ layer: { id, kind }, selectLayer }: LayerBarProps)
 /** The panel of the selected overlay or text. */
 export function LayerEditor({ tabs: [firstTab, ...otherTabs], ...barProps }: LayerEditorProps) {
   const { t } = useTranslation();
-  const isComposition = useEditSession().editStack.clips.length > 0;
-  const [tabIndex, setTabIndex] = useState(0);
+  const clipSubjects = useContext(ClipSubjectsContext);
+  const [tabIndex, setTabIndex] = useState(clipSubjects?.returnLayerId === barProps.layer.id ? DEPTH_TAB_INDEX : 0);
   const [isRefining, setIsRefining] = useState(false);
   const { layer } = barProps;
   const occlusion = useMemo(() => getOcclusion(layer), [layer]);
@@ -58,7 +60,7 @@ export function LayerEditor({ tabs: [firstTab, ...otherTabs], ...barProps }: Lay
     );
   }
 
-  const depthControls = isComposition ? (
+  const depthControls = clipSubjects ? (
     <CompositionDepthControls layer={layer} />
   ) : (
     <DepthControls layer={layer} onRefine={() => setIsRefining(true)} />

@@ -1,6 +1,7 @@
-import { useState } from 'react';
+import { useContext, useState } from 'react';
 import type { GraphicLayer } from '../../domain/editStack/layer';
 import { useEditSession } from '../session/EditSession';
+import { ClipSubjectsContext } from '../subjects/ClipSubjects';
 
 export interface LayerSelection<Selected extends GraphicLayer = GraphicLayer> {
   /** The layers that the open tool edits, from bottom to top. */
@@ -15,7 +16,8 @@ export function useLayerSelection<Kind extends GraphicLayer['kind']>(
   kind: Kind,
 ): LayerSelection<Extract<GraphicLayer, { kind: Kind }>> {
   const { editStack } = useEditSession();
-  const [selectedId, selectLayer] = useState<string | null>();
+  const returnLayerId = useContext(ClipSubjectsContext)?.returnLayerId;
+  const [selectedId, selectLayer] = useState<string | null | undefined>(returnLayerId);
   const layers = editStack.layers.filter(
     (layer): layer is Extract<GraphicLayer, { kind: Kind }> => layer.kind === kind,
   );

@@ -1,7 +1,12 @@
-import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import type { Composition, CompositionClip } from '../../domain/composition';
 import type { EditStack } from '../../domain/editStack/editStack';
-import { getClipsMissingSubject, setClipSubjects, type SubjectsByClipId } from '../../domain/layers/clipSubjects';
+import {
+  getClipsMissingSubject,
+  getOccludingClips,
+  setClipSubjects,
+  type SubjectsByClipId,
+} from '../../domain/layers/clipSubjects';
 import { useDialogs } from '../../ui/dialogs/useDialogs';
 import type { HistoryControls } from '../session/useAutosavedHistory';
 import { ClipEditor } from '../workspace/ClipEditor';
@@ -22,13 +27,15 @@ interface ClipSubjectsProviderProps {
  */
 export function ClipSubjectsProvider({ composition, controls, children }: ClipSubjectsProviderProps) {
   const { showDialog } = useDialogs();
-  const [refinedClipId, refineSubject] = useState<string>();
+  const [refinedClipId, setRefinedClipId] = useState<string>();
+  const [returnLayerId, setReturnLayerId] = useState<string>();
+  const clearReturnLayer = useCallback(() => setReturnLayerId(undefined), []);
   const isAnalyzing = useRef(false);
 
   const analyzeClips = useEffectEvent(async (clips: CompositionClip[]) => {
     isAnalyzing.current = true;
     const subjects = await showDialog<SubjectsByClipId | null>((close) => (
-      <SubjectAnalysisSheet clips={clips} onClose={close} />
+      <SubjectAnalysisSheet clips={clips} allClips={composition.clips} onClose={close} />
     ));
     isAnalyzing.current = false;
     if (subjects) controls.amendDocument((editStack) => ({ clips: setClipSubjects(editStack.clips, subjects) }));
@@ -39,10 +46,20 @@ export function ClipSubjectsProvider({ composition, controls, children }: ClipSu
     if (clips.length > 0 && !isAnalyzing.current) void analyzeClips(clips);
   }, [composition]);
 
+  function refineSubject(clipId: string, layerId: string) {
+    setRefinedClipId(clipId);
+    setReturnLayerId(layerId);
+  }
+  const closeEditor = () => setRefinedClipId(undefined);
+  // An undo can remove the refined clip, or turn Behind subject off.
+  if (refinedClipId && !getOccludingClips(composition).some(({ id }) => id === refinedClipId)) closeEditor();
+
   const refinedClip = controls.history.present.clips.find(({ id }) => id === refinedClipId);
-  if (refinedClip?.editStack.subject)
-    return (
-      <ClipEditor clip={refinedClip} tool={subjectTool} controls={controls} onClose={() => refineSubject(undefined)} />
-    );
-  return <ClipSubjectsContext value={{ composition, refineSubject }}>{children}</ClipSubjectsContext>;
+  if (refinedClip)
+    return <ClipEditor clip={refinedClip} tool={subjectTool} controls={controls} onClose={closeEditor} />;
+  return (
+    <ClipSubjectsContext value={{ composition, refineSubject, returnLayerId, clearReturnLayer }}>
+      {children}
+    </ClipSubjectsContext>
+  );
 }

@@ -2,28 +2,27 @@ import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/services';
 import { useAsync } from '../../context/useAsync';
-import type { CompositionClip } from '../../domain/composition';
 import type { SubjectsByClipId } from '../../domain/layers/clipSubjects';
-import { segmentClipSubjects } from '../../jobs/selection/segmentClipSubjects';
+import { segmentClipSubjects, type SubjectRequest } from '../../jobs/selection/segmentClipSubjects';
 import { PendingState } from '../../ui/PendingState';
 import { Progress } from '../../ui/Progress';
 import { Sheet } from '../../ui/Sheet';
+import { Text } from '../../ui/Text';
 
-interface SubjectAnalysisSheetProps {
-  clips: CompositionClip[];
+interface SubjectAnalysisSheetProps extends SubjectRequest {
   /** Receives null if the user cancels. */
   onClose: (subjects: SubjectsByClipId | null) => void;
 }
 
 /** Segments `clips` while it is open, and offers a retry after a failure. */
-export function SubjectAnalysisSheet({ clips, onClose }: SubjectAnalysisSheetProps) {
+export function SubjectAnalysisSheet({ clips, allClips, onClose }: SubjectAnalysisSheetProps) {
   const { t } = useTranslation();
   const services = useServices();
   const [progress, setProgress] = useState(0);
   const subjects = useAsync(
     useCallback(
-      (signal) => segmentClipSubjects(services, clips, { signal, onProgress: setProgress }),
-      [services, clips],
+      (signal) => segmentClipSubjects(services, { clips, allClips }, { signal, onProgress: setProgress }),
+      [services, clips, allClips],
     ),
   );
   useEffect(() => {
@@ -36,7 +35,10 @@ export function SubjectAnalysisSheet({ clips, onClose }: SubjectAnalysisSheetPro
       {subjects.error ? (
         <PendingState result={subjects} />
       ) : (
-        <Progress label={t('masks.analyzing')} progress={progress} onCancel={cancelAnalysis} />
+        <>
+          <Text color="textMuted">{t('layers.analysisHint')}</Text>
+          <Progress label={t('masks.analyzing')} progress={progress} onCancel={cancelAnalysis} />
+        </>
       )}
     </Sheet>
   );

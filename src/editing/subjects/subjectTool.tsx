@@ -1,5 +1,7 @@
 import Brush from 'lucide-react-native/icons/brush';
 import { useTranslation } from 'react-i18next';
+import { createEmptySubject, isEmptySubject } from '../../domain/layers/clipSubjects';
+import { Button } from '../../ui/Button';
 import { SelectionControls } from '../selection/SelectionControls';
 import { useEditSession } from '../session/EditSession';
 import { PanelHeader } from '../tools/PanelHeader';
@@ -7,10 +9,22 @@ import type { Tool } from '../tools/Tool';
 
 function SubjectPanel() {
   const { t } = useTranslation();
-  const { subject } = useEditSession().editStack;
+  const { editStack, applyChanges } = useEditSession();
+  const { subject } = editStack;
+  const clearSubject = () => applyChanges({ subject: createEmptySubject() });
+  // `ClipSubjectsProvider` segments a clip whose subject is null.
+  const detectSubject = () => applyChanges({ subject: null });
   return (
     <>
-      <PanelHeader text={t('layers.refineHint')} />
+      {isEmptySubject(subject) ? (
+        <PanelHeader text={t('layers.paintHint')}>
+          <Button isCompact label={t('layers.detect')} onPress={detectSubject} />
+        </PanelHeader>
+      ) : (
+        <PanelHeader text={t('layers.refineHint')}>
+          <Button isCompact label={t('eraser.clear')} onPress={clearSubject} />
+        </PanelHeader>
+      )}
       {subject && <SelectionControls key={subject.id} selection={subject} />}
     </>
   );
