@@ -8,6 +8,7 @@ import {
   createUpload,
   dragSlider,
   exportPng,
+  getCanvas,
   importMediaFiles,
   openProject,
   pickFiles,
@@ -103,11 +104,35 @@ test('the brush paints the subject of a slot in which none is found', async ({ p
   await pressControl(page, 'Use brush');
   await brushCenter(page);
   await pressControl(page, 'Back');
-  await pressControl(page, 'Depth', 'tab');
   await page.getByRole('button', { name: 'Refine subject' }).waitFor();
   const image = await exportPng(page);
   expect([0.5, 0.8].map((xFraction) => getPixel(image, xFraction * image.width, image.height / 2))).toEqual([
     color,
     [0, 0, 0],
+  ]);
+});
+
+test('the magic wand changes only the chosen one of two slots with the same photo', async ({ page }) => {
+  const color = [40, 40, 200];
+  const wall = await createSolidPng(color, 300, 300);
+  await subscribeToPro(page);
+  await openTemplate(page, 'Clean', 'Diptych', [createUpload('wall.png', wall)]);
+  await pressControl(page, 'Fill empty slots', 'tab');
+  await pressControl(page, 'My projects');
+  await pressControl(page, 'wall', 'checkbox');
+  await pressControl(page, 'Add 1');
+  await pressControl(page, 'Text', 'tab');
+  await addTextBehindSubject(page, 'Use brush');
+  await pressControl(page, 'Use brush');
+  await page.getByRole('button', { name: /^Slot 2/ }).tap();
+  await pressControl(page, 'Magic wand', 'tab');
+  const { x, y, width, height } = await getCanvas(page).boundingBox();
+  await page.touchscreen.tap(x + width / 2, y + height / 2);
+  await page.getByRole('button', { name: 'Clear' }).waitFor();
+  await pressControl(page, 'Back');
+  const image = await exportPng(page);
+  expect([0.475, 0.525].map((yFraction) => getPixel(image, image.width / 2, yFraction * image.height))).toEqual([
+    [0, 0, 0],
+    color,
   ]);
 });

@@ -38,12 +38,11 @@ async function openTimeline(photoNames, titleFields = {}) {
   await renderApp(services);
   await pressControl(/^reel,/);
 
-  const expectSavedSubjects = (expected) =>
-    waitFor(async () => {
-      const { present } = (await getStoredProject(await reopenStorage(services), id)).history;
-      expect(present.clips.map(({ editStack }) => editStack.subject)).toMatchObject(expected);
-    });
-  return { runModel, expectSavedSubjects };
+  async function readSavedSubjects() {
+    const { present } = (await getStoredProject(await reopenStorage(services), id)).history;
+    return present.clips.map(({ editStack }) => editStack.subject);
+  }
+  return { runModel, readSavedSubjects };
 }
 
 /** Blocks the next run of the model until the returned function is called. */
@@ -74,9 +73,9 @@ async function isBehindSubject() {
 }
 
 test('Behind subject segments only the clips under the layer', async () => {
-  const { expectSavedSubjects } = await openTimeline(['person', 'wall', 'person']);
+  const { readSavedSubjects } = await openTimeline(['person', 'wall', 'person']);
   await putLowerTitleBehindSubject();
-  await expectSavedSubjects([DETECTED_SUBJECT, EMPTY_SUBJECT, null]);
+  await waitFor(() => expect(readSavedSubjects()).resolves.toMatchObject([DETECTED_SUBJECT, EMPTY_SUBJECT, null]));
 });
 
 test('the analysis adds no undo step', async () => {
@@ -95,37 +94,37 @@ test('canceling the analysis turns Behind subject off', async () => {
 });
 
 test('Redo restarts a canceled analysis, which has not gone on to its next clip', async () => {
-  const { runModel, expectSavedSubjects } = await openTimeline(['person', 'wall']);
+  const { runModel, readSavedSubjects } = await openTimeline(['person', 'wall']);
   const releaseModel = blockModel(runModel);
   await putLowerTitleBehindSubject();
   await waitFor(() => expect(runModel).toHaveBeenCalled());
   await pressControl('Cancel');
   await releaseModel();
   await pressControl('Redo');
-  await expectSavedSubjects([DETECTED_SUBJECT, EMPTY_SUBJECT]);
+  await waitFor(() => expect(readSavedSubjects()).resolves.toMatchObject([DETECTED_SUBJECT, EMPTY_SUBJECT]));
   expect(runModel).toHaveBeenCalledTimes(3);
 });
 
 test('a failed analysis can be retried', async () => {
-  const { runModel, expectSavedSubjects } = await openTimeline(['person']);
+  const { runModel, readSavedSubjects } = await openTimeline(['person']);
   runModel.mockRejectedValueOnce(new Error('Out of memory'));
   await putLowerTitleBehindSubject();
   await pressControl('Try again');
-  await expectSavedSubjects([DETECTED_SUBJECT]);
+  await waitFor(() => expect(readSavedSubjects()).resolves.toMatchObject([DETECTED_SUBJECT]));
 });
 
 test('opening a project finishes an interrupted analysis', async () => {
-  const { expectSavedSubjects } = await openTimeline(['person'], { behindSubject: true });
-  await expectSavedSubjects([DETECTED_SUBJECT]);
+  const { readSavedSubjects } = await openTimeline(['person'], { behindSubject: true });
+  await waitFor(() => expect(readSavedSubjects()).resolves.toMatchObject([DETECTED_SUBJECT]));
 });
 
 test('a clip that is added under the layer is segmented', async () => {
-  const { expectSavedSubjects } = await openTimeline(['person'], { behindSubject: true });
+  const { readSavedSubjects } = await openTimeline(['person'], { behindSubject: true });
   await pressControl('Add clips');
   await pressControl('My projects');
   await pressControl('person', 'checkbox');
   await pressControl('Add 1');
-  await expectSavedSubjects([DETECTED_SUBJECT, DETECTED_SUBJECT]);
+  await waitFor(() => expect(readSavedSubjects()).resolves.toMatchObject([DETECTED_SUBJECT, DETECTED_SUBJECT]));
 });
 
 test('the Depth tab reports that no clip has a subject', async () => {
@@ -142,9 +141,9 @@ test('the choice of clips marks those without a subject', async () => {
 });
 
 describe('in the subject editor', () => {
-  let expectSavedSubjects;
+  let readSavedSubjects;
   beforeEach(async () => {
-    ({ expectSavedSubjects } = await openTimeline(['person']));
+    ({ readSavedSubjects } = await openTimeline(['person']));
     await putLowerTitleBehindSubject();
     await pressControl('Refine subject');
   });
@@ -161,13 +160,13 @@ describe('in the subject editor', () => {
 
   test('Clear empties the subject', async () => {
     await pressControl('Clear');
-    await expectSavedSubjects([EMPTY_SUBJECT]);
+    await waitFor(() => expect(readSavedSubjects()).resolves.toMatchObject([EMPTY_SUBJECT]));
   });
 
   test('Detect segments a cleared clip again', async () => {
     await pressControl('Clear');
-    await expectSavedSubjects([EMPTY_SUBJECT]);
+    await waitFor(() => expect(readSavedSubjects()).resolves.toMatchObject([EMPTY_SUBJECT]));
     await pressControl('Detect');
-    await expectSavedSubjects([DETECTED_SUBJECT]);
+    await waitFor(() => expect(readSavedSubjects()).resolves.toMatchObject([DETECTED_SUBJECT]));
   });
 });
