@@ -1,4 +1,4 @@
-import type { Composition, CompositionClip } from '../domain/composition';
+import type { Composition } from '../domain/composition';
 import type { EditStack } from '../domain/editStack/editStack';
 import { isPatchLayer } from '../domain/editStack/patchLayer';
 import { getSelections } from '../domain/editStack/stackSelections';
@@ -48,13 +48,12 @@ export async function loadRenderResources(services: AppServices, editStack: Edit
   };
 }
 
-/** Returns the resources of a clip's own edit, with the look that its composition puts over every clip. */
-export async function loadClipResources(
+/** Returns the `resources` of a clip's own edit, with the look that its composition puts over every clip. */
+export async function addSharedLook(
   services: AppServices,
   { sharedLook }: Composition,
-  clip: CompositionClip,
+  resources: RenderResources,
 ): Promise<RenderResources> {
-  const resources = await loadRenderResources(services, clip.editStack);
   if (!sharedLook?.lookId) return resources;
   return {
     ...resources,

@@ -9,7 +9,7 @@ import { getOverviewRegion, getSourceRegion } from '../render/sourceRegion';
 import type { EncodeOptions, ImageWriter } from '../services/ImageCodec';
 import type { AppServices } from './AppServices';
 import { loadGraphics } from './layers/loadLayerResources';
-import { loadClipResources } from './loadRenderResources';
+import { addSharedLook, loadRenderResources } from './loadRenderResources';
 import { openSourceReader, type SourceReader } from './sourceReader';
 
 /** The share of the reported progress that rendering takes. Encoding takes the rest. */
@@ -36,7 +36,7 @@ async function openClipReader(
 ): Promise<ClipReader> {
   const { editStack } = clip;
   const { x, y, ...frameSize } = getClipFrameRect(composition, clip, size);
-  const resources = await loadClipResources(services, composition, clip);
+  const resources = await addSharedLook(services, composition, await loadRenderResources(services, editStack));
   const clipRect = toPixelRect(clip.bounds, size);
   const overviewRegion = getOverviewRegion(clip.source, editStack);
   const isOnlyClip = composition.clips.length === 1;

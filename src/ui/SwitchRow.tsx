@@ -13,7 +13,8 @@ export function SwitchRow({ label, value, onChange }: SwitchRowProps) {
     <View style={[layout.row, styles.row]}>
       <Text style={layout.fill}>{label}</Text>
       <Switch
-        aria-label={label}
+        // React Native does not map `aria-label` on a Switch.
+        accessibilityLabel={label}
         value={value}
         onValueChange={onChange}
         thumbColor={colors.text}

@@ -1,8 +1,9 @@
 const SIGNATURE_EDGE = 64;
 
 /** Returns an overlay as a 64×64 grayscale image over middle gray, with zero mean and unit length. */
-export async function renderSignature({ renderImage }) {
-  const image = await renderImage(2 * SIGNATURE_EDGE);
+export async function renderSignature({ asset, renderImage }) {
+  // Frames differ only in thin borders, whose aliasing at a small size would understate their correlation.
+  const image = await renderImage((asset.category === 'frames' ? 8 : 2) * SIGNATURE_EDGE);
   const codes = [
     ...(await image.flatten({ background: '#808080' }).resize(SIGNATURE_EDGE).grayscale().raw().toBuffer()),
   ];

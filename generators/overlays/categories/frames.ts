@@ -95,7 +95,7 @@ export const frames: OverlaySet = {
       const bristles = createNoise(random, 130, 3);
       const [inset, color] = random.pickByVariant<[number, number[]]>([
         [0.06, PAPER_COLOR],
-        [0.045, [0.05, 0.05, 0.05]],
+        [0.04, [0.05, 0.05, 0.05]],
       ]);
       const getStroke = (along: number, across: number) => {
         const depth = Math.min(across, 1 - across);

@@ -45,8 +45,14 @@ export function TimelineEditor({ project, initialHistory }: LoadedProject) {
 
   const selectedItem = items.find(({ id }) => id === selectedId);
   const selectedClip = editStack.clips.find(({ id }) => id === selectedId);
-  if (mode === 'grade' && selectedClip)
-    return <ClipEditor clip={selectedClip} controls={controls} onClose={() => setMode('tracks')} />;
+
+  function renderMode() {
+    if (mode === 'grade' && selectedClip)
+      return <ClipEditor clip={selectedClip} controls={controls} onClose={() => setMode('tracks')} />;
+    if (mode === 'text' && editStack.clips.length > 0) return <TitleEditor project={project} controls={controls} />;
+    return <StudioLayout project={project} controls={controls} mode={mode} />;
+  }
+
   return (
     <StudioContext
       value={{
@@ -62,11 +68,7 @@ export function TimelineEditor({ project, initialHistory }: LoadedProject) {
       }}
     >
       <ClipSubjectsProvider composition={composition} controls={controls}>
-        {mode === 'text' && editStack.clips.length > 0 ? (
-          <TitleEditor project={project} controls={controls} />
-        ) : (
-          <StudioLayout project={project} controls={controls} mode={mode} />
-        )}
+        {renderMode()}
       </ClipSubjectsProvider>
     </StudioContext>
   );

@@ -6,6 +6,7 @@ import {
   type MotionComposition,
 } from '../../domain/composition';
 import { getCroppedSize } from '../../domain/editStack/crop';
+import type { EditStack } from '../../domain/editStack/editStack';
 import { getLongEdge, UNIT_RECT } from '../../domain/geometry';
 import type { MediaSource } from '../../domain/project';
 import { getEarlyFrameMs } from '../../domain/video/frameRate';
@@ -14,7 +15,7 @@ import type { Scene, SceneClip } from '../../render/scene';
 import type { VideoSource } from '../../render/videoSource';
 import type { AppServices } from '../AppServices';
 import { loadGraphics } from '../layers/loadLayerResources';
-import { loadClipResources } from '../loadRenderResources';
+import { addSharedLook, loadRenderResources } from '../loadRenderResources';
 import { loadSourceImage } from '../sourceReader';
 import { openVideoTrack, type VideoFile } from './videoTrack';
 
@@ -32,6 +33,8 @@ interface ClipMedia {
   source: SourceImage | VideoSource;
   decodeFrameAt?(timeMs: number): Promise<void>;
   close?(): void;
+  /** Kept while the media is open, so that editing one clip does not reload the files of the others. */
+  edit?: { editStack: EditStack; resources: RenderResources };
 }
 
 function getActiveTransition(visibleClips: CompositionClip[], timeMs: number): Scene['transition'] {
@@ -51,7 +54,6 @@ function getStillScale(composition: MotionComposition, clip: CompositionClip): n
 /** Decodes a composition one instant at a time. Media stay open only around the time that is being read. */
 export class SceneReader {
   private readonly openMedia = new Map<string, ClipMedia>();
-  private readonly resources = new WeakMap<CompositionClip, RenderResources>();
   /** The media of the previous scene, which is on screen until its successor is ready. */
   private previousKeys: string[] = [];
   private prefetch?: { key: string; completion: Promise<unknown> };
@@ -124,8 +126,10 @@ export class SceneReader {
     const key = this.getMediaKey(composition, clip);
     const media = this.openMedia.get(key) ?? (await this.openClipMedia(composition, clip));
     this.openMedia.set(key, media);
-    const resources = this.resources.get(clip) ?? (await loadClipResources(this.services, composition, clip));
-    this.resources.set(clip, resources);
+    const { editStack } = clip;
+    if (media.edit?.editStack !== editStack)
+      media.edit = { editStack, resources: await loadRenderResources(this.services, editStack) };
+    const resources = await addSharedLook(this.services, composition, media.edit.resources);
 
     const { frameRate, durationMs } = composition.motion;
     const sourceTimeMs = getSourceTimeMs(clip, timeMs);
@@ -133,7 +137,7 @@ export class SceneReader {
     return {
       id: clip.id,
       source: media.source,
-      editStack: clip.editStack,
+      editStack,
       resources,
       time: { sourceTimeMs, sourceDurationMs: clip.source.durationMs ?? clip.timing?.outMs ?? durationMs, frameRate },
       frameBounds: getClipFrameRect(composition, clip, UNIT_RECT),
