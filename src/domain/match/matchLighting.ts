@@ -1,6 +1,12 @@
 import { estimateIlluminant, isMeasurableColor } from '../color/illuminant';
 import { invertMatrix, mapVector, transformVector, type Vector3 } from '../color/matrix';
-import { CONE_TO_REC709, getWhiteBalanceMatrix, REC709_TO_CONE, solveWhiteBalance } from '../color/whiteBalance';
+import {
+  CONE_TO_REC709,
+  getWhiteBalanceMatrix,
+  REC709_TO_CONE,
+  solveWhiteBalance,
+  type WhiteBalance,
+} from '../color/whiteBalance';
 import { MAX_EXPOSURE_EV, type Adjustments } from '../editStack/adjustments';
 import { clamp, mix } from '../math';
 import { alignPlanes, getDifferences, type Plane } from './alignPlanes';
@@ -15,7 +21,10 @@ const DIFFERENT_SCENE_EXPOSURE_SHARE = 0.65;
 const MAX_DIFFERENT_SCENE_EV = 1.5;
 /** The same for the estimated color of the light. */
 const DIFFERENT_SCENE_COLOR_SHARE = 0.6;
-const MAX_DIFFERENT_SCENE_COLOR_STOPS = 0.35;
+/** In slider units. Light varies mostly from blue to amber, so a large green or magenta difference is the subject's. */
+const MAX_DIFFERENT_SCENE_SHIFT = { temp: 20, tint: 5 };
+/** The highlights are the brightest of this many bands of equal area. */
+const HIGHLIGHT_BAND_COUNT = 20;
 
 export type Lighting = Pick<Adjustments, 'exposure' | 'temp' | 'tint'>;
 
@@ -24,7 +33,9 @@ export interface LightingStatistics {
   planes: Plane[];
   /** The mean level of the brighter half. */
   keyStops: number;
-  illuminant: Vector3;
+  highlightStops: number;
+  /** The slider values that render the estimated light neutral. */
+  whiteBalance: WhiteBalance;
 }
 
 /** `linearColors` is the picture, stretched to a square of `PLANE_EDGE`. */
@@ -33,19 +44,16 @@ export function measureLighting(linearColors: Vector3[]): LightingStatistics {
   const measurableColors = linearColors.filter(isMeasurableColor);
   const isReliable = (index: number) =>
     Math.min(...responses[index]) > RELIABLE_LEVELS.min && Math.max(...linearColors[index]) < RELIABLE_LEVELS.max;
-  const [, keyLevel] = getBandMeans(
-    responses.map(([, medium]) => medium),
-    2,
-  );
+  const levels = responses.map(([, medium]) => medium);
+  const getBrightestBandStops = (bandCount: number) =>
+    Math.log2(Math.max(...getBandMeans(levels, bandCount), RELIABLE_LEVELS.min));
   return {
     planes: [0, 1, 2].map((channel) =>
       responses.map((response, index) => (isReliable(index) ? Math.log2(response[channel]) : NaN)),
     ),
-    keyStops: Math.log2(Math.max(keyLevel, RELIABLE_LEVELS.min)),
-    illuminant: transformVector(
-      REC709_TO_CONE,
-      measurableColors.length > 0 ? estimateIlluminant(measurableColors) : [1, 1, 1],
-    ),
+    keyStops: getBrightestBandStops(2),
+    highlightStops: getBrightestBandStops(HIGHLIGHT_BAND_COUNT),
+    whiteBalance: solveWhiteBalance(measurableColors.length > 0 ? estimateIlluminant(measurableColors) : [1, 1, 1]),
   };
 }
 
@@ -54,23 +62,30 @@ function getLuminanceStops([long, medium]: Vector3): number {
   return (long + medium) / 2;
 }
 
-/** Compares only what depends little on the subject: the brighter tones, and the color of near-neutral surfaces. */
-function getDifferentSceneStops(statistics: LightingStatistics, reference: LightingStatistics): Vector3 {
-  const exposure = clamp(
-    (reference.keyStops - statistics.keyStops) * DIFFERENT_SCENE_EXPOSURE_SHARE,
+/** Never takes the highlights past those of the reference, so that a white backdrop does not turn gray. */
+function getDifferentSceneExposure(statistics: LightingStatistics, reference: LightingStatistics): number {
+  const keyDifference = (reference.keyStops - statistics.keyStops) * DIFFERENT_SCENE_EXPOSURE_SHARE;
+  const limit = clamp(
+    reference.highlightStops - statistics.highlightStops,
     -MAX_DIFFERENT_SCENE_EV,
     MAX_DIFFERENT_SCENE_EV,
   );
-  const colorStops = mapVector(
-    reference.illuminant,
-    (response, channel) => Math.log2(response / statistics.illuminant[channel]) * DIFFERENT_SCENE_COLOR_SHARE,
+  return clamp(keyDifference, Math.min(0, limit), Math.max(0, limit));
+}
+
+/** Compares only what depends little on the subject: the brighter tones, and the color of near-neutral surfaces. */
+function getDifferentSceneStops(statistics: LightingStatistics, reference: LightingStatistics): Vector3 {
+  const [temp, tint] = (['temp', 'tint'] as const).map((axis) =>
+    clamp(
+      (statistics.whiteBalance[axis] - reference.whiteBalance[axis]) * DIFFERENT_SCENE_COLOR_SHARE,
+      -MAX_DIFFERENT_SCENE_SHIFT[axis],
+      MAX_DIFFERENT_SCENE_SHIFT[axis],
+    ),
   );
-  return mapVector(
-    colorStops,
-    (stops) =>
-      exposure +
-      clamp(stops - getLuminanceStops(colorStops), -MAX_DIFFERENT_SCENE_COLOR_STOPS, MAX_DIFFERENT_SCENE_COLOR_STOPS),
-  );
+  const exposure = getDifferentSceneExposure(statistics, reference);
+  const white = transformVector(REC709_TO_CONE, [1, 1, 1]);
+  const shiftedWhite = transformVector(REC709_TO_CONE, transformVector(getWhiteBalanceMatrix(temp, tint), [1, 1, 1]));
+  return mapVector(shiftedWhite, (response, channel) => exposure + Math.log2(response / white[channel]));
 }
 
 /** Returns the gain of each cone channel. Two frames of one scene are compared point by point. */
