@@ -1,6 +1,8 @@
+import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
 import { describeVideoFile, getCounterIndex, getVideoFixture } from '../support/videoFile';
 import {
+  createUpload,
   getCanvas,
   importMediaFiles,
   openProject,
@@ -88,4 +90,15 @@ test('Log→709 asks only once for an unknown encoding', async ({ page }) => {
   await pressControl(page, 'Log→709', 'switch');
   await pressControl(page, 'Log→709', 'switch');
   await expect(page.getByRole('switch', { name: 'Log→709' })).toBeChecked();
+});
+
+test('Log→709 is one tap for the next clip from the same camera, and names the encoding', async ({ page }) => {
+  await openClip(page, 'gray_steps');
+  await pressControl(page, 'Log→709', 'switch');
+  await pressControl(page, 'Nikon N-Log', 'radio');
+  await pressControl(page, 'Back');
+  await importMediaFiles(page, [createUpload('second.mp4', await readFile(getVideoFixture('gray_steps')))]);
+  await openProject(page, 'second');
+  await pressControl(page, 'Log→709', 'switch');
+  await expect(page.getByRole('button', { name: 'Shot in: Nikon N-Log' })).toBeVisible();
 });

@@ -5,6 +5,7 @@ import { EditorCanvas, type EditorCanvasProps } from '../canvas/EditorCanvas';
 import { usePlayer } from '../playback/usePlayer';
 import { Scopes } from '../scopes/Scopes';
 import { useEditSession } from '../session/EditSession';
+import { EncodingButton } from '../tools/source/EncodingButton';
 import { ClipControls } from '../video/ClipControls';
 import { Workspace } from './Workspace';
 
@@ -27,6 +28,7 @@ function ClipWorkspace({ canvas, children, ...props }: MediaWorkspaceProps) {
       renderCanvas={(viewSize) => (
         <>
           <EditorCanvas {...canvas} viewSize={viewSize} scene={playerState.scene} />
+          <EncodingButton />
           <Scopes scene={playerState.scene} />
         </>
       )}

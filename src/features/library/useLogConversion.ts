@@ -2,13 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { useRootNavigation } from '../../context/routes';
 import { useServices } from '../../context/services';
 import { useEncodingRequest } from '../../editing/tools/source/useEncodingRequest';
-import { canBeLogClip, convertLogClips } from '../../jobs/convertLogClips';
-import { THUMBNAIL_SOURCE_MAX_EDGE } from '../../jobs/openProject';
-import { loadSourceImage } from '../../jobs/sourceReader';
-import { getProjectsById } from '../../storage/projectRepository';
+import { convertLogProjects, loadLogClips, planLogConversion } from '../../jobs/convertLogClips';
 import { useDialogs } from '../../ui/dialogs/useDialogs';
 
-/** Returns a function that converts the clips among some projects, and asks once for an encoding that they do not declare. */
+/** Returns a function that switches Log→709 on for the clips among some projects. */
 export function useLogConversion(): (projectIds: string[]) => Promise<void> {
   const { t } = useTranslation();
   const services = useServices();
@@ -16,21 +13,14 @@ export function useLogConversion(): (projectIds: string[]) => Promise<void> {
   const { showMessage } = useDialogs();
   const requestEncoding = useEncodingRequest();
   return async (projectIds) => {
-    const clips = (await getProjectsById(services, projectIds)).filter(canBeLogClip);
+    const clips = await loadLogClips(services, projectIds);
     if (clips.length === 0) {
       await showMessage(t('video.logTo709'), t('organize.noLogClips'));
       return;
     }
-    const untaggedClip = clips.find(({ sourceEncoding }) => sourceEncoding === null);
-    let encoding = null;
-    if (untaggedClip) {
-      encoding = await requestEncoding(
-        await loadSourceImage(services, untaggedClip, THUMBNAIL_SOURCE_MAX_EDGE),
-        'srgb',
-      );
-      if (!encoding) return;
-    }
-    const edit = await convertLogClips(services, projectIds, encoding);
+    const conversion = await planLogConversion(services, clips, requestEncoding);
+    if (!conversion) return;
+    const edit = await convertLogProjects(services, conversion);
     navigation.navigate('Tabs', { screen: 'Library', params: { batch: { projectIds, edit } } });
   };
 }

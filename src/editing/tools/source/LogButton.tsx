@@ -5,11 +5,11 @@ import { Text } from '../../../ui/Text';
 import { useEditSession } from '../../session/EditSession';
 import { useSourceEncoding } from './useSourceEncoding';
 
-/** Switches Log→709, and asks for the encoding the first time if the file does not declare one. */
+/** Switches Log→709, and asks for an encoding that neither the file nor an earlier choice gives. */
 export function LogButton() {
   const { t } = useTranslation();
   const { editStack, applyChanges } = useEditSession();
-  const { encoding, requestEncoding } = useSourceEncoding();
+  const { encoding, inferEncoding } = useSourceEncoding();
   if (isHdrEncoding(encoding)) {
     return (
       <Text variant="label" color="textMuted">
@@ -25,7 +25,7 @@ export function LogButton() {
       aria-checked={isConverting}
       variant={isConverting ? 'primary' : 'secondary'}
       label={t('video.logTo709')}
-      onPress={encoding === 'srgb' ? requestEncoding : () => applyChanges({ logTo709: !isConverting })}
+      onPress={encoding === 'srgb' ? inferEncoding : () => applyChanges({ logTo709: !isConverting })}
     />
   );
 }

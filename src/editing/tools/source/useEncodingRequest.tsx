@@ -1,23 +1,28 @@
 import { useServices } from '../../../context/services';
-import type { CameraEncodingId } from '../../../domain/color/cameraEncodings';
-import type { SourceEncoding, SourceImage } from '../../../render/frame';
+import type { EncodingChoice } from '../../../domain/video/logConversion';
+import type { LogClip } from '../../../jobs/convertLogClips';
+import { getRecentEncoding, saveEncodingChoice } from '../../../jobs/encodingChoices';
+import { THUMBNAIL_SOURCE_MAX_EDGE } from '../../../jobs/openProject';
+import { loadSourceImage } from '../../../jobs/sourceReader';
+import type { SourceImage } from '../../../render/frame';
 import { useDialogs } from '../../../ui/dialogs/useDialogs';
 import { EncodingSheet } from './EncodingSheet';
 
-const RECENT_ENCODING_KEY = 'recentSourceEncoding';
+type EncodingRequest = (media: Omit<LogClip, 'id'>, loadedImage?: SourceImage) => Promise<EncodingChoice | null>;
 
-type EncodingRequest = (source: SourceImage, selectedEncoding: SourceEncoding) => Promise<CameraEncodingId | null>;
-
-/** Returns a function that asks the user for the encoding of `source`. It resolves with null if they cancel. */
+/** Returns a function that asks the user for the encoding of a source. It resolves with null if they cancel. */
 export function useEncodingRequest(): EncodingRequest {
-  const { localStorage } = useServices().database;
+  const services = useServices();
   const { showDialog } = useDialogs();
-  return async (source, selectedEncoding) => {
-    const recentId = await localStorage.get<CameraEncodingId>(RECENT_ENCODING_KEY);
-    const chosenId = await showDialog<CameraEncodingId | null>((close) => (
-      <EncodingSheet source={source} selectedEncoding={selectedEncoding} recentId={recentId} onClose={close} />
+  return async ({ source, editStack }, loadedImage) => {
+    const image =
+      loadedImage ?? (await loadSourceImage(services, source, THUMBNAIL_SOURCE_MAX_EDGE, editStack.trim.inMs));
+    const selectedEncoding = editStack.sourceOverride.encoding ?? source.sourceEncoding ?? 'srgb';
+    const recentId = await getRecentEncoding(services);
+    const choice = await showDialog<EncodingChoice | null>((close) => (
+      <EncodingSheet source={image} selectedEncoding={selectedEncoding} recentId={recentId} onClose={close} />
     ));
-    if (chosenId) await localStorage.set(RECENT_ENCODING_KEY, chosenId);
-    return chosenId ?? null;
+    if (choice && choice !== 'srgb') await saveEncodingChoice(services, source, choice);
+    return choice ?? null;
   };
 }
