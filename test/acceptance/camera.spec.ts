@@ -10,7 +10,7 @@ test('check 6: a free user with 20 captures this month gets the Paywall', async 
   await restartApp(page);
   await pressControl(page, 'Camera');
   await pressControl(page, 'Take photo');
-  await expect(page.getByText('0 left this month', { exact: true })).toBeVisible();
+  await expect(page.getByRole('button', { name: '0 left this month', exact: true })).toBeVisible();
   await pressControl(page, 'Take photo');
   await expect(page.getByText('You have used this month’s 20 free captures.')).toBeVisible();
 });
@@ -36,4 +36,12 @@ test('dragging a dial changes the exposure in the viewfinder', async ({ page }) 
   await dragSlider(page, 'Shutter speed', -0.6);
   await expect(page.getByRole('switch', { name: 'Shutter speed: Auto' })).not.toBeChecked();
   await expect.poll(readGreen).toBeLessThan(35);
+});
+
+test('the trial counter stays clear of the viewfinder on a small phone', async ({ page }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await pressControl(page, 'Camera');
+  const counter = await page.getByRole('button', { name: '20 left this month' }).boundingBox();
+  const viewfinder = await page.getByRole('img', { name: 'Viewfinder' }).boundingBox();
+  expect(counter.y + counter.height).toBeLessThanOrEqual(viewfinder.y);
 });

@@ -17,11 +17,12 @@ import { THUMBNAIL_MAX_EDGE, TILE_WIDTH } from './LookTile';
 interface PresetStripProps {
   source: SourceImage;
   editStack: EditStack;
+  isReadOnly?: boolean;
   onSelect: (grade: PresetGrade) => void;
 }
 
-/** The user's presets on their image. Holding one renames or deletes it. */
-export function PresetStrip({ source, editStack, onSelect }: PresetStripProps) {
+/** The user's presets on their image. Holding one renames or deletes it, unless `isReadOnly`. */
+export function PresetStrip({ source, editStack, isReadOnly = false, onSelect }: PresetStripProps) {
   const { t } = useTranslation();
   const services = useServices();
   const showRenameDeleteMenu = useRenameDeleteMenu();
@@ -57,7 +58,7 @@ export function PresetStrip({ source, editStack, onSelect }: PresetStripProps) {
             aria-checked={isSelected}
             style={styles.tile}
             onPress={() => onSelect(preset.grade)}
-            onLongPress={() => showActions(preset)}
+            onLongPress={isReadOnly ? undefined : () => showActions(preset)}
           >
             <GradedImage
               source={source}

@@ -1,9 +1,12 @@
-import { act, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { AppState, Linking } from 'react-native';
 import { createFakeCamera, FAKE_CAPABILITIES } from '../../../test/fakes/fakeCamera';
 import { createTestServices, importTestPhoto, openTestServices } from '../../../test/fakes/testServices';
 import { pressControl } from '../../../test/support/renderApp';
+import { createCameraFrame } from '../../../test/support/viewfinder';
 import { createApp } from '../../app/createApp';
+import { NEUTRAL_EDIT_STACK } from '../../domain/editStack/editStack';
+import { createGradePreset } from '../../storage/gradePresetRepository';
 
 const appLinks = { getLaunchUrl: async () => 'colorgrading://camera' };
 
@@ -34,6 +37,12 @@ async function scanCode(services, text) {
   act(() => onCodeScanned(text));
 }
 
+async function deliverFrame(camera) {
+  const session = await camera.openSession.mock.results.at(-1).value;
+  const [handleFrame] = session.setFrameCallback.mock.lastCall;
+  await act(async () => handleFrame(createCameraFrame([[90, 120, 150]])));
+}
+
 function enterBackground() {
   AppState.currentState = 'background';
   for (const [, listener] of AppState.addEventListener.mock.calls) listener('background');
@@ -58,7 +67,7 @@ test('the shutter is ready while earlier captures are being saved', async () => 
   renderCamera(createTestServices({ gallery: { saveFile: () => new Promise(() => {}) } }));
   await pressShutter();
   await pressShutter();
-  expect(await screen.findByText('18 left this month')).toBeVisible();
+  expect(await screen.findByRole('button', { name: '18 left this month' })).toBeVisible();
 });
 
 test.each([
@@ -90,12 +99,39 @@ test('a QR code without a web address shows its text and no link', async () => {
   expect(screen.queryByRole('link')).toBeNull();
 });
 
+test('halation is marked as a Pro effect for a free user', async () => {
+  renderCamera(createTestServices());
+  expect(await screen.findByHintText('Needs Pro to export')).toHaveTextContent('Halation');
+});
+
 describe('the locked root', () => {
+  async function openPresets() {
+    const services = await openTestServices();
+    await createGradePreset(services, 'Coast', { ...NEUTRAL_EDIT_STACK, lookId: 'film/meadow', lookStrength: 60 });
+    const { camera } = renderCamera(services, { isLocked: true });
+    await getSessionOptions(services);
+    await deliverFrame(camera);
+    await pressControl('Presets', 'tab');
+  }
+
+  test('applies a saved preset', async () => {
+    await openPresets();
+    await pressControl('Coast', 'radio');
+    expect(screen.getByRole('radio', { name: 'Coast' })).toBeChecked();
+  });
+
+  test('cannot rename or delete a preset', async () => {
+    await openPresets();
+    fireEvent(await screen.findByRole('radio', { name: 'Coast' }), 'longPress');
+    expect(screen.queryByRole('button', { name: 'Delete' })).toBeNull();
+  });
+
   test('has no way to the Library or an earlier capture', async () => {
     const services = await openTestServices();
     await importTestPhoto(services);
     await getSessionOptions(renderCamera(services, { isLocked: true }));
     expect(screen.getAllByRole('button').map(({ props }) => props.accessibilityLabel)).toEqual([
+      '20 left this month',
       'Flash: Off',
       'Timer: 0 seconds',
       'Looks',

@@ -48,7 +48,12 @@ export function CameraWorkspace({ host, lens, lenses }: { host: CameraHost; lens
 
   return (
     <>
-      <TopBar capabilities={camera?.session.capabilities} isBusy={!isIdle} />
+      <TopBar
+        capabilities={camera?.session.capabilities}
+        isBusy={!isIdle}
+        isRecording={state.matches({ capturing: 'recording' })}
+        remainingCaptureCount={remainingCaptureCount}
+      />
       <View style={styles.stage}>
         {error === undefined ? (
           <MeasuredView style={[layout.fill, state.matches({ capturing: 'exposing' }) && styles.exposing]}>
@@ -58,13 +63,7 @@ export function CameraWorkspace({ host, lens, lenses }: { host: CameraHost; lens
           <ErrorState error={error} onRetry={retry} />
         )}
         <PictureOverlay isVideo={isVideo}>
-          <View style={styles.status}>
-            {state.matches({ capturing: 'recording' }) && <RecordingClock />}
-            {isInterrupted && <CanvasLabel text={t('camera.interrupted')} />}
-            {isIdle && remainingCaptureCount < Infinity && (
-              <CanvasLabel text={t('camera.remaining', { remaining: remainingCaptureCount })} />
-            )}
-          </View>
+          {isInterrupted && <CanvasLabel text={t('camera.interrupted')} />}
           <View style={styles.footer}>
             {isMicrophoneDenied && (
               <Notice>
@@ -95,7 +94,6 @@ export function CameraWorkspace({ host, lens, lenses }: { host: CameraHost; lens
 const styles = StyleSheet.create({
   stage: { flex: 1, overflow: 'hidden', backgroundColor: colors.canvas },
   exposing: { opacity: 0.5 },
-  status: { position: 'absolute', top: 0, right: spacing.md, pointerEvents: 'none' },
   footer: {
     position: 'absolute',
     left: spacing.md,

@@ -5,7 +5,7 @@ import { layout } from '../../ui/theme';
 
 const PHOTO_ASPECT = { width: 3, height: 4 };
 const VIDEO_ASPECT = { width: 9, height: 16 };
-const MIN_OVERLAY_WIDTH = 300;
+const MIN_OVERLAY_WIDTH = 248;
 
 function getOverlaySize(aspect: Size, viewSize: Size): Size {
   const pictureSize = scaleSize(aspect, getContainScale(aspect, viewSize));

@@ -1,7 +1,9 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { formatDuration } from '../../domain/video/frameRate';
-import { CanvasLabel } from '../../editing/canvas/CanvasLabel';
+import { Text } from '../../ui/Text';
+import { spacing } from '../../ui/theme';
 
 const TICK_INTERVAL_MS = 1000;
 
@@ -14,5 +16,11 @@ export function RecordingClock() {
     const interval = setInterval(() => setElapsedMs(Date.now() - startMs), TICK_INTERVAL_MS);
     return () => clearInterval(interval);
   }, []);
-  return <CanvasLabel text={t('camera.recording', { duration: formatDuration(elapsedMs) })} />;
+  return (
+    <Text variant="readout" color="danger" style={styles.clock}>
+      {t('camera.recording', { duration: formatDuration(elapsedMs) })}
+    </Text>
+  );
 }
+
+const styles = StyleSheet.create({ clock: { paddingHorizontal: spacing.md } });

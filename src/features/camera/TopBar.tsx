@@ -9,6 +9,8 @@ import type { CameraCapabilities } from '../../domain/camera/capabilities';
 import { ChipRow } from '../../ui/ChipRow';
 import { layout, spacing } from '../../ui/theme';
 import { CaptionedButton } from './CaptionedButton';
+import { RecordingClock } from './RecordingClock';
+import { TrialCounter } from './TrialCounter';
 import { useCameraSettings } from './useCameraSettings';
 
 const TORCH_MODES: FlashMode[] = ['off', 'on'];
@@ -17,8 +19,17 @@ function getNextOption<Value>(options: readonly Value[], value: Value): Value {
   return options[(options.indexOf(value) + 1) % options.length];
 }
 
-/** The format switch, the flash and the timer. The format cannot change while the camera `isBusy`. */
-export function TopBar({ capabilities, isBusy }: { capabilities: CameraCapabilities | undefined; isBusy: boolean }) {
+interface TopBarProps {
+  capabilities: CameraCapabilities | undefined;
+  /** The format cannot change during a countdown or a capture. */
+  isBusy: boolean;
+  isRecording: boolean;
+  /** Infinity for Pro. */
+  remainingCaptureCount: number;
+}
+
+/** The format switch, the recording time, the trial counter, the flash and the timer. */
+export function TopBar({ capabilities, isBusy, isRecording, remainingCaptureCount }: TopBarProps) {
   const { t } = useTranslation();
   const [{ format, timerSeconds, ...settings }, changeSettings] = useCameraSettings();
   // Only an open photo session knows, so its answer is kept.
@@ -40,6 +51,8 @@ export function TopBar({ capabilities, isBusy }: { capabilities: CameraCapabilit
           onSelect={(value) => changeSettings({ format: value })}
         />
       </View>
+      {isRecording && <RecordingClock />}
+      {remainingCaptureCount < Infinity && <TrialCounter remainingCount={remainingCaptureCount} />}
       {capabilities?.hasFlash && (
         <CaptionedButton
           icon={flash === 'off' ? ZapOff : Zap}

@@ -10,6 +10,9 @@ export const camera = defineStrings({
     latestCapture: 'Open latest capture',
     switchCamera: 'Switch camera',
     remaining: '{{remaining}} left this month',
+    remainingCaption: 'left',
+    trialMessage:
+      'The free camera takes {{limit}} photos or videos a month, and starts again on the 1st. Pro has no limit.',
     auto: 'Auto',
     on: 'On',
     off: 'Off',
@@ -52,6 +55,9 @@ export const camera = defineStrings({
     latestCapture: 'Abrir la última captura',
     switchCamera: 'Cambiar de cámara',
     remaining: 'Este mes: {{remaining}} más',
+    remainingCaption: 'más',
+    trialMessage:
+      'La cámara gratuita toma {{limit}} fotos o vídeos al mes y se reinicia el día 1. Pro no tiene límite.',
     auto: 'Auto',
     on: 'Sí',
     off: 'No',
@@ -94,6 +100,9 @@ export const camera = defineStrings({
     latestCapture: 'Letzte Aufnahme öffnen',
     switchCamera: 'Kamera wechseln',
     remaining: 'Diesen Monat noch {{remaining}}',
+    remainingCaption: 'übrig',
+    trialMessage:
+      'Die kostenlose Kamera nimmt {{limit}} Fotos oder Videos im Monat auf und zählt ab dem Monatsersten neu. Pro hat kein Limit.',
     auto: 'Auto',
     on: 'Ein',
     off: 'Aus',
@@ -136,6 +145,9 @@ export const camera = defineStrings({
     latestCapture: '最新の撮影を開く',
     switchCamera: 'カメラを切り替え',
     remaining: '今月あと{{remaining}}回',
+    remainingCaption: '残り',
+    trialMessage:
+      '無料版のカメラでは写真と動画を毎月{{limit}}回まで撮影でき、回数は毎月1日にリセットされます。Proは無制限です。',
     auto: '自動',
     on: 'オン',
     off: 'オフ',
