@@ -22,6 +22,7 @@ export type UserErrorCode =
   | 'serverUnavailable'
   | 'storeUnavailable'
   | 'fileEmpty'
+  | 'fileIsLut'
   | 'fileTruncated'
   | 'fileUnsupported'
   | 'fileUnreadable'

@@ -67,7 +67,7 @@ async function inspectMedia(services: AppServices, path: string, file: PickedFil
       sourceUri: createOriginalUri(extension),
     };
   }
-  throw new UserError('fileUnsupported');
+  throw new UserError(file.name.toLowerCase().endsWith('.cube') ? 'fileIsLut' : 'fileUnsupported');
 }
 
 /** Cameras reuse file names, so only the name together with the capture time identifies an exposure. */

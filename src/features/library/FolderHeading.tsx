@@ -6,11 +6,11 @@ import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../context/services';
 import type { Folder } from '../../domain/project';
 import { deleteFolder, renameFolder } from '../../storage/folderRepository';
-import { getProjectIds } from '../../storage/projectRepository';
 import { useDialogs } from '../../ui/dialogs/useDialogs';
 import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
 import { layout, spacing } from '../../ui/theme';
+import { getImportOrderIds } from './getImportOrderIds';
 import type { ProjectAction } from './useProjectActions';
 
 interface FolderHeadingProps {
@@ -39,7 +39,7 @@ export function FolderHeading({ folder: { id, name }, isEmpty, actions }: Folder
         label,
         icon,
         disabled: isEmpty,
-        onSelect: () => getProjectIds(services, { folderId: id }).then(runAction),
+        onSelect: () => getImportOrderIds(services, { folderId: id }).then(runAction),
       }));
     showMenu(name, [
       ...projectItems,

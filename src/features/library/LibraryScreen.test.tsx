@@ -1,5 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { createTestServices, importTestPhoto, openTestServices } from '../../../test/fakes/testServices';
+import {
+  createPickedFile,
+  createTestServices,
+  importTestPhoto,
+  openTestServices,
+} from '../../../test/fakes/testServices';
+import { createCubeText } from '../../../test/support/cubeText';
 import { pressControl, renderApp } from '../../../test/support/renderApp';
 
 async function selectOnlyProject() {
@@ -8,6 +14,35 @@ async function selectOnlyProject() {
   await renderApp(services);
   fireEvent(await screen.findByRole('button', { name: /^photo,/ }), 'longPress');
 }
+
+async function selectAllPhotos(names) {
+  const services = await openTestServices();
+  for (const name of names) await importTestPhoto(services, `${name}.png`);
+  await renderApp(services);
+  await pressControl('Select');
+  await pressControl('Select all');
+}
+
+test('Select all numbers the projects in the order of their import', async () => {
+  await selectAllPhotos(['first', 'second']);
+  expect(await screen.findByRole('checkbox', { name: /^first,/, checked: true })).toHaveTextContent(/^1\D/);
+  expect(screen.getByRole('checkbox', { name: /^second,/ })).toHaveTextContent(/^2\D/);
+});
+
+test('a selection above the clip limit is kept behind the Paywall', async () => {
+  await selectAllPhotos(['a', 'b', 'c', 'd']);
+  await pressControl('Timeline');
+  await pressControl('Close');
+  expect(await screen.findByText('4 selected')).toBeOnTheScreen();
+});
+
+test('a .cube file among the imported files is directed to the LUT manager', async () => {
+  const pickFiles = async () => [createPickedFile('Teal.CUBE', createCubeText(2))];
+  await renderApp(createTestServices({ documentPicker: { pickFiles } }));
+  await pressControl('Import');
+  await pressControl('Files');
+  expect(await screen.findByText(/Import it in the LUT manager/)).toBeOnTheScreen();
+});
 
 test('a confirmed deletion removes the project', async () => {
   await selectOnlyProject();

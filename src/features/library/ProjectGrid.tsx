@@ -23,6 +23,7 @@ export function ProjectGrid({ rows, selection, actions, onOpenProject, onEndReac
   const columnCount = Math.floor(useWindowDimensions().width / MIN_TILE_WIDTH);
   const [visibleIds, setVisibleIds] = useState<string[]>([]);
   const { selectedIds, toggleProject } = selection;
+  const orderedIds = selectedIds && [...selectedIds];
 
   return (
     <FlashList
@@ -44,7 +45,7 @@ export function ProjectGrid({ rows, selection, actions, onOpenProject, onEndReac
           <ProjectTile
             project={row.project}
             isVisible={visibleIds.includes(row.id)}
-            isSelected={selectedIds?.has(row.id)}
+            selectionIndex={orderedIds?.indexOf(row.id)}
             onPress={() => (selectedIds ? toggleProject(row.id) : onOpenProject(row.project))}
             onLongPress={() => toggleProject(row.id)}
           />

@@ -1,5 +1,4 @@
 import { useIsFocused } from '@react-navigation/native';
-import Check from 'lucide-react-native/icons/check';
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import ImageIcon from 'lucide-react-native/icons/image';
 import LayoutTemplate from 'lucide-react-native/icons/layout-template';
@@ -11,7 +10,6 @@ import type { Project } from '../../domain/project';
 import { ProjectThumbnail } from '../../editing/projects/ProjectThumbnail';
 import { Badge } from '../../ui/Badge';
 import { DurationBadge } from '../../ui/DurationBadge';
-import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { colors, layout, radii, spacing } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
@@ -34,14 +32,15 @@ function TileThumbnail({ project, isVisible }: TileThumbnailProps) {
 }
 
 interface ProjectTileProps extends TileThumbnailProps {
-  /** Undefined outside selection mode. */
-  isSelected: boolean | undefined;
+  /** The tile's index in the selection, or -1. Undefined outside selection mode. */
+  selectionIndex: number | undefined;
   onPress: () => void;
   onLongPress: () => void;
 }
 
-export function ProjectTile({ project, isVisible, isSelected, onPress, onLongPress }: ProjectTileProps) {
+export function ProjectTile({ project, isVisible, selectionIndex, onPress, onLongPress }: ProjectTileProps) {
   const { t } = useTranslation();
+  const isSelected = selectionIndex === undefined ? undefined : selectionIndex >= 0;
   const type = t(`library.types.${project.type}`);
   const date = t('library.editDate', { date: new Date(project.updatedAt) });
   return (
@@ -58,9 +57,13 @@ export function ProjectTile({ project, isVisible, isSelected, onPress, onLongPre
         <Badge icon={TYPE_ICONS[project.type]} label={type} style={styles.badge} />
         {project.durationMs !== null && <DurationBadge durationMs={project.durationMs} />}
         {isSelected && <View style={[StyleSheet.absoluteFill, styles.selectedOutline]} />}
-        {isSelected !== undefined && (
+        {selectionIndex !== undefined && (
           <View style={[layout.centered, styles.checkbox, isSelected && styles.checkedBox]}>
-            {isSelected && <Icon glyph={Check} color="onAccent" size={16} />}
+            {isSelected && (
+              <Text variant="readout" color="onAccent">
+                {selectionIndex + 1}
+              </Text>
+            )}
           </View>
         )}
       </View>
@@ -80,8 +83,9 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: 6,
     right: 6,
-    width: 22,
-    height: 22,
+    minWidth: 22,
+    minHeight: 22,
+    paddingHorizontal: 2,
     borderRadius: 11,
     borderWidth: 1.5,
     borderColor: colors.text,

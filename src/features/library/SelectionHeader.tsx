@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/services';
 import type { ProjectFilter } from '../../domain/project';
-import { getProjectIds } from '../../storage/projectRepository';
 import { Button } from '../../ui/Button';
 import { useDialogs } from '../../ui/dialogs/useDialogs';
 import { ScreenHeader } from '../../ui/ScreenHeader';
+import { getImportOrderIds } from './getImportOrderIds';
 import type { Selection } from './useSelection';
 
 export function SelectionHeader({ selection, filter }: { selection: Selection; filter: ProjectFilter }) {
@@ -17,7 +17,7 @@ export function SelectionHeader({ selection, filter }: { selection: Selection; f
         isCompact
         variant="plain"
         label={t('organize.selectAll')}
-        onPress={() => void getProjectIds(services, filter).then(selection.selectProjects, showError)}
+        onPress={() => void getImportOrderIds(services, filter).then(selection.selectProjects, showError)}
       />
       <Button isCompact variant="plain" label={t('organize.done')} onPress={selection.endSelection} />
     </ScreenHeader>

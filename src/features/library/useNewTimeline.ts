@@ -5,8 +5,8 @@ import { useTier } from '../../context/tier';
 import { getMaxClipCount } from '../../domain/tier';
 import { createTimeline, loadProjectClips } from '../../jobs/createTimeline';
 
-/** Returns a function that opens Studio on a new timeline of the given photos and videos. */
-export function useNewTimeline(folderId: string | null): (projectIds: string[]) => Promise<void> {
+/** Returns a function that opens Studio on a new timeline of some photos and videos, and resolves with whether it did. */
+export function useNewTimeline(folderId: string | null): (projectIds: string[]) => Promise<boolean> {
   const { t } = useTranslation();
   const services = useServices();
   const navigation = useRootNavigation();
@@ -15,9 +15,10 @@ export function useNewTimeline(folderId: string | null): (projectIds: string[]) 
     const clips = await loadProjectClips(services, projectIds);
     if (clips.length > limit) {
       navigation.navigate('Paywall', { reason: { kind: 'clipCount', limit } });
-      return;
+      return false;
     }
     const project = await createTimeline(services, { name: t('library.types.timeline'), folderId }, clips);
     navigation.navigate('Studio', { projectId: project.id });
+    return true;
   };
 }

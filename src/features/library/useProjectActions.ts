@@ -39,7 +39,7 @@ export interface ProjectAction {
 /** Returns the actions of the selection bar, from left to right. `onComplete` is called when one has been carried out. */
 export function useProjectActions(
   folders: Folder[],
-  openNewTimeline: (projectIds: string[]) => Promise<void>,
+  openNewTimeline: (projectIds: string[]) => Promise<boolean>,
   onComplete: () => void,
 ): ProjectAction[] {
   const { t } = useTranslation();
@@ -95,7 +95,9 @@ export function useProjectActions(
     {
       label: t('library.types.timeline'),
       icon: Clapperboard,
-      runAction: (projectIds) => openNewTimeline(projectIds).then(onComplete),
+      async runAction(projectIds) {
+        if (await openNewTimeline(projectIds)) onComplete();
+      },
     },
     { label: t('organize.move'), icon: FolderInput, runAction: chooseDestination },
     {

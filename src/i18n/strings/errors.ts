@@ -34,6 +34,7 @@ export const errors = defineStrings({
     editStackTooNew:
       'This project was edited in a newer version of the app. Update the app to see and change its edits.',
     fileEmpty: 'This file is empty. If it is stored in the cloud, download it first.',
+    fileIsLut: 'This is a LUT. Import it in the $t(luts.title), the cube at the top of the Library.',
     fileTruncated: 'This file is incomplete: its end is missing. Copy or download it again.',
     fileUnreadable: 'This file is damaged, or this phone cannot read it. {{cause}}',
     fileUnsupported: 'This is not a JPEG, PNG, WebP, HEIC or RAW image, or an MP4 or MOV video.',
@@ -80,6 +81,7 @@ export const errors = defineStrings({
     editStackTooNew:
       'Este proyecto se editó con una versión más reciente. Actualiza la app para ver y cambiar sus ajustes.',
     fileEmpty: 'Este archivo está vacío. Si está en la nube, descárgalo primero.',
+    fileIsLut: 'Esto es un LUT. Impórtalo en «$t(luts.title)», el cubo de la parte superior de la Biblioteca.',
     fileTruncated: 'Este archivo está incompleto: le falta el final. Vuelve a copiarlo o descargarlo.',
     fileUnreadable: 'Este archivo está dañado o este teléfono no puede leerlo. {{cause}}',
     fileUnsupported: 'No es una imagen JPEG, PNG, WebP, HEIC o RAW, ni un vídeo MP4 o MOV.',
@@ -126,6 +128,7 @@ export const errors = defineStrings({
     editStackTooNew:
       'Dieses Projekt wurde in einer neueren Version bearbeitet. Aktualisiere die App, um die Bearbeitung zu sehen und zu ändern.',
     fileEmpty: 'Diese Datei ist leer. Falls sie in der Cloud liegt, lade sie zuerst herunter.',
+    fileIsLut: 'Das ist eine LUT. Importiere sie unter „$t(luts.title)“, dem Würfel oben in der $t(tabs.library).',
     fileTruncated: 'Diese Datei ist unvollständig: Das Ende fehlt. Kopiere oder lade sie erneut.',
     fileUnreadable: 'Diese Datei ist beschädigt oder auf diesem Gerät nicht lesbar. {{cause}}',
     fileUnsupported: 'Das ist kein JPEG-, PNG-, WebP-, HEIC- oder RAW-Bild und kein MP4- oder MOV-Video.',
@@ -172,6 +175,7 @@ export const errors = defineStrings({
     editStackTooNew:
       'このプロジェクトは新しいバージョンで編集されています。編集内容を表示するにはアプリを更新してください。',
     fileEmpty: 'このファイルは空です。クラウド上にある場合は先にダウンロードしてください。',
+    fileIsLut: 'これはLUTです。$t(tabs.library)上部の立方体アイコンから「$t(luts.title)」を開いて読み込んでください。',
     fileTruncated: 'このファイルは途中で切れています。もう一度コピーまたはダウンロードしてください。',
     fileUnreadable: 'ファイルが破損しているか、この端末では読み込めません。{{cause}}',
     fileUnsupported: 'JPEG、PNG、WebP、HEIC、RAWの画像、またはMP4、MOVの動画ではありません。',
