@@ -29,6 +29,12 @@ function createExportTask(services: AppServices, request: GalleryExportRequest):
   });
 }
 
+/** Returns the free space that exporting `requests` in turn needs: every saved file, and one rendered file at a time. */
+export function estimateGalleryByteCount(services: AppServices, requests: GalleryExportRequest[]): number {
+  const byteCounts = requests.map((request) => createExportTask(services, request).estimatedByteCount);
+  return byteCounts.reduce((sum, byteCount) => sum + byteCount, 0) + Math.max(0, ...byteCounts);
+}
+
 /** Renders a composition with the default export settings, within the limits of its tier, and saves it to the gallery. */
 export async function exportToGallery(
   services: AppServices,

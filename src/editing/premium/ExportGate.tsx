@@ -6,7 +6,7 @@ import { omitPremiumItems, useRootNavigation, type ExportGateParams } from '../.
 import { useTier } from '../../context/tier';
 import type { EditStack } from '../../domain/editStack/editStack';
 import { canOmitItems, isExportAllowed, removePremiumItems, type PremiumItem } from '../../domain/tier';
-import { describePremiumItems } from '../../i18n/describePremiumItems';
+import { describePremiumItems, formatPremiumNames } from '../../i18n/describePremiumItems';
 import { Button } from '../../ui/Button';
 import { Text } from '../../ui/Text';
 
@@ -36,8 +36,14 @@ function LockedExport({ items, routeKey }: { items: PremiumItem[]; routeKey: str
 
 /** Withholds an export form from a free user until they subscribe or omit `items`. Use it on a route of the root stack. */
 export function ExportGate({ items, children }: ExportGateProps) {
+  const { t } = useTranslation();
   const route = useRoute<RouteProp<Record<string, ExportGateParams | undefined>>>();
   if (isExportAllowed(useTier(), items)) return children((editStack) => editStack);
-  if (route.params?.omitsPremiumItems) return children(removePremiumItems);
-  return <LockedExport items={items} routeKey={route.key} />;
+  if (!route.params?.omitsPremiumItems) return <LockedExport items={items} routeKey={route.key} />;
+  return (
+    <>
+      <Text role="status">{t('paywall.omitted', { names: formatPremiumNames(t, items) })}</Text>
+      {children(removePremiumItems)}
+    </>
+  );
 }

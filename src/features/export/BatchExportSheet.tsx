@@ -2,20 +2,17 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../context/routes';
 import { useServices } from '../../context/services';
-import { useAction } from '../../context/useAction';
 import { useAsync } from '../../context/useAsync';
 import { BATCH_BORDERS, BATCH_PRESET_SIZES, type BatchSettings } from '../../domain/batchExport';
 import { NEUTRAL_EDIT_STACK } from '../../domain/editStack/editStack';
 import { getPremiumItems } from '../../domain/tier';
 import { ExportGate } from '../../editing/premium/ExportGate';
-import { enqueueExportJobs } from '../../storage/exportJobRepository';
 import { getEditHistory, getProjectsById } from '../../storage/projectRepository';
-import { Button } from '../../ui/Button';
-import { useDialogs } from '../../ui/dialogs/useDialogs';
 import { PendingState } from '../../ui/PendingState';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
+import { BatchExportControls } from './BatchExportControls';
 import { BatchPreview } from './BatchPreview';
 
 const PRESETS = Object.keys(BATCH_PRESET_SIZES) as BatchSettings['preset'][];
@@ -23,8 +20,6 @@ const PRESETS = Object.keys(BATCH_PRESET_SIZES) as BatchSettings['preset'][];
 export function BatchExportSheet({ route, navigation }: ScreenProps<'BatchExport'>) {
   const { t } = useTranslation();
   const services = useServices();
-  const { showError } = useDialogs();
-  const { runTask, isPending } = useAction();
   const { projectIds, omitsPremiumItems = false } = route.params;
   const [preset, setPreset] = useState<BatchSettings['preset']>('portrait');
   const [border, setBorder] = useState<BatchSettings['border']>('none');
@@ -35,14 +30,13 @@ export function BatchExportSheet({ route, navigation }: ScreenProps<'BatchExport
       project,
       editStack: histories[index]?.present ?? NEUTRAL_EDIT_STACK,
     }));
-    return { projects, items, premiumItems: getPremiumItems(items.map(({ editStack }) => editStack)) };
+    return { items, premiumItems: getPremiumItems(items.map(({ editStack }) => editStack)) };
   }, [services, projectIds]);
   const { value: selection, ...pendingResult } = useAsync(loadSelection);
   const settings = { preset, border, omitsPremiumItems };
-  const closeSheet = () => navigation.goBack();
 
   return (
-    <Sheet title={t('exporting.title')} onClose={closeSheet}>
+    <Sheet title={t('exporting.title')} onClose={() => navigation.goBack()}>
       {selection ? (
         <ExportGate items={selection.premiumItems}>
           {() => (
@@ -61,14 +55,7 @@ export function BatchExportSheet({ route, navigation }: ScreenProps<'BatchExport
                 onSelect={setBorder}
               />
               <Text color="textMuted">{t('shoot.batch.hint')}</Text>
-              <Button
-                variant="primary"
-                label={t('shoot.batch.start', { total: selection.projects.length })}
-                disabled={isPending}
-                onPress={() =>
-                  runTask(() => enqueueExportJobs(services, selection.projects, settings).then(closeSheet, showError))
-                }
-              />
+              <BatchExportControls key={preset} items={selection.items} settings={settings} />
             </>
           )}
         </ExportGate>

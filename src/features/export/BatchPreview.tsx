@@ -8,7 +8,7 @@ import { colors, layout, spacing } from '../../ui/theme';
 
 const FRAME_HEIGHT = 120;
 
-interface BatchItem {
+export interface BatchItem {
   project: Project;
   editStack: EditStack;
 }

@@ -6,17 +6,17 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useServices } from '../../context/services';
 import { describeError } from '../../i18n/describeError';
-import { formatByteCount } from '../../i18n/formatByteCount';
 import type { ExportTask } from '../../jobs/exportFile';
 import { Button } from '../../ui/Button';
 import { Text } from '../../ui/Text';
 import { layout } from '../../ui/theme';
 import { createExportMachine, getRequiredByteCount, type ExportDestination } from './exportMachine';
 import { ExportProgress } from './ExportProgress';
+import { LowSpaceWarning } from './LowSpaceWarning';
 
 /** The Save and Share buttons for `task`, replaced by its progress or its low-space warning while it runs. */
 export function ExportControls({ task, isShareOnly = false }: { task: ExportTask; isShareOnly?: boolean }) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const services = useServices();
   const [state, send] = useMachine(useMemo(() => createExportMachine(services), [services]));
   const { request, progress, freeByteCount, error } = state.context;
@@ -27,23 +27,12 @@ export function ExportControls({ task, isShareOnly = false }: { task: ExportTask
 
   if (state.matches('lowSpace')) {
     return (
-      <>
-        <Text role="alert" color="danger">
-          {t('exporting.lowSpace', {
-            required: formatByteCount(getRequiredByteCount(task), i18n.language),
-            free: formatByteCount(freeByteCount, i18n.language),
-          })}
-        </Text>
-        <View style={layout.row}>
-          <Button label={t('common.cancel')} onPress={cancelExport} />
-          <Button
-            variant="primary"
-            label={t('exporting.ignoreLowSpace')}
-            style={layout.fill}
-            onPress={() => send({ type: 'ignoreLowSpace' })}
-          />
-        </View>
-      </>
+      <LowSpaceWarning
+        requiredByteCount={getRequiredByteCount(task)}
+        freeByteCount={freeByteCount}
+        onCancel={cancelExport}
+        onIgnore={() => send({ type: 'ignoreLowSpace', task })}
+      />
     );
   }
 

@@ -1,11 +1,15 @@
 import { screen } from '@testing-library/react-native';
 import { importTestPhoto, openTestServices } from '../../../test/fakes/testServices';
 import { pressControl, renderApp } from '../../../test/support/renderApp';
+import { parseEditStack } from '../../domain/editStack/editStack';
+import { createHistory } from '../../domain/history';
 import { UserError } from '../../domain/userError';
+import { saveEditHistory } from '../../storage/projectRepository';
 
-async function openExportSheet() {
+async function openExportSheet(editStack = {}) {
   const services = await openTestServices();
-  await importTestPhoto(services);
+  const { id } = await importTestPhoto(services);
+  await saveEditHistory(services, id, createHistory(parseEditStack(editStack)));
   await renderApp(services);
   await pressControl(/^photo,/);
   await pressControl('Export');
@@ -23,4 +27,22 @@ test('a denied gallery permission is explained', async () => {
   services.gallery.saveFile.mockRejectedValue(new UserError('galleryPermissionDenied'));
   await pressControl('Save to Photos');
   expect(await screen.findByText(/Allow access to your photos/)).toBeOnTheScreen();
+});
+
+test('a format chosen during the low-space warning is the one exported', async () => {
+  const { fileSystem, gallery } = await openExportSheet();
+  jest.spyOn(fileSystem, 'getFreeByteCount').mockResolvedValue(0);
+  await pressControl('PNG', 'radio');
+  await pressControl('Save to Photos');
+  await pressControl('JPEG', 'radio');
+  await pressControl('Export anyway');
+  await screen.findByText('Saved to your photo library');
+  expect(gallery.saveFile).toHaveBeenCalledWith(expect.stringMatching(/\.jpg$/));
+});
+
+test('an export without Pro items names what it leaves out', async () => {
+  await openExportSheet({ fx: [{ type: 'halation' }] });
+  await screen.findByText('Color Grading Pro');
+  await pressControl('Export without Pro items');
+  expect(await screen.findByText('This export leaves out Halation.')).toBeOnTheScreen();
 });

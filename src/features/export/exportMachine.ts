@@ -21,7 +21,7 @@ interface ExportContext {
 type ExportEvent =
   | ({ type: 'start' } & ExportRequest)
   | { type: 'progress'; progress: number }
-  | { type: 'ignoreLowSpace' }
+  | { type: 'ignoreLowSpace'; task: ExportTask }
   | { type: 'cancel' };
 
 /** Returns the free space that `task` needs: the rendered file, and the copy that its destination makes. */
@@ -94,7 +94,18 @@ export function createExportMachine({
         },
         on: { cancel: 'cancelled' },
       },
-      lowSpace: { on: { ignoreLowSpace: 'rendering', cancel: 'cancelled' } },
+      lowSpace: {
+        on: {
+          // The user can choose a smaller size while the warning shows.
+          ignoreLowSpace: {
+            target: 'rendering',
+            actions: assign({
+              request: ({ context, event }) => ({ ...requireValue(context.request), task: event.task }),
+            }),
+          },
+          cancel: 'cancelled',
+        },
+      },
       rendering: {
         tags: 'running',
         invoke: {

@@ -13,7 +13,7 @@ export const paywall = defineStrings({
     benefits: {
       looks: 'Every look in every collection',
       effects: 'Halation, light leaks and all overlays',
-      templates: 'All templates and unlimited captures',
+      templates: 'Templates, unlimited clips and captures',
       resolution: 'Full-resolution photos and 4K video',
     },
     plans: 'Plans',
@@ -30,6 +30,7 @@ export const paywall = defineStrings({
     waiting: 'Waiting for the store…',
     unlock: 'Unlock with Pro',
     exportWithout: 'Export without Pro items',
+    omitted: 'This export leaves out {{names}}.',
     restore: 'Restore purchases',
     nothingToRestore:
       'No active subscription was found. If you subscribed with another store account, sign in under Settings.',
@@ -50,7 +51,7 @@ export const paywall = defineStrings({
     benefits: {
       looks: 'Todos los looks de cada colección',
       effects: 'Halación, fugas de luz y todas las superposiciones',
-      templates: 'Todas las plantillas y capturas ilimitadas',
+      templates: 'Plantillas, y clips y capturas sin límite',
       resolution: 'Fotos a resolución completa y vídeo 4K',
     },
     plans: 'Planes',
@@ -67,6 +68,7 @@ export const paywall = defineStrings({
     waiting: 'Esperando a la tienda…',
     unlock: 'Desbloquear con Pro',
     exportWithout: 'Exportar sin elementos Pro',
+    omitted: 'Esta exportación no incluye {{names}}.',
     restore: 'Restaurar compras',
     nothingToRestore:
       'No se encontró ninguna suscripción activa. Si te suscribiste con otra cuenta de la tienda, inicia sesión en Ajustes.',
@@ -87,7 +89,7 @@ export const paywall = defineStrings({
     benefits: {
       looks: 'Alle Looks aller Kollektionen',
       effects: 'Halation, Lichteinfall und alle Overlays',
-      templates: 'Alle Vorlagen und unbegrenzte Aufnahmen',
+      templates: 'Vorlagen, unbegrenzte Clips und Aufnahmen',
       resolution: 'Fotos in voller Auflösung und 4K-Video',
     },
     plans: 'Abos',
@@ -104,6 +106,7 @@ export const paywall = defineStrings({
     waiting: 'Warten auf den Store …',
     unlock: 'Mit Pro freischalten',
     exportWithout: 'Ohne Pro-Inhalte exportieren',
+    omitted: 'Dieser Export lässt {{names}} weg.',
     restore: 'Käufe wiederherstellen',
     nothingToRestore:
       'Es wurde kein aktives Abo gefunden. Hast du es mit einem anderen Store-Konto abgeschlossen, melde dich in den Einstellungen an.',
@@ -124,7 +127,7 @@ export const paywall = defineStrings({
     benefits: {
       looks: '全コレクションのすべてのルック',
       effects: 'ハレーション、光漏れ、全オーバーレイ',
-      templates: '全テンプレートと無制限の撮影',
+      templates: '全テンプレート、クリップ数と撮影が無制限',
       resolution: 'フル解像度の写真と4K動画',
     },
     plans: 'プラン',
@@ -141,6 +144,7 @@ export const paywall = defineStrings({
     waiting: 'ストアの応答を待っています…',
     unlock: 'Proでロックを解除',
     exportWithout: 'Proアイテムなしで書き出す',
+    omitted: 'この書き出しには{{names}}は含まれません。',
     restore: '購入を復元',
     nothingToRestore:
       '有効なサブスクリプションが見つかりません。別のストアアカウントで登録した場合は、設定からサインインしてください。',
