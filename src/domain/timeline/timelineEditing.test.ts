@@ -4,7 +4,16 @@ import { getSourceTimeMs, isClipVisible } from '../composition';
 import { formatHistoryJson, parseHistoryJson } from '../editStack/historyJson';
 import { createHistory, recordStep, undoStep } from '../history';
 import { createTimelineComposition } from './timelineComposition';
-import { addAudioItem, duplicateItem, moveItem, snapOffset, splitItem, trimItem, updateClip } from './timelineEditing';
+import {
+  addAudioItem,
+  duplicateItem,
+  getNewAudioStartMs,
+  moveItem,
+  snapOffset,
+  splitItem,
+  trimItem,
+  updateClip,
+} from './timelineEditing';
 import { getTimelineItems, replaceItem } from './timelineItems';
 
 const PROPERTY_OPTIONS = { seed: 20270107, numRuns: 100 };
@@ -92,4 +101,16 @@ test.each([
   [800, 800],
 ])('an offset of %d ms snaps to %d ms', (offsetMs, expectedMs) => {
   expect(snapOffset(offsetMs, [0, 2000], [3000], 100)).toBe(expectedMs);
+});
+
+test('the first music starts with the timeline, wherever the playhead is', () => {
+  expect(getNewAudioStartMs(initialStack, 'music', 2000)).toBe(0);
+});
+
+test.each([
+  [2000, 2000],
+  [10_967, 0],
+])('with the playhead at %d ms of 11 seconds, a second track starts at %d ms', (playheadMs, expectedStartMs) => {
+  const stack = { ...initialStack, ...addAudioItem(initialStack, 'music', MUSIC, 0) };
+  expect(getNewAudioStartMs(stack, 'music', playheadMs)).toBe(expectedStartMs);
 });

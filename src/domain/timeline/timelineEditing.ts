@@ -73,6 +73,17 @@ export function updateClip({ clips }: EditStack, clipId: string, fields: Partial
   return { clips: clips.map((clip) => (clip.id === clipId ? { ...clip, ...fields } : clip)) };
 }
 
+/** New audio starts at the playhead, except for the first music, and for audio that the timeline's end would cut off. */
+export function getNewAudioStartMs(
+  { clips, timeline }: EditStack,
+  track: AudioItem['track'],
+  playheadMs: number,
+): number {
+  const isFirstMusic = track === 'music' && !timeline.audioItems.some((item) => item.track === 'music');
+  const isAtEnd = arrangeClips(clips).every(({ timing }) => getEndMs(timing) - playheadMs < MIN_ITEM_DURATION_MS);
+  return isFirstMusic || isAtEnd ? 0 : playheadMs;
+}
+
 export function addAudioItem(
   { timeline }: EditStack,
   track: AudioItem['track'],

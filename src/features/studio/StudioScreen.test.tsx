@@ -30,6 +30,7 @@ test('a fourth clip opens the Paywall', async () => {
 test('the music picker offers a retry while the server is unreachable', async () => {
   await openStudio(1, { musicCatalog: { searchTracks: () => Promise.reject(new UserError('serverUnavailable')) } });
   await pressControl('Music');
+  expect(await screen.findByText('The catalog needs a connection')).toBeOnTheScreen();
   expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen();
 });
 

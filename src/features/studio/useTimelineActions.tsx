@@ -4,7 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Ratio from 'lucide-react-native/icons/ratio';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/services';
-import { addAudioItem, type AudioSource } from '../../domain/timeline/timelineEditing';
+import { addAudioItem, getNewAudioStartMs, type AudioSource } from '../../domain/timeline/timelineEditing';
 import { canBeLogClip } from '../../domain/video/logConversion';
 import { useEncodingRequest } from '../../editing/tools/source/useEncodingRequest';
 import { planLogConversion } from '../../jobs/convertLogClips';
@@ -23,7 +23,8 @@ export function useTimelineActions(onAddClips: () => void) {
 
   async function addAudio(track: 'music' | 'sfx') {
     const source = await showDialog<AudioSource | null>((close) => <MusicPicker kind={track} onClose={close} />);
-    if (source) editTimeline((stack) => addAudioItem(stack, track, source, playheadMs.get()));
+    if (source)
+      editTimeline((stack) => addAudioItem(stack, track, source, getNewAudioStartMs(stack, track, playheadMs.get())));
   }
 
   async function convertLogClips() {

@@ -1,4 +1,5 @@
 import { MAX_MUSIC_QUERY_LENGTH, type MusicQuery } from '@color-grading/contract';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Music from 'lucide-react-native/icons/music';
 import { useEffect, useState } from 'react';
@@ -6,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useServices } from '../../../context/services';
 import type { AudioSource } from '../../../domain/timeline/timelineEditing';
+import { hasErrorCode } from '../../../domain/userError';
 import { describeError } from '../../../i18n/describeError';
 import { importCatalogTrack, previewCatalogTrack } from '../../../jobs/audio/catalogTracks';
 import { importAudio } from '../../../jobs/audio/importAudio';
@@ -17,6 +19,7 @@ import { Screen } from '../../../ui/Screen';
 import { ScreenHeader } from '../../../ui/ScreenHeader';
 import { TextField } from '../../../ui/TextField';
 import { spacing } from '../../../ui/theme';
+import { getGenreName } from './getGenreName';
 import { TrackRow, type TrackActivity } from './TrackRow';
 import { useTrackSearch } from './useTrackSearch';
 
@@ -42,7 +45,8 @@ export function MusicPicker({
   const [running, setRunning] = useState<RunningTask>();
   const [errorMessage, setErrorMessage] = useState<string>();
   const title = t(`studio.tracks.${kind}`);
-  const genres = (result.value?.genres ?? []).map((value) => ({ value, label: value }));
+  const genres = (result.value?.genres ?? []).map((value) => ({ value, label: getGenreName(t, value) }));
+  const isOffline = hasErrorCode(result.error, 'serverUnavailable');
 
   useEffect(() => () => running?.controller.abort(), [running]);
 
@@ -72,6 +76,7 @@ export function MusicPicker({
             isCompact
             icon={FolderOpen}
             label={t('importing.files')}
+            style={styles.filesButton}
             onPress={() => void runTask({ activity: 'adding' }, pickOwnFile)}
           />
         </ScreenHeader>
@@ -90,7 +95,7 @@ export function MusicPicker({
           selectedValue={query.genre ?? ALL_GENRES}
           onSelect={(genre) => changeQuery({ genre: genre === ALL_GENRES ? undefined : genre })}
         />
-        {result.value ? (
+        {result.value && (
           <FlatList
             data={result.value.tracks}
             keyboardShouldPersistTaps="handled"
@@ -116,12 +121,19 @@ export function MusicPicker({
               />
             )}
           />
-        ) : (
-          <PendingState result={result} />
         )}
+        {isOffline && (
+          <EmptyState icon={CloudOff} title={t('studio.offlineTitle')} message={t('studio.offlineMessage')}>
+            <Button variant="primary" label={t('common.retry')} onPress={result.retry} />
+          </EmptyState>
+        )}
+        {!result.value && !isOffline && <PendingState result={result} />}
       </Screen>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ search: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs } });
+const styles = StyleSheet.create({
+  filesButton: { marginRight: spacing.sm },
+  search: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
+});

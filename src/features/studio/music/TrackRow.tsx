@@ -9,6 +9,7 @@ import { IconButton } from '../../../ui/IconButton';
 import { Text } from '../../../ui/Text';
 import { colors, layout, spacing } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
+import { getGenreName } from './getGenreName';
 
 export type TrackActivity = 'previewing' | 'adding';
 
@@ -33,7 +34,7 @@ export function TrackRow({ track, activity, onPreview, onAdd, onStop }: TrackRow
       <View style={layout.fill}>
         <Text numberOfLines={1}>{title}</Text>
         <Text variant="caption" color="textMuted">
-          {[track.genre, track.artist, track.license].join(' · ')}
+          {[getGenreName(t, track.genre), track.artist, track.license].join(' · ')}
         </Text>
       </View>
       <Text variant="readout" color="textMuted">
