@@ -1,9 +1,10 @@
-import { importTestPhoto, openTestServices } from '../../test/fakes/testServices';
+import { createPickedFile, importTestPhoto, openTestServices } from '../../test/fakes/testServices';
 import { PREMIUM_LOOK } from '../../test/support/looks';
 import { NEUTRAL_EDIT_STACK } from '../domain/editStack/editStack';
 import { createHistory, recordStep, undoStep } from '../domain/history';
 import { saveEditHistory } from '../storage/projectRepository';
 import { AssetStore } from './assets/AssetStore';
+import { importCatalogTrack } from './audio/catalogTracks';
 import { clearCache, getCacheByteCount } from './cache';
 import { getProjectThumbnail } from './projectThumbnail';
 
@@ -36,4 +37,13 @@ test.each([
   await saveEditHistory(services, (await importTestPhoto(services)).id, history);
   await clearCache(services);
   expect(await services.fileSystem.hasPath(services.assetStore.listDownloads()[0].path)).toBe(true);
+});
+
+test('a downloaded catalog track counts as cache until it is cleared', async () => {
+  const getTrackFile = () => createPickedFile('track.m4a', Buffer.alloc(DOWNLOAD_BYTE_COUNT));
+  const services = await openTestServices({ musicCatalog: { getTrackFile } });
+  await importCatalogTrack(services, { id: 'trk_481' }, new AbortController().signal);
+  expect(await getCacheByteCount(services)).toBe(DOWNLOAD_BYTE_COUNT);
+  await clearCache(services);
+  expect(await getCacheByteCount(services)).toBe(0);
 });

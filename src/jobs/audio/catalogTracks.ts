@@ -3,11 +3,16 @@ import { toSampleFrames } from '../../domain/audio/audioFormat';
 import { AudioResampler } from '../../domain/audio/AudioResampler';
 import { toFileName } from '../../domain/name';
 import type { AudioSource } from '../../domain/timeline/timelineEditing';
+import type { FileSystem } from '../../services/FileSystem';
 import type { MusicTrack } from '../../services/MusicCatalog';
 import { getBaseName, publishFile, runWithTemporaryPath } from '../../storage/files';
 import type { AppServices } from '../AppServices';
 import { AudioClock } from '../playback/AudioClock';
 import { getAudioExtension, importAudio } from './importAudio';
+
+export function getTrackCacheDirectory(fileSystem: FileSystem): string {
+  return `${fileSystem.cacheDirectory}/music`;
+}
 
 /** Returns the path of a track in the cache, so that adding it after a preview downloads nothing. */
 async function getCachedTrack(
@@ -16,7 +21,7 @@ async function getCachedTrack(
   signal: AbortSignal,
 ): Promise<string> {
   const file = musicCatalog.getTrackFile(track, signal);
-  const path = `${fileSystem.cacheDirectory}/music/${toFileName(track.id, getAudioExtension(file))}`;
+  const path = `${getTrackCacheDirectory(fileSystem)}/${toFileName(track.id, getAudioExtension(file))}`;
   if (await fileSystem.hasPath(path)) return path;
   await runWithTemporaryPath(fileSystem, async (temporaryPath) => {
     await file.copyTo(temporaryPath);
