@@ -1,3 +1,4 @@
+import { createTimelineStack } from '../../../test/support/timelines';
 import { copyLook, getPasteChanges, LOOK_PARTS } from './copiedLook';
 import { parseEditStack } from './editStack';
 
@@ -19,4 +20,13 @@ test('a paste keeps the adjustments that the copy left out', () => {
   const targetStack = parseEditStack({ adjustments: { exposure: -2, temp: -5, fade: 40 } });
   const { adjustments } = getPasteChanges(targetStack, copyLook(sourceStack, ['whiteBalance', 'otherAdjustments']));
   expect(adjustments).toMatchObject({ exposure: -2, temp: 20, contrast: 30, fade: 0 });
+});
+
+test('a look pasted onto a timeline replaces its overall look', () => {
+  const source = { sourceUri: 'photo.jpg', width: 4000, height: 3000, durationMs: null };
+  const timelineStack = createTimelineStack(source, [{}], { lookId: 'film/amber' });
+  expect(getPasteChanges(timelineStack, copyLook(sourceStack, LOOK_PARTS))).toMatchObject({
+    lookId: null,
+    clips: [{ editStack: { lookId: 'film/meadow' } }],
+  });
 });

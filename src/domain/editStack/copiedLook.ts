@@ -45,6 +45,8 @@ export function copyLook(editStack: EditStack, parts: readonly LookPart[]): Copi
 export function getPasteChanges(editStack: EditStack, look: CopiedLook): EditChanges {
   if (editStack.clips.length > 0 && look.adjustments) {
     return {
+      // Otherwise the earlier overall look would cover the pasted one.
+      ...(look.lookId !== undefined && { lookId: null }),
       clips: editStack.clips.map((clip) => ({
         ...clip,
         editStack: { ...clip.editStack, ...getPasteChanges(clip.editStack, look) },

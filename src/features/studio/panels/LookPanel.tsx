@@ -39,7 +39,7 @@ export function LookPanel() {
     <ScrollView>
       <LookPicker
         source={image.value}
-        onSelectPreset={(grade) => editTimeline((stack) => ({ ...getPasteChanges(stack, grade), lookId: null }))}
+        onSelectPreset={(grade) => editTimeline((stack) => getPasteChanges(stack, grade))}
         presetStack={clipStack}
         editStack={{ ...clipStack, lookId }}
         onSelect={(selectedId) => editTimeline(() => ({ lookId: selectedId, lookStrength: STRENGTH_RANGE.max }))}
