@@ -12,8 +12,8 @@ test('a LUT takes its name and size from its file', async () => {
 test('a file above 8 MiB is refused without being read', async () => {
   const services = await openTestServices();
   const readText = jest.spyOn(services.fileSystem, 'readText');
-  await expect(importLut(services, createPickedFile('large.cube', Buffer.alloc(8 * 2 ** 20 + 1)))).rejects.toThrow(
-    'limit of 8 MB',
-  );
+  await expect(
+    importLut(services, createPickedFile('large.cube', Buffer.alloc(8 * 2 ** 20 + 1))),
+  ).rejects.toMatchObject({ code: 'lutTooLarge', params: { maxMegabytes: 8 } });
   expect(readText).not.toHaveBeenCalled();
 });

@@ -9,11 +9,7 @@ const MAX_CUBE_SIZE = 65;
 const MAX_MAGNITUDE = 65504;
 const MAX_QUOTED_LENGTH = 40;
 
-export class CubeParseError extends UserError {
-  constructor(cause: string) {
-    super('lutUnreadable', { cause });
-  }
-}
+export class CubeParseError extends UserError {}
 
 /** The whitespace-separated fields of one line, without its keyword and comment. */
 export interface CubeLine {
@@ -27,8 +23,8 @@ export type CubeHeader = Map<string, CubeLine>;
 export function parseNumbers({ lineNumber, fields }: CubeLine, expectedCount: number): number[] {
   const numbers = fields.map(Number);
   if (numbers.length !== expectedCount || !numbers.every((value) => Math.abs(value) <= MAX_MAGNITUDE)) {
-    const received = JSON.stringify(fields.join(' ').slice(0, MAX_QUOTED_LENGTH));
-    throw new CubeParseError(`Line ${lineNumber} requires ${expectedCount} numbers, received ${received}`);
+    const received = fields.join(' ').slice(0, MAX_QUOTED_LENGTH);
+    throw new CubeParseError('lutLineInvalid', { lineNumber, expectedCount, received });
   }
   return numbers;
 }
@@ -46,9 +42,7 @@ function parseDomain(header: CubeHeader, prefix: string): Omit<LutTableLayout, '
   const domainMin = parseVector(isFirstTable ? header.get('DOMAIN_MIN') : undefined, min);
   const domainMax = parseVector(isFirstTable ? header.get('DOMAIN_MAX') : undefined, max);
   if (domainMin.some((value, channel) => value >= domainMax[channel])) {
-    throw new CubeParseError(
-      `The domain minimum ${domainMin.join(' ')} must be below the maximum ${domainMax.join(' ')}`,
-    );
+    throw new CubeParseError('lutDomainEmpty', { min: domainMin.join(' '), max: domainMax.join(' ') });
   }
   return { domainMin, domainMax };
 }
@@ -59,9 +53,12 @@ function parseTableLayout(header: CubeHeader, prefix: string, maxSize: number): 
   const sizeText = sizeLine.fields.join(' ').slice(0, MAX_QUOTED_LENGTH);
   const size = Number(sizeText);
   if (!Number.isInteger(size) || size < MIN_TABLE_SIZE || size > maxSize) {
-    throw new CubeParseError(
-      `${prefix}_SIZE must be an integer from ${MIN_TABLE_SIZE} to ${maxSize}, received "${sizeText}"`,
-    );
+    throw new CubeParseError('lutSizeInvalid', {
+      keyword: `${prefix}_SIZE`,
+      min: MIN_TABLE_SIZE,
+      max: maxSize,
+      received: sizeText,
+    });
   }
   return { size, ...parseDomain(header, prefix) };
 }
@@ -70,6 +67,6 @@ function parseTableLayout(header: CubeHeader, prefix: string, maxSize: number): 
 export function parseTableLayouts(header: CubeHeader): Lut<LutTableLayout> {
   const shaper = parseTableLayout(header, 'LUT_1D', MAX_SHAPER_SIZE);
   const cube = parseTableLayout(header, 'LUT_3D', MAX_CUBE_SIZE);
-  if (!shaper && !cube) throw new CubeParseError('It is not UTF-8 text with a LUT_3D_SIZE or LUT_1D_SIZE line');
+  if (!shaper && !cube) throw new CubeParseError('lutSizeMissing');
   return { shaper, cube };
 }

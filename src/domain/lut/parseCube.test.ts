@@ -33,8 +33,8 @@ test('any table parses to its own values, whatever its whitespace', async () => 
 
 test('any table with a missing row is rejected', async () => {
   const property = fc.asyncProperty(tableArbitrary, fc.nat(), async ({ size, rows }, number) => {
-    await expect(parseCube(formatTable({ size, rows: rows.toSpliced(number % rows.length, 1) }))).rejects.toThrow(
-      `requires ${size ** 3} rows, received ${size ** 3 - 1}`,
+    await expect(parseCube(formatTable({ size, rows: rows.toSpliced(number % rows.length, 1) }))).rejects.toMatchObject(
+      { code: 'lutRowCountWrong', params: { expectedRowCount: size ** 3, rowCount: size ** 3 - 1 } },
     );
   });
   await fc.assert(property, PROPERTY_OPTIONS);
@@ -66,14 +66,14 @@ test.each([
 });
 
 test.each([
-  ['no size', '0 0 0\n', 'LUT_3D_SIZE or LUT_1D_SIZE'],
-  ['a size above 65', 'LUT_3D_SIZE 66\n', 'from 2 to 65'],
-  ['a short row', 'LUT_3D_SIZE 2\n0 0\n', 'Line 2 requires 3 numbers'],
-  ['NaN', 'LUT_3D_SIZE 2\nnan 0 0\n', 'Line 2 requires 3 numbers'],
-  ['an extra row', `${CLEAN_TEXT}0 0 0\n`, 'requires 27 rows, received 28'],
-  ['an empty domain', `DOMAIN_MIN 1 0 0\n${CLEAN_TEXT}`, 'must be below the maximum'],
-])('a file with %s is rejected with its cause', async (_description, text, expectedCause) => {
-  await expect(parseCube(text)).rejects.toThrow(expectedCause);
+  ['no size', '0 0 0\n', 'lutSizeMissing', {}],
+  ['a size above 65', 'LUT_3D_SIZE 66\n', 'lutSizeInvalid', { min: 2, max: 65 }],
+  ['a short row', 'LUT_3D_SIZE 2\n0 0\n', 'lutLineInvalid', { lineNumber: 2, expectedCount: 3 }],
+  ['NaN', 'LUT_3D_SIZE 2\nnan 0 0\n', 'lutLineInvalid', { lineNumber: 2, expectedCount: 3 }],
+  ['an extra row', `${CLEAN_TEXT}0 0 0\n`, 'lutRowCountWrong', { expectedRowCount: 27, rowCount: 28 }],
+  ['an empty domain', `DOMAIN_MIN 1 0 0\n${CLEAN_TEXT}`, 'lutDomainEmpty', { min: '1 0 0', max: '1 1 1' }],
+])('a file with %s is rejected with its cause', async (_description, text, code, params) => {
+  await expect(parseCube(text)).rejects.toMatchObject({ code, params });
 });
 
 test('a shaper takes the rows before the 3D table', async () => {

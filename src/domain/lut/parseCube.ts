@@ -60,9 +60,9 @@ async function parseRows(lines: string[], firstRowIndex: number, slice: TimeSlic
 }
 
 export function checkCubeByteCount(byteCount: number): void {
-  if (byteCount === 0) throw new CubeParseError('The file is empty');
+  if (byteCount === 0) throw new CubeParseError('lutEmpty');
   if (byteCount > MAX_CUBE_BYTE_COUNT) {
-    throw new CubeParseError(`The file has ${byteCount} bytes, above the limit of ${MAX_CUBE_BYTE_COUNT / 2 ** 20} MB`);
+    throw new CubeParseError('lutTooLarge', { maxMegabytes: MAX_CUBE_BYTE_COUNT / 2 ** 20 });
   }
 }
 
@@ -78,8 +78,7 @@ export async function parseCube(text: string): Promise<Lut> {
   const expectedRowCount = shaperRowCount + (cube?.size ?? 0) ** 3;
   const rowCount = values.length / 3;
   if (rowCount !== expectedRowCount) {
-    const sizes = [shaper && `LUT_1D_SIZE ${shaper.size}`, cube && `LUT_3D_SIZE ${cube.size}`].filter(Boolean);
-    throw new CubeParseError(`${sizes.join(' with ')} requires ${expectedRowCount} rows, received ${rowCount}`);
+    throw new CubeParseError('lutRowCountWrong', { expectedRowCount, rowCount });
   }
   return {
     shaper: shaper && { ...shaper, values: values.subarray(0, shaperRowCount * 3) },

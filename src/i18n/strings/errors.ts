@@ -43,7 +43,16 @@ export const errors = defineStrings({
       'The transfer from the camera stopped. Check the cable and import again: finished files are kept. {{cause}}',
     galleryPermissionDenied: 'Allow access to your photos in Settings to import from and save to your photo library.',
     imageTooLarge: 'This image has {{megapixels}} megapixels. The limit is {{maxMegapixels}} megapixels.',
-    lutUnreadable: 'This LUT file could not be read. {{cause}}.',
+    lutUnreadable: 'This LUT file could not be read.',
+    lutEmpty: '$t(errors.lutUnreadable) It is empty.',
+    lutTooLarge: '$t(errors.lutUnreadable) It is larger than {{maxMegabytes}} MB.',
+    lutSizeMissing: '$t(errors.lutUnreadable) It is not UTF-8 text with a LUT_3D_SIZE or LUT_1D_SIZE line.',
+    lutSizeInvalid:
+      '$t(errors.lutUnreadable) {{keyword}} must be a whole number from {{min}} to {{max}}, not “{{received}}”.',
+    lutDomainEmpty: '$t(errors.lutUnreadable) Its domain minimum {{min}} must be below the maximum {{max}}.',
+    lutLineInvalid:
+      '$t(errors.lutUnreadable) Line {{lineNumber}} needs {{expectedCount}} numbers, but has “{{received}}”.',
+    lutRowCountWrong: '$t(errors.lutUnreadable) Its size needs {{expectedRowCount}} rows, but it has {{rowCount}}.',
     nameInvalid: 'Enter a name of 1 to {{maxLength}} characters.',
     tooDarkToBalance: 'This is too dark to measure. Pick a brighter gray or white area.',
     unexpected: 'That did not work: {{cause}}',
@@ -90,7 +99,16 @@ export const errors = defineStrings({
       'La transferencia desde la cámara se interrumpió. Revisa el cable y vuelve a importar: los archivos completos se conservan. {{cause}}',
     galleryPermissionDenied: 'Permite el acceso a tus fotos en Ajustes para importar y guardar en tu fototeca.',
     imageTooLarge: 'Esta imagen tiene {{megapixels}} megapíxeles. El límite es de {{maxMegapixels}}.',
-    lutUnreadable: 'No se pudo leer este archivo LUT. {{cause}}.',
+    lutUnreadable: 'No se pudo leer este archivo LUT.',
+    lutEmpty: '$t(errors.lutUnreadable) Está vacío.',
+    lutTooLarge: '$t(errors.lutUnreadable) Ocupa más de {{maxMegabytes}} MB.',
+    lutSizeMissing: '$t(errors.lutUnreadable) No es texto UTF-8 con una línea LUT_3D_SIZE o LUT_1D_SIZE.',
+    lutSizeInvalid: '$t(errors.lutUnreadable) {{keyword}} debe ser un entero de {{min}} a {{max}}, no «{{received}}».',
+    lutDomainEmpty: '$t(errors.lutUnreadable) El mínimo del dominio, {{min}}, debe ser menor que el máximo, {{max}}.',
+    lutLineInvalid:
+      '$t(errors.lutUnreadable) La línea {{lineNumber}} necesita {{expectedCount}} números, pero contiene «{{received}}».',
+    lutRowCountWrong:
+      '$t(errors.lutUnreadable) Su tamaño requiere {{expectedRowCount}} filas, pero tiene {{rowCount}}.',
     nameInvalid: 'Escribe un nombre de 1 a {{maxLength}} caracteres.',
     tooDarkToBalance: 'Es demasiado oscuro para medirlo. Elige una zona gris o blanca más clara.',
     unexpected: 'No se pudo completar: {{cause}}',
@@ -139,7 +157,18 @@ export const errors = defineStrings({
     galleryPermissionDenied:
       'Erlaube in den Einstellungen den Zugriff auf deine Fotos, um zu importieren und zu sichern.',
     imageTooLarge: 'Dieses Bild hat {{megapixels}} Megapixel. Das Limit liegt bei {{maxMegapixels}}.',
-    lutUnreadable: 'Diese LUT-Datei konnte nicht gelesen werden. {{cause}}.',
+    lutUnreadable: 'Diese LUT-Datei konnte nicht gelesen werden.',
+    lutEmpty: '$t(errors.lutUnreadable) Sie ist leer.',
+    lutTooLarge: '$t(errors.lutUnreadable) Sie ist größer als {{maxMegabytes}} MB.',
+    lutSizeMissing: '$t(errors.lutUnreadable) Sie ist kein UTF-8-Text mit einer Zeile LUT_3D_SIZE oder LUT_1D_SIZE.',
+    lutSizeInvalid:
+      '$t(errors.lutUnreadable) {{keyword}} muss eine ganze Zahl von {{min}} bis {{max}} sein, nicht „{{received}}“.',
+    lutDomainEmpty:
+      '$t(errors.lutUnreadable) Das Minimum {{min}} ihres Wertebereichs muss unter dem Maximum {{max}} liegen.',
+    lutLineInvalid:
+      '$t(errors.lutUnreadable) Zeile {{lineNumber}} braucht {{expectedCount}} Zahlen, enthält aber „{{received}}“.',
+    lutRowCountWrong:
+      '$t(errors.lutUnreadable) Ihre Größe erfordert {{expectedRowCount}} Zeilen, sie hat aber {{rowCount}}.',
     nameInvalid: 'Gib einen Namen mit 1 bis {{maxLength}} Zeichen ein.',
     tooDarkToBalance: 'Das ist zu dunkel zum Messen. Wähle eine hellere graue oder weiße Stelle.',
     unexpected: 'Das hat nicht geklappt: {{cause}}',
@@ -184,7 +213,17 @@ export const errors = defineStrings({
       'カメラからの転送が中断されました。ケーブルを確認して、もう一度読み込んでください。完了したファイルは保存されています。{{cause}}',
     galleryPermissionDenied: '写真の読み込みと保存を行うには、設定で写真へのアクセスを許可してください。',
     imageTooLarge: 'この画像は{{megapixels}}メガピクセルです。上限は{{maxMegapixels}}メガピクセルです。',
-    lutUnreadable: 'このLUTファイルを読み込めませんでした。{{cause}}',
+    lutUnreadable: 'このLUTファイルを読み込めませんでした。',
+    lutEmpty: '$t(errors.lutUnreadable)ファイルが空です。',
+    lutTooLarge: '$t(errors.lutUnreadable){{maxMegabytes}} MBを超えています。',
+    lutSizeMissing: '$t(errors.lutUnreadable)LUT_3D_SIZEまたはLUT_1D_SIZEの行を含むUTF-8テキストではありません。',
+    lutSizeInvalid:
+      '$t(errors.lutUnreadable){{keyword}}は{{min}}〜{{max}}の整数である必要がありますが、「{{received}}」になっています。',
+    lutDomainEmpty: '$t(errors.lutUnreadable)入力範囲の最小値{{min}}は最大値{{max}}より小さい必要があります。',
+    lutLineInvalid:
+      '$t(errors.lutUnreadable){{lineNumber}}行目には数値が{{expectedCount}}個必要ですが、「{{received}}」になっています。',
+    lutRowCountWrong:
+      '$t(errors.lutUnreadable)このサイズには{{expectedRowCount}}行必要ですが、{{rowCount}}行あります。',
     nameInvalid: '1〜{{maxLength}}文字の名前を入力してください。',
     tooDarkToBalance: '暗すぎて測定できません。もっと明るいグレーか白の部分を選んでください。',
     unexpected: '処理を完了できませんでした: {{cause}}',
