@@ -25,10 +25,11 @@ test('the share destination shares the rendered file', async () => {
 
 test('with low space, rendering waits until the user accepts the warning', async () => {
   const renderFile = jest.fn(async () => FILE);
-  const { actor, waitForState } = startExport({ estimatedByteCount: 1e12, renderFile });
+  const task = { estimatedByteCount: 1e12, renderFile };
+  const { actor, waitForState } = startExport(task);
   await waitForState('lowSpace');
   expect(renderFile).not.toHaveBeenCalled();
-  actor.send({ type: 'ignoreLowSpace' });
+  actor.send({ type: 'ignoreLowSpace', task });
   expect(renderFile).toHaveBeenCalled();
 });
 
