@@ -13,6 +13,7 @@ import { layout } from '../../ui/theme';
 import { createExportMachine, getRequiredByteCount, type ExportDestination } from './exportMachine';
 import { ExportProgress } from './ExportProgress';
 import { LowSpaceWarning } from './LowSpaceWarning';
+import { useCloseConfirmation } from './useCloseConfirmation';
 
 /** The Save and Share buttons for `task`, replaced by its progress or its low-space warning while it runs. */
 export function ExportControls({ task, isShareOnly = false }: { task: ExportTask; isShareOnly?: boolean }) {
@@ -22,6 +23,7 @@ export function ExportControls({ task, isShareOnly = false }: { task: ExportTask
   const { request, progress, freeByteCount, error } = state.context;
   const startExport = (destination: ExportDestination) => send({ type: 'start', task, destination });
   const cancelExport = () => send({ type: 'cancel' });
+  useCloseConfirmation(state.matches('rendering'));
 
   if (state.hasTag('running')) return <ExportProgress progress={progress} onCancel={cancelExport} />;
 

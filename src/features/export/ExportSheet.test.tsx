@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { importTestPhoto, openTestServices } from '../../../test/fakes/testServices';
 import { pressControl, renderApp } from '../../../test/support/renderApp';
 import { parseEditStack } from '../../domain/editStack/editStack';
@@ -45,4 +45,19 @@ test('an export without Pro items names what it leaves out', async () => {
   await screen.findByText('Color Grading Pro');
   await pressControl('Export without Pro items');
   expect(await screen.findByText('This export leaves out Halation.')).toBeOnTheScreen();
+});
+
+test.each([
+  ['Cancel', 1],
+  ['Stop export', 0],
+])('closing the sheet during a render and choosing %s leaves %i running', async (answer, expectedCount) => {
+  const { fileSystem } = await openExportSheet();
+  await screen.findByRole('button', { name: 'Save to Photos' });
+  jest.spyOn(fileSystem, 'createDirectory').mockReturnValue(new Promise(() => {}));
+  await pressControl('Save to Photos');
+  await waitFor(() => expect(fileSystem.createDirectory).toHaveBeenCalled());
+  await pressControl('Close');
+  await screen.findByText('Stop this export?');
+  await pressControl(answer);
+  expect(screen.queryAllByText('Exporting')).toHaveLength(expectedCount);
 });
