@@ -1,7 +1,8 @@
 import { useRef } from 'react';
-import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { StyleSheet, View, type LayoutChangeEvent, type ScrollView } from 'react-native';
 import { ChangeDot } from './ChangeDot';
 import { Icon, type IconGlyph } from './Icon';
+import { ScrollRow } from './ScrollRow';
 import { Text } from './Text';
 import { colors, layout, radii, spacing } from './theme';
 import { Touchable } from './Touchable';
@@ -24,12 +25,10 @@ export function ChipRow<Value extends string | number>({ options, selectedValue,
   }
 
   return (
-    <ScrollView
+    <ScrollRow
       ref={scrollView}
-      horizontal
       role="tablist"
-      showsHorizontalScrollIndicator={false}
-      style={styles.row}
+      endPadding={spacing.lg + spacing.md}
       contentContainerStyle={styles.content}
     >
       {options.map(({ value, label, icon, hasChanges }) => (
@@ -52,12 +51,11 @@ export function ChipRow<Value extends string | number>({ options, selectedValue,
           </View>
         </Touchable>
       ))}
-    </ScrollView>
+    </ScrollRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexGrow: 0, flexShrink: 0 },
   content: { paddingHorizontal: spacing.lg },
   chip: {
     flexDirection: 'row',

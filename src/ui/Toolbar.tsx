@@ -1,7 +1,6 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Icon, type IconGlyph } from './Icon';
+import { ScrollRow } from './ScrollRow';
 import { Text } from './Text';
 import { colors, layout, spacing } from './theme';
 import { Touchable } from './Touchable';
@@ -14,40 +13,22 @@ export interface ToolbarAction {
   onPress: () => void;
 }
 
-/** A scrolling row of actions. A chevron shows that it continues, since the screen's edge can fall between two actions. */
+/** A scrolling row of actions. */
 export function Toolbar({ actions }: { actions: ToolbarAction[] }) {
-  const [viewWidth, setViewWidth] = useState(Infinity);
-  const [contentWidth, setContentWidth] = useState(0);
-  const [isScrolled, setIsScrolled] = useState(false);
   return (
-    <View style={styles.bar}>
-      <ScrollView
-        horizontal
-        role="toolbar"
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.content}
-        onLayout={({ nativeEvent }) => setViewWidth(nativeEvent.layout.width)}
-        onContentSizeChange={(width) => setContentWidth(width)}
-        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.x > 0)}
-      >
-        {actions.map(({ label, icon, isDestructive, disabled, onPress }) => {
-          const color = isDestructive ? 'danger' : 'text';
-          return (
-            <Touchable key={label} disabled={disabled} style={[layout.centered, styles.action]} onPress={onPress}>
-              <Icon glyph={icon} color={color} />
-              <Text variant="caption" color={color}>
-                {label}
-              </Text>
-            </Touchable>
-          );
-        })}
-      </ScrollView>
-      {contentWidth > viewWidth + spacing.sm && !isScrolled && (
-        <View style={[layout.centered, styles.overflowHint]}>
-          <Icon glyph={ChevronRight} color="textMuted" size={18} />
-        </View>
-      )}
-    </View>
+    <ScrollRow role="toolbar" endPadding={spacing.sm} style={styles.bar} contentContainerStyle={styles.content}>
+      {actions.map(({ label, icon, isDestructive, disabled, onPress }) => {
+        const color = isDestructive ? 'danger' : 'text';
+        return (
+          <Touchable key={label} disabled={disabled} style={[layout.centered, styles.action]} onPress={onPress}>
+            <Icon glyph={icon} color={color} />
+            <Text variant="caption" color={color}>
+              {label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </ScrollRow>
   );
 }
 
@@ -55,12 +36,4 @@ const styles = StyleSheet.create({
   bar: { backgroundColor: colors.surface },
   content: { flexGrow: 1 },
   action: { flexGrow: 1, minWidth: 60, minHeight: 56, gap: spacing.xs, paddingHorizontal: spacing.sm },
-  overflowHint: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    bottom: 0,
-    backgroundColor: colors.surface,
-    pointerEvents: 'none',
-  },
 });

@@ -81,3 +81,12 @@ test('a double tap zooms to the real pixels of a photo that is larger than its p
   };
   await expect.poll(getLineContrast).toBe(255);
 });
+
+test('a chevron shows that the collections continue, until they are scrolled', async ({ page }) => {
+  await openNewPhoto(page, await createSolidPng([70, 140, 60]));
+  const collections = page.getByRole('tablist').filter({ hasText: 'Starter' });
+  const chevron = collections.locator('+ div svg');
+  await expect(chevron).toBeVisible();
+  await pressControl(page, 'Moody', 'tab');
+  await expect(chevron).toBeHidden();
+});

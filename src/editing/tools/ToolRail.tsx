@@ -1,8 +1,9 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { StyleSheet, View, type LayoutChangeEvent, type ScrollView } from 'react-native';
 import { ChangeDot } from '../../ui/ChangeDot';
 import { Icon } from '../../ui/Icon';
+import { ScrollRow } from '../../ui/ScrollRow';
 import { Text } from '../../ui/Text';
 import { layout, spacing } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
@@ -29,14 +30,13 @@ export function ToolRail({ tools, selectedTool, onSelect }: ToolRailProps) {
   }
 
   return (
-    <ScrollView
+    <ScrollRow
       ref={scrollView}
-      onLayout={revealSelectedTool}
-      horizontal
       role="tablist"
-      showsHorizontalScrollIndicator={false}
-      style={[layout.topRule, styles.rail]}
+      endPadding={spacing.md}
+      style={layout.topRule}
       contentContainerStyle={styles.content}
+      onLayout={revealSelectedTool}
     >
       {tools.map((tool) => {
         const color = tool === selectedTool ? 'accent' : 'textMuted';
@@ -60,12 +60,11 @@ export function ToolRail({ tools, selectedTool, onSelect }: ToolRailProps) {
           </Touchable>
         );
       })}
-    </ScrollView>
+    </ScrollRow>
   );
 }
 
 const styles = StyleSheet.create({
-  rail: { flexGrow: 0, flexShrink: 0 },
   content: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.xs },
   tool: { minWidth: MIN_TOOL_WIDTH, minHeight: 56, gap: spacing.xs, paddingHorizontal: spacing.sm },
 });

@@ -19,7 +19,7 @@ import { ChipRow } from '../../../ui/ChipRow';
 import { IconButton } from '../../../ui/IconButton';
 import type { SliderRange } from '../../../ui/slider/sliderRange';
 import { Text } from '../../../ui/Text';
-import { layout, spacing } from '../../../ui/theme';
+import { spacing } from '../../../ui/theme';
 import type { CanvasOverlay } from '../../canvas/CanvasOverlay';
 import { useEditSession } from '../../session/EditSession';
 import { EditSlider } from '../../session/EditSlider';
@@ -95,7 +95,7 @@ function CropPanel() {
             }}
           />
         </View>
-        <View style={layout.row}>
+        <View style={styles.actions}>
           {ORIENTATION_BUTTONS.map(({ labelKey, icon, transformCrop }) => (
             <IconButton
               key={labelKey}
@@ -121,5 +121,6 @@ export const cropTool: Tool = {
 
 const styles = StyleSheet.create({
   angle: { paddingVertical: spacing.lg },
+  actions: { flexDirection: 'row', alignItems: 'center' },
   size: { flex: 1, textAlign: 'center' },
 });
