@@ -18,7 +18,6 @@ import { ControlDeck } from './ControlDeck';
 import { LensBar } from './LensBar';
 import { Notice } from './Notice';
 import { PictureOverlay } from './PictureOverlay';
-import { RecordingClock } from './RecordingClock';
 import { ShutterButton } from './ShutterButton';
 import { TopBar } from './TopBar';
 import { useCameraSettings } from './useCameraSettings';

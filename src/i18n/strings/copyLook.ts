@@ -22,7 +22,7 @@ export const copyLook = defineStrings({
     copy: 'Copiar',
     exclusions: 'No se copian las máscaras, Lab FX, las capas ni el recorte.',
     parts: {
-      look: 'Look e intensidad',
+      look: 'Look y fuerza',
       exposure: 'Exposición',
       whiteBalance: 'Balance de blancos',
       otherAdjustments: 'Otros ajustes',

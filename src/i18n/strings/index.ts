@@ -21,6 +21,7 @@ export { library } from './library';
 export { looks } from './looks';
 export { luts } from './luts';
 export { masks } from './masks';
+export { music } from './music';
 export { organize } from './organize';
 export { overlays } from './overlays';
 export { paywall } from './paywall';

@@ -82,7 +82,7 @@ export function MusicPicker({
         </ScreenHeader>
         <View style={styles.search}>
           <TextField
-            label={t('studio.search')}
+            label={t('music.search')}
             value={query.text}
             maxLength={MAX_MUSIC_QUERY_LENGTH}
             returnKeyType="search"
@@ -91,7 +91,7 @@ export function MusicPicker({
           />
         </View>
         <ChipRow
-          options={[{ value: ALL_GENRES, label: t('studio.allGenres') }, ...genres]}
+          options={[{ value: ALL_GENRES, label: t('music.allGenres') }, ...genres]}
           selectedValue={query.genre ?? ALL_GENRES}
           onSelect={(genre) => changeQuery({ genre: genre === ALL_GENRES ? undefined : genre })}
         />
@@ -101,7 +101,7 @@ export function MusicPicker({
             keyboardShouldPersistTaps="handled"
             onEndReached={loadNextPage}
             ListEmptyComponent={
-              <EmptyState icon={Music} title={t('studio.noTracksTitle')} message={t('studio.noTracksMessage')} />
+              <EmptyState icon={Music} title={t('music.noTracksTitle')} message={t('music.noTracksMessage')} />
             }
             renderItem={({ item: track }) => (
               <TrackRow
@@ -123,7 +123,7 @@ export function MusicPicker({
           />
         )}
         {isOffline && (
-          <EmptyState icon={CloudOff} title={t('studio.offlineTitle')} message={t('studio.offlineMessage')}>
+          <EmptyState icon={CloudOff} title={t('music.offlineTitle')} message={t('music.offlineMessage')}>
             <Button variant="primary" label={t('common.retry')} onPress={result.retry} />
           </EmptyState>
         )}

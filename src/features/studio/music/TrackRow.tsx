@@ -27,9 +27,9 @@ export function TrackRow({ track, activity, onPreview, onAdd, onStop }: TrackRow
   return (
     <View style={[layout.row, layout.topRule, styles.row]}>
       {activity === 'previewing' ? (
-        <IconButton label={t('studio.stopPreview', { title })} icon={Square} color="accent" onPress={onStop} />
+        <IconButton label={t('music.stopPreview', { title })} icon={Square} color="accent" onPress={onStop} />
       ) : (
-        <IconButton label={t('studio.previewTrack', { title })} icon={Play} onPress={onPreview} />
+        <IconButton label={t('music.previewTrack', { title })} icon={Play} onPress={onPreview} />
       )}
       <View style={layout.fill}>
         <Text numberOfLines={1}>{title}</Text>
@@ -45,7 +45,7 @@ export function TrackRow({ track, activity, onPreview, onAdd, onStop }: TrackRow
           <ActivityIndicator color={colors.accent} />
         </Touchable>
       ) : (
-        <IconButton label={t('studio.addTrack', { title })} icon={Plus} color="accent" onPress={onAdd} />
+        <IconButton label={t('music.addTrack', { title })} icon={Plus} color="accent" onPress={onAdd} />
       )}
     </View>
   );
