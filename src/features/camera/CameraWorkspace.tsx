@@ -18,7 +18,6 @@ import { ControlDeck } from './ControlDeck';
 import { LensBar } from './LensBar';
 import { Notice } from './Notice';
 import { PictureOverlay } from './PictureOverlay';
-import { RecordingClock } from './RecordingClock';
 import { ShutterButton } from './ShutterButton';
 import { TopBar } from './TopBar';
 import { useCameraSettings } from './useCameraSettings';
@@ -48,7 +47,12 @@ export function CameraWorkspace({ host, lens, lenses }: { host: CameraHost; lens
 
   return (
     <>
-      <TopBar capabilities={camera?.session.capabilities} isBusy={!isIdle} />
+      <TopBar
+        capabilities={camera?.session.capabilities}
+        isBusy={!isIdle}
+        isRecording={state.matches({ capturing: 'recording' })}
+        remainingCaptureCount={remainingCaptureCount}
+      />
       <View style={styles.stage}>
         {error === undefined ? (
           <MeasuredView style={[layout.fill, state.matches({ capturing: 'exposing' }) && styles.exposing]}>
@@ -58,13 +62,7 @@ export function CameraWorkspace({ host, lens, lenses }: { host: CameraHost; lens
           <ErrorState error={error} onRetry={retry} />
         )}
         <PictureOverlay isVideo={isVideo}>
-          <View style={styles.status}>
-            {state.matches({ capturing: 'recording' }) && <RecordingClock />}
-            {isInterrupted && <CanvasLabel text={t('camera.interrupted')} />}
-            {isIdle && remainingCaptureCount < Infinity && (
-              <CanvasLabel text={t('camera.remaining', { remaining: remainingCaptureCount })} />
-            )}
-          </View>
+          {isInterrupted && <CanvasLabel text={t('camera.interrupted')} />}
           <View style={styles.footer}>
             {isMicrophoneDenied && (
               <Notice>
@@ -95,7 +93,6 @@ export function CameraWorkspace({ host, lens, lenses }: { host: CameraHost; lens
 const styles = StyleSheet.create({
   stage: { flex: 1, overflow: 'hidden', backgroundColor: colors.canvas },
   exposing: { opacity: 0.5 },
-  status: { position: 'absolute', top: 0, right: spacing.md, pointerEvents: 'none' },
   footer: {
     position: 'absolute',
     left: spacing.md,
