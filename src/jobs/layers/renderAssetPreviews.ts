@@ -1,5 +1,5 @@
 import type { Asset } from '../../domain/asset';
-import { NEUTRAL_EDIT_STACK } from '../../domain/editStack/editStack';
+import { NEUTRAL_EDIT_STACK, type EditStack } from '../../domain/editStack/editStack';
 import { createOverlayLayer } from '../../domain/editStack/overlayLayer';
 import type { TextLayer } from '../../domain/editStack/textLayer';
 import type { Size } from '../../domain/geometry';
@@ -31,6 +31,7 @@ export async function renderOverlayPreview(
   services: AppServices,
   { id, overlay, thumbnailPath }: Asset,
   source: SourceImage,
+  conversion: Pick<EditStack, 'logTo709' | 'sourceOverride'>,
   signal: AbortSignal,
 ): Promise<string> {
   if (!overlay || !thumbnailPath) throw new Error(`The asset "${id}" is not an overlay`);
@@ -48,6 +49,7 @@ export async function renderOverlayPreview(
     source,
     editStack: {
       ...NEUTRAL_EDIT_STACK,
+      ...conversion,
       adjustments: { ...NEUTRAL_EDIT_STACK.adjustments, exposure: blendMode === 'screen' ? LIGHT_PREVIEW_EXPOSURE : 0 },
       crop: { ...NEUTRAL_EDIT_STACK.crop, x: (1 - w) / 2, y: (1 - h) / 2, w, h },
       layers: [layer],

@@ -24,10 +24,12 @@ interface OverlayPickerProps extends TileOptions {
 
 function OverlayTile({ asset, tileEdge, selectedId, onSelect }: TileOptions & { asset: Asset }) {
   const services = useServices();
-  const { thumbnailSource } = useEditSession();
+  const { editStack, thumbnailSource } = useEditSession();
+  const { logTo709, sourceOverride } = editStack;
   const renderUri = useCallback(
-    (signal: AbortSignal) => renderOverlayPreview(services, asset, thumbnailSource, signal),
-    [services, asset, thumbnailSource],
+    (signal: AbortSignal) =>
+      renderOverlayPreview(services, asset, thumbnailSource, { logTo709, sourceOverride }, signal),
+    [services, asset, thumbnailSource, logTo709, sourceOverride],
   );
   return (
     <AssetTile
