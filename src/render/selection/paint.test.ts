@@ -1,4 +1,4 @@
-import { getMaxDifference } from '../../../test/support/images';
+import { createChart, getMaxDifference } from '../../../test/support/images';
 import { packPaints, paintStroke } from './paint';
 
 const SIZE = { width: 96, height: 48 };
@@ -30,4 +30,13 @@ test('100 later strokes change an earlier one by at most 2 code values', () => {
 
 test('the area between strokes stays exactly neutral', () => {
   expect(new Set(readCodes(latestPaint, 40, 56))).toEqual(new Set([128]));
+});
+
+test('a stroke on a PNG paint image, as older edits hold, keeps its painted area', async () => {
+  const png = await createChart(SIZE.width, SIZE.height, (x) => Array(3).fill(x < 20 ? 255 : 128))
+    .png()
+    .toBuffer();
+  const pngPaint = new Uint8Array(png).buffer;
+  const paint = paintStroke(pngPaint, SIZE, createDiagonalStroke(0.75, 1));
+  expect(getMaxDifference(readCodes(paint, 0, 40), readCodes(pngPaint, 0, 40))).toBeLessThanOrEqual(1);
 });
