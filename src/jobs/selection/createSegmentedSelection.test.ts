@@ -2,6 +2,7 @@ import { importTestClip, openTestServices } from '../../../test/fakes/testServic
 import { importGrayColumns, loadFrame, renderMiddleRow } from '../../../test/support/editedPhoto';
 import { AbortError } from '../../domain/async';
 import { getReferencedPaths, NEUTRAL_EDIT_STACK, parseEditStack } from '../../domain/editStack/editStack';
+import { PERSON_MODEL } from '../../domain/segmentation/models';
 import { createSegmentedSelection } from './createSegmentedSelection';
 
 test('a stored subject renders with a pixel-exact edge, without the model', async () => {
@@ -40,4 +41,26 @@ test('canceling the analysis of a clip closes its decoder', async () => {
   const options = { signal: controller.signal, onProgress: () => controller.abort() };
   await expect(createSegmentedSelection(services, media, 'subject', options)).rejects.toThrow(AbortError);
   expect(services.videoCodec.openHandles.size).toBe(0);
+});
+
+/** Segments a clip with a model that selects all of the samples at `foundIndexes`, and nothing of the others. */
+async function segmentTestClip(foundIndexes) {
+  const services = await openTestServices();
+  let sampleIndex = 0;
+  const runModel = async () =>
+    new Float32Array(PERSON_MODEL.edge ** 2).fill(Number(foundIndexes.includes(sampleIndex++))).buffer;
+  const media = { mediaSource: await importTestClip(services), editStack: NEUTRAL_EDIT_STACK };
+  return createSegmentedSelection(
+    { ...services, modelRunner: { ...services.modelRunner, runModel } },
+    media,
+    'subject',
+  );
+}
+
+test('a clip has no subject if only isolated samples find one', async () => {
+  await expect(segmentTestClip([0, 10, 20])).rejects.toMatchObject({ code: 'noSubjectFound' });
+});
+
+test('a clip has a subject if two consecutive samples find one', async () => {
+  expect(await segmentTestClip([10, 11])).toMatchObject({ bitmapUri: expect.any(String) });
 });

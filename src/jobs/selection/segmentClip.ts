@@ -22,7 +22,9 @@ const FRAME_MAX_EDGE = 640;
 /** More than a sample and its neighbors, so that each frame is segmented once. */
 const SAMPLE_CACHE_CAPACITY = 5;
 
-/** Returns the segmentation file of a clip, or null if the model finds nothing in any frame. */
+type ClipSample = FrameSegmentation & SegmentationSample;
+
+/** Returns the segmentation file of a clip, or null unless the model finds something in neighboring samples. */
 export async function segmentClip(
   services: AppServices,
   { mediaSource, editStack }: EditedMedia,
@@ -39,7 +41,7 @@ export async function segmentClip(
   const proxy = await getVideoProxy(services, mediaSource, signal);
   const track = await openVideoTrack(services, mediaSource, proxy ?? getOriginalVideoFile(services, mediaSource));
 
-  async function segmentSample(index: number): Promise<FrameSegmentation & SegmentationSample> {
+  async function segmentSample(index: number): Promise<ClipSample> {
     const timeMs = times.startMs + index * times.intervalMs + halfFrameMs;
     const source = await readVideoStill(services, track, timeMs, getWholeRegion(mediaSource, FRAME_MAX_EDGE));
     const frame = { source, editStack, resources };
@@ -50,7 +52,7 @@ export async function segmentClip(
       source.image.dispose();
     }
   }
-  const sampleCache = new AsyncCache<FrameSegmentation & SegmentationSample>(SAMPLE_CACHE_CAPACITY);
+  const sampleCache = new AsyncCache<ClipSample>(SAMPLE_CACHE_CAPACITY);
   const getSample = (index: number) =>
     sampleCache.getOrLoad(String(index), () =>
       services.renderQueue.runTask('export', () => segmentSample(index), signal),
@@ -60,11 +62,13 @@ export async function segmentClip(
     let isFound = false;
     for (let index = 0; index < times.sampleCount; index++) {
       const sample = await getSample(index);
-      const neighbors: SegmentationSample[] = [];
+      const neighbors: ClipSample[] = [];
       for (const neighborIndex of getNeighborIndexes(index, times.sampleCount))
         neighbors.push(await getSample(neighborIndex));
       writeSample(file, index, smoothSample(sample, neighbors));
-      isFound ||= sample.isFound;
+      // Smoothing removes what only one sample finds, which would leave an empty mask.
+      const isConfirmed = neighbors.length === 0 || neighbors.some((neighbor) => neighbor.isFound);
+      isFound ||= sample.isFound && isConfirmed;
       onProgress?.((index + 1) / times.sampleCount);
     }
     return isFound ? file : null;
