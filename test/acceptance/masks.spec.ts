@@ -6,6 +6,7 @@ import {
   dragSlider,
   exportPng,
   getCanvas,
+  importMediaFiles,
   openNewPhoto,
   openProject,
   pressControl,
@@ -44,6 +45,25 @@ test('a brushed mask adjusts only its area, also after a restart', async ({ page
   expect(getPixel(image, 20, 20)).toEqual(BLUE);
 });
 
+test('the canvas shows the brush only while its size is dragged', async ({ page }) => {
+  await addMask(page, await createSolidPng(BLUE, 300, 200), 'Brush');
+  const { x, y, height } = await page.getByRole('slider', { name: 'Size' }).boundingBox();
+  await page.mouse.move(x + 50, y + height / 2);
+  await page.mouse.down();
+  await page.mouse.move(x + 150, y + height / 2, { steps: 5 });
+  await expect.poll(async () => Math.min(...(await readCenterColor(getCanvas(page))))).toBeGreaterThan(200);
+  await page.mouse.up();
+  await expect.poll(() => readCenterColor(getCanvas(page))).toEqual(BLUE);
+});
+
+test('the brush keeps its settings while the adjustments are open', async ({ page }) => {
+  await addMask(page, await createSolidPng(BLUE, 300, 200), 'Brush');
+  await dragSlider(page, 'Softness', 0.3);
+  await darkenMask(page);
+  await pressControl(page, 'Brush', 'tab');
+  await expect(page.getByRole('slider', { name: 'Softness' })).toHaveAttribute('aria-valuetext', '80');
+});
+
 test('Color Range selects the tapped color', async ({ page }) => {
   await addMask(page, await createSolidPng(BLUE, 300, 200), 'Color Range');
   await page.getByText('Tap a color to select it').waitFor();
@@ -68,4 +88,12 @@ test('a photo without a subject says so and offers the brush', async ({ page }) 
   await expect(page.getByText('No subject found')).toBeVisible();
   await pressControl(page, 'Use brush');
   await expect(page.getByRole('slider', { name: 'Softness' })).toBeVisible();
+});
+
+test('a clip without a person says that Subject selects people', async ({ page }) => {
+  await importMediaFiles(page, ['test/fixtures/video/gray_steps.mp4']);
+  await openProject(page, 'gray_steps');
+  await pressControl(page, 'Masks', 'tab');
+  await pressControl(page, 'Subject');
+  await expect(page.getByText('On video, Subject selects people.')).toBeVisible();
 });

@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
 import { useServices } from '../../context/services';
@@ -7,26 +6,26 @@ import { yieldToEventLoop } from '../../domain/async';
 import type { Selection } from '../../domain/editStack/selection';
 import type { Stroke } from '../../domain/selection/stroke';
 import { storeStroke } from '../../jobs/selection/refineSelection';
-import { Slider } from '../../ui/slider/Slider';
-import { PERCENT_RANGE } from '../../ui/slider/sliderRange';
 import type { CanvasOverlay } from '../canvas/CanvasOverlay';
 import { useEditSession } from '../session/EditSession';
 import { useCanvasOverlay } from '../session/useCanvasOverlay';
-import { BRUSH_SIZE_RANGE, BrushOverlay, type Brush } from './BrushOverlay';
+import { BrushOverlay } from './BrushOverlay';
+import { BrushSlider } from './BrushSlider';
+import type { Brush, BrushShape } from './paintSettings';
 import type { QueuePaint } from './usePaintQueue';
 
 interface BrushControlsProps {
   selection: Selection;
   queuePaint: QueuePaint;
   brush: Brush;
-  onBrushChange: (brush: Brush) => void;
+  onChange: (changes: Partial<BrushShape>) => void;
 }
 
-export function BrushControls({ selection, queuePaint, brush, onBrushChange }: BrushControlsProps) {
-  const { t } = useTranslation();
+export function BrushControls({ selection, queuePaint, brush, onChange }: BrushControlsProps) {
   const services = useServices();
   const { mediaSource } = useEditSession();
   const strokes = useSharedValue<Stroke[]>([]);
+  const previewShape = useSharedValue<BrushShape | null>(null);
   const selectionId = selection.id;
 
   const overlay = useMemo((): CanvasOverlay => {
@@ -43,25 +42,26 @@ export function BrushControls({ selection, queuePaint, brush, onBrushChange }: B
     return {
       highlight: { selectionId, strokes },
       renderContent: (props) => (
-        <BrushOverlay {...props} brush={brush} strokes={strokes} onStroke={(stroke) => void saveStroke(stroke)} />
+        <BrushOverlay
+          {...props}
+          brush={brush}
+          previewShape={previewShape}
+          strokes={strokes}
+          onStroke={(stroke) => void saveStroke(stroke)}
+        />
       ),
     };
-  }, [services, mediaSource, selectionId, brush, strokes, queuePaint]);
+  }, [services, mediaSource, selectionId, brush, previewShape, strokes, queuePaint]);
   useCanvasOverlay(overlay);
 
   return (
     <>
-      <Slider
-        label={t('masks.size')}
-        value={brush.size}
-        range={BRUSH_SIZE_RANGE}
-        onCommit={(size) => onBrushChange({ ...brush, size })}
-      />
-      <Slider
-        label={t('masks.softness')}
-        value={brush.softness}
-        range={PERCENT_RANGE}
-        onCommit={(softness) => onBrushChange({ ...brush, softness })}
+      <BrushSlider field="size" shape={brush} previewShape={previewShape} onCommit={(size) => onChange({ size })} />
+      <BrushSlider
+        field="softness"
+        shape={brush}
+        previewShape={previewShape}
+        onCommit={(softness) => onChange({ softness })}
       />
     </>
   );

@@ -6,34 +6,25 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { transformPoint } from '../../domain/affineTransform';
 import { getLongEdge, type Point } from '../../domain/geometry';
 import type { Stroke } from '../../domain/selection/stroke';
-import type { SliderRange } from '../../ui/slider/sliderRange';
 import { layout } from '../../ui/theme';
 import type { CanvasOverlayProps } from '../canvas/CanvasOverlay';
 import { useEditSession } from '../session/EditSession';
+import { BrushPreview } from './BrushPreview';
+import type { Brush, BrushShape } from './paintSettings';
 
 /** In points of the view. */
 const MIN_POINT_SPACING = 3;
 
-export interface Brush {
-  /** The diameter in points of the view, so zooming in paints finer detail. */
-  size: number;
-  /** From 0 to 100. */
-  softness: number;
-  isErasing: boolean;
-}
-
-export const DEFAULT_BRUSH: Brush = { size: 40, softness: 50, isErasing: false };
-export const BRUSH_SIZE_RANGE: SliderRange = { min: 4, max: 150, step: 1, neutral: 4, resetValue: DEFAULT_BRUSH.size };
-
 interface BrushOverlayProps extends CanvasOverlayProps {
   brush: Brush;
+  previewShape: SharedValue<BrushShape | null>;
   /** The overlay appends the stroke under the finger, and its owner removes finished ones. */
   strokes: SharedValue<Stroke[]>;
   onStroke: (stroke: Stroke) => void;
 }
 
 /** Turns one-finger drags and taps into strokes. The canvas shows them through `CanvasOverlay.highlight`. */
-export function BrushOverlay({ geometry, brush, strokes, onStroke }: BrushOverlayProps) {
+export function BrushOverlay({ geometry, brush, previewShape, strokes, onStroke }: BrushOverlayProps) {
   const { t } = useTranslation();
   const { sourceSize } = useEditSession().thumbnailSource;
   const viewPoints = useSharedValue<Point[]>([]);
@@ -88,7 +79,9 @@ export function BrushOverlay({ geometry, brush, strokes, onStroke }: BrushOverla
 
   return (
     <GestureDetector gesture={gesture}>
-      <View accessible role="img" aria-label={t('masks.brushArea')} style={layout.fill} />
+      <View accessible role="img" aria-label={t('masks.brushArea')} style={layout.fill}>
+        <BrushPreview shape={previewShape} />
+      </View>
     </GestureDetector>
   );
 }

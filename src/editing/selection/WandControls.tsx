@@ -1,25 +1,27 @@
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/services';
 import type { Selection } from '../../domain/editStack/selection';
 import { storeWandFill } from '../../jobs/selection/refineSelection';
 import { Slider } from '../../ui/slider/Slider';
 import { PERCENT_RANGE } from '../../ui/slider/sliderRange';
+import { DEFAULT_PAINT_SETTINGS, type PaintSettings } from './paintSettings';
 import type { QueuePaint } from './usePaintQueue';
 import { usePointPicker, type PickHandler } from './usePointPicker';
 
-const TOLERANCE_RANGE = { ...PERCENT_RANGE, resetValue: 20 };
+const TOLERANCE_RANGE = { ...PERCENT_RANGE, resetValue: DEFAULT_PAINT_SETTINGS.tolerance };
 
 interface WandControlsProps {
   selection: Selection;
   queuePaint: QueuePaint;
-  isErasing: boolean;
+  settings: PaintSettings;
+  onChange: (changes: Partial<PaintSettings>) => void;
 }
 
-export function WandControls({ selection, queuePaint, isErasing }: WandControlsProps) {
+export function WandControls({ selection, queuePaint, settings, onChange }: WandControlsProps) {
   const { t } = useTranslation();
   const services = useServices();
-  const [tolerance, setTolerance] = useState(TOLERANCE_RANGE.resetValue);
+  const { tolerance, isErasing } = settings;
 
   const fillArea = useCallback<PickHandler>(
     (media, point) =>
@@ -30,5 +32,12 @@ export function WandControls({ selection, queuePaint, isErasing }: WandControlsP
   );
   usePointPicker(selection.id, t(isErasing ? 'masks.wandEraseHint' : 'masks.wandAddHint'), fillArea);
 
-  return <Slider label={t('masks.tolerance')} value={tolerance} range={TOLERANCE_RANGE} onCommit={setTolerance} />;
+  return (
+    <Slider
+      label={t('masks.tolerance')}
+      value={tolerance}
+      range={TOLERANCE_RANGE}
+      onCommit={(value) => onChange({ tolerance: value })}
+    />
+  );
 }

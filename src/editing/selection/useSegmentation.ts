@@ -21,9 +21,10 @@ export function useSegmentation() {
     try {
       return await runTask((options) => createSegmentedSelection(services, { mediaSource, editStack }, kind, options));
     } catch (error) {
+      const target = kind === 'subject' && mediaSource.video ? 'person' : kind;
       const usesBrush = await requestConfirmation({
         title: t('errors.noSubjectFound'),
-        message: hasErrorCode(error, 'noSubjectFound') ? t(`masks.notFound.${kind}`) : describeError(t, error),
+        message: hasErrorCode(error, 'noSubjectFound') ? t(`masks.notFound.${target}`) : describeError(t, error),
         confirmLabel: t('masks.useBrush'),
       });
       return usesBrush ? createSelection({ kind: 'brush' }) : undefined;

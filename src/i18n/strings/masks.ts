@@ -42,6 +42,7 @@ export const masks = defineStrings({
     useBrush: 'Use brush',
     notFound: {
       subject: 'Nothing stands out from the background. You can paint the area with the brush instead.',
+      person: 'On video, Subject selects people. You can paint the area with the brush instead.',
       sky: 'There seems to be no sky here. You can paint the area with the brush instead.',
     },
   },
@@ -86,6 +87,7 @@ export const masks = defineStrings({
     useBrush: 'Usar pincel',
     notFound: {
       subject: 'Nada destaca del fondo. Puedes pintar la zona con el pincel.',
+      person: 'En vídeo, Sujeto selecciona personas. Puedes pintar la zona con el pincel.',
       sky: 'No parece haber cielo aquí. Puedes pintar la zona con el pincel.',
     },
   },
@@ -130,6 +132,7 @@ export const masks = defineStrings({
     useBrush: 'Pinsel verwenden',
     notFound: {
       subject: 'Nichts hebt sich vom Hintergrund ab. Du kannst den Bereich mit dem Pinsel malen.',
+      person: 'In Videos wählt „Motiv“ Personen aus. Du kannst den Bereich mit dem Pinsel malen.',
       sky: 'Hier scheint kein Himmel zu sein. Du kannst den Bereich mit dem Pinsel malen.',
     },
   },
@@ -174,6 +177,7 @@ export const masks = defineStrings({
     useBrush: 'ブラシを使う',
     notFound: {
       subject: '背景から際立つものがありません。代わりにブラシで範囲を塗れます。',
+      person: '動画の「被写体」は人物を選択します。代わりにブラシで範囲を塗れます。',
       sky: '空が見つかりません。代わりにブラシで範囲を塗れます。',
     },
   },

@@ -10,17 +10,20 @@ import type { Stroke } from '../../../domain/selection/stroke';
 import { Button } from '../../../ui/Button';
 import { useDialogs } from '../../../ui/dialogs/useDialogs';
 import { Progress } from '../../../ui/Progress';
-import { Slider } from '../../../ui/slider/Slider';
 import { Text } from '../../../ui/Text';
 import { layout, spacing } from '../../../ui/theme';
 import type { CanvasOverlay } from '../../canvas/CanvasOverlay';
-import { BRUSH_SIZE_RANGE, BrushOverlay, DEFAULT_BRUSH } from '../../selection/BrushOverlay';
+import { BrushOverlay } from '../../selection/BrushOverlay';
+import { BrushSlider } from '../../selection/BrushSlider';
+import { DEFAULT_PAINT_SETTINGS, type Brush, type BrushShape } from '../../selection/paintSettings';
 import { useEditSession } from '../../session/EditSession';
 import { useCanvasOverlay } from '../../session/useCanvasOverlay';
 import { SliderList } from '../SliderList';
 import type { Tool } from '../Tool';
 import { PatchList } from './PatchList';
 import { useEraser } from './useEraser';
+
+const DEFAULT_BRUSH: Brush = { size: DEFAULT_PAINT_SETTINGS.size, softness: 0, isErasing: false };
 
 function EraserPanel() {
   const { t } = useTranslation();
@@ -29,7 +32,8 @@ function EraserPanel() {
   const isOnline = useIsOnline();
   const { progress, eraseStrokes, cancelTask } = useEraser();
   const strokes = useSharedValue<Stroke[]>([]);
-  const [size, setSize] = useState(DEFAULT_BRUSH.size);
+  const previewShape = useSharedValue<BrushShape | null>(null);
+  const [brush, setBrush] = useState(DEFAULT_BRUSH);
   // The time of the frame under the latest stroke, or null while nothing is brushed.
   const [brushedTimeMs, setBrushedTimeMs] = useState<number | null>(null);
   const isPending = progress !== null;
@@ -41,13 +45,14 @@ function EraserPanel() {
         !isPending && (
           <BrushOverlay
             {...props}
-            brush={{ size, softness: 0, isErasing: false }}
+            brush={brush}
+            previewShape={previewShape}
             strokes={strokes}
             onStroke={() => setBrushedTimeMs(props.timeMs?.get() ?? 0)}
           />
         ),
     }),
-    [strokes, size, isPending],
+    [strokes, brush, previewShape, isPending],
   );
   useCanvasOverlay(overlay);
 
@@ -64,7 +69,12 @@ function EraserPanel() {
     <>
       <PatchList />
       <SliderList>
-        <Slider label={t('masks.size')} value={size} range={BRUSH_SIZE_RANGE} onCommit={setSize} />
+        <BrushSlider
+          field="size"
+          shape={brush}
+          previewShape={previewShape}
+          onCommit={(size) => setBrush({ ...brush, size })}
+        />
         <View style={styles.actions}>
           {isPending ? (
             <Progress label={t('eraser.erasing')} progress={progress} onCancel={cancelTask} />

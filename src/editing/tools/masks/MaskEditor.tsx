@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import SquaresExclude from 'lucide-react-native/icons/squares-exclude';
 import Trash from 'lucide-react-native/icons/trash';
@@ -11,6 +12,8 @@ import { getSelectionChanges } from '../../../domain/editStack/stackSelections';
 import { ChipRow } from '../../../ui/ChipRow';
 import { IconButton } from '../../../ui/IconButton';
 import { spacing } from '../../../ui/theme';
+import { useBackButton } from '../../../ui/useBackButton';
+import { DEFAULT_PAINT_SETTINGS } from '../../selection/paintSettings';
 import { SelectionControls } from '../../selection/SelectionControls';
 import { useEditSession } from '../../session/EditSession';
 import { ADJUSTMENT_GROUPS } from '../adjust/adjustmentGroups';
@@ -27,6 +30,8 @@ export function MaskEditor({ mask, name, onClose }: MaskEditorProps) {
   const { t } = useTranslation();
   const { editStack, applyChanges } = useEditSession();
   const [tab, setTab] = useState<'selection' | 'adjustments'>('selection');
+  const [paintSettings, setPaintSettings] = useState(DEFAULT_PAINT_SETTINGS);
+  useBackButton(useIsFocused() ? onClose : undefined);
   const { id, invert, adjustments } = mask;
   const groups = ADJUSTMENT_GROUPS.map((group) => ({
     ...group,
@@ -71,7 +76,7 @@ export function MaskEditor({ mask, name, onClose }: MaskEditorProps) {
         />
       </View>
       {tab === 'selection' ? (
-        <SelectionControls selection={mask} />
+        <SelectionControls selection={mask} initialSettings={paintSettings} onSettingsChange={setPaintSettings} />
       ) : (
         <AdjustmentSliders groups={groups} adjustments={adjustments} getChanges={getAdjustmentChanges} />
       )}

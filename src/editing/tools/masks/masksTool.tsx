@@ -1,5 +1,5 @@
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { createInitialSelection, createMask, MAX_MASK_COUNT, type Mask } from '../../../domain/editStack/mask';
@@ -21,6 +21,7 @@ function MasksPanel() {
   const { editStack, liveStack, mediaSource, applyChanges } = useEditSession();
   const { progress, requestSelection, cancelTask } = useSegmentation();
   const [openMaskId, setOpenMaskId] = useState<string>();
+  const closeMask = useCallback(() => setOpenMaskId(undefined), []);
   const { masks } = editStack;
   const openMask = masks.find((mask) => mask.id === openMaskId);
 
@@ -45,14 +46,7 @@ function MasksPanel() {
     );
   }
   if (openMask) {
-    return (
-      <MaskEditor
-        key={openMask.id}
-        mask={openMask}
-        name={getMaskName(openMask)}
-        onClose={() => setOpenMaskId(undefined)}
-      />
-    );
+    return <MaskEditor key={openMask.id} mask={openMask} name={getMaskName(openMask)} onClose={closeMask} />;
   }
   return (
     <>
