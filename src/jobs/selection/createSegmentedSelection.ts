@@ -21,7 +21,7 @@ const PHOTO_DECODED_PROGRESS = 0.3;
 /** The models in order of preference, and the guided filter's cells along the long edge. Clips trade detail for size. */
 const PRESETS = {
   photo: {
-    subject: { models: [SUBJECT_MODEL, PERSON_MODEL], cellCount: 128, cellEdge: 5 },
+    subject: { models: [SUBJECT_MODEL, PERSON_MODEL], cellCount: 128, cellEdge: 5, allowsWideFit: true },
     sky: { models: [SKY_MODEL], cellCount: 16, cellEdge: 32 },
   },
   clip: {
@@ -35,10 +35,10 @@ async function getSettings(
   source: MediaSource,
   kind: SegmentedKind,
 ): Promise<SegmentationSettings> {
-  const { models, cellCount, cellEdge } = PRESETS[source.video ? 'clip' : 'photo'][kind];
+  const { models, cellCount, ...filterSettings } = PRESETS[source.video ? 'clip' : 'photo'][kind];
   for (const model of models) {
     if (await modelRunner.hasModel(model.fileName))
-      return { model, gridSize: limitLongEdge(source, cellCount), cellEdge };
+      return { model, gridSize: limitLongEdge(source, cellCount), ...filterSettings };
   }
   throw new UserError('modelMissing', { fileName: models[0].fileName });
 }

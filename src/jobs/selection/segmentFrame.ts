@@ -13,6 +13,8 @@ export interface SegmentationSettings {
   gridSize: Size;
   /** The pixels that the filter reads per side of a cell. */
   cellEdge: number;
+  /** See `fitCoefficients`. A coarse grid's windows are wide already. */
+  allowsWideFit?: boolean;
 }
 
 export interface FrameSegmentation {
@@ -27,13 +29,13 @@ export function readModelInput(frame: SourceFrame, model: SegmentationModel): Ar
 
 export function refineModelOutput(
   frame: SourceFrame,
-  { model, gridSize, cellEdge }: SegmentationSettings,
+  { model, gridSize, cellEdge, allowsWideFit }: SegmentationSettings,
   output: ArrayBuffer,
 ): { buffer: ArrayBuffer; isFound: boolean } {
   'worklet';
   const probabilities = parseOutputTensor(model, output);
   const pixels = new Uint8Array(readSignalPixels(frame, scaleSize(gridSize, cellEdge)));
-  const { buffer } = fitCoefficients({ pixels, gridSize, cellEdge }, probabilities);
+  const { buffer } = fitCoefficients({ pixels, gridSize, cellEdge }, probabilities, allowsWideFit);
   return { buffer, isFound: getSelectedFraction(probabilities) >= MIN_SELECTED_FRACTION };
 }
 
