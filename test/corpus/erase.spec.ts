@@ -7,11 +7,15 @@ import { createSolidPng, readImage } from '../support/images';
 import { readBinaryMask } from '../support/masks';
 import { getCorpusPath } from './corpus';
 
+let inpainter;
 let server;
 
 test.beforeAll(async () => {
-  const config = { MODELS_DIRECTORY: process.env.MODELS_DIRECTORY ?? 'models', ERASE_WORKER_COUNT: 1 };
-  server = await startTestServer({ inpainter: createMiganInpainter(config) });
+  inpainter = createMiganInpainter({
+    MODELS_DIRECTORY: process.env.MODELS_DIRECTORY ?? 'models',
+    ERASE_WORKER_COUNT: 1,
+  });
+  server = await startTestServer({ inpainter });
 });
 test.afterAll(() => server.stop());
 
@@ -55,4 +59,8 @@ test('a mask that the worker refuses gives 422', async () => {
   const request = { imageBase64: blackFile.toString('base64'), maskBase64: blackFile.toString('base64') };
   const response = await server.postJson('/erase', request, (await server.signInAnonymously()).token);
   expect(response).toMatchObject({ status: 422, body: { error: { message: expect.stringContaining('must cover') } } });
+});
+
+test('the worker skips a request whose client has disconnected', async () => {
+  await expect(inpainter.createPatch({}, AbortSignal.abort())).rejects.toThrow('closed the connection');
 });

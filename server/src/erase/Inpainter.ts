@@ -7,6 +7,6 @@ export interface EraseFiles {
 }
 
 export interface Inpainter {
-  /** Resolves with a PNG file that fills the mask and is transparent outside it. */
-  createPatch(files: EraseFiles): Promise<Uint8Array>;
+  /** Resolves with a PNG file that fills the mask and is transparent outside it. `signal` skips work that has not started. */
+  createPatch(files: EraseFiles, signal: AbortSignal): Promise<Uint8Array>;
 }

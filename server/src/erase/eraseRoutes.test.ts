@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import sharp from 'sharp';
 import { FAKE_PATCH_COLOR, fakeInpainter, fillWithFakeColor } from '../../test/fakeInpainter';
 import { runConcurrently } from '../../test/testClient';
@@ -71,6 +72,26 @@ test('a request beyond the queue gives 422, and the queued ones succeed', async 
   createPatch.mockImplementation((input) => firstResponse.then(() => fakeInpainter.createPatch(input)));
   const responses = await runConcurrently(9, () => postErase({ token }).finally(resumeModel));
   expect(responses.map(({ status }) => status).sort()).toEqual([...Array(8).fill(200), 422]);
+});
+
+test('a closed connection aborts the signal of its patch', async () => {
+  const { token } = await server.signInAnonymously();
+  const client = new AbortController();
+  let serverAbort;
+  createPatch.mockImplementation((files, signal) => {
+    serverAbort = once(signal, 'abort');
+    client.abort();
+    return serverAbort.then(() => fakeInpainter.createPatch(files));
+  });
+  const imageBase64 = await encodeImage(createLeftHalfMask());
+  const response = fetch(`${server.url}/erase`, {
+    method: 'POST',
+    headers: { 'Content-Type': 'application/json', Authorization: `Bearer ${token}` },
+    body: JSON.stringify({ imageBase64, maskBase64: imageBase64 }),
+    signal: client.signal,
+  });
+  await expect(response).rejects.toThrow('aborted');
+  await expect(serverAbort).resolves.toMatchObject([{ type: 'abort' }]);
 });
 
 test('without its model, the route names the missing file', async () => {

@@ -37,8 +37,10 @@ export function addEraseRoutes(router: Router, services: ServerServices): void {
   addEndpoint(router, eraseEndpoint, {
     middleware: limitRequests(services),
     maxBodyByteCount: MAX_BODY_BYTE_COUNT,
-    async handleRequest(request) {
-      const png = await services.inpainter.createPatch(await inspectEraseRequest(request));
+    async handleRequest(request, { res }) {
+      const connection = new AbortController();
+      res.once('close', () => connection.abort());
+      const png = await services.inpainter.createPatch(await inspectEraseRequest(request), connection.signal);
       return { patchBase64: Buffer.from(png).toString('base64') };
     },
   });

@@ -11,6 +11,13 @@ const MODEL_FILE_NAME = 'migan_pipeline_v2_fp16.onnx';
 /** Lowers the workers' priority, so that other requests are answered while every core inpaints. */
 const NICE_INCREMENT = 15;
 
+/** Returns a byte that becomes 1 when `signal` aborts. Given `signal` itself, the pool would terminate a busy worker. */
+function createAbortFlag(signal: AbortSignal): Uint8Array {
+  const flag = new Uint8Array(new SharedArrayBuffer(1)).fill(Number(signal.aborted));
+  signal.addEventListener('abort', () => flag.fill(1));
+  return flag;
+}
+
 /**
  * Runs MI-GAN in worker threads, because inference blocks its thread. They decode and encode too, since large pixel
  * buffers cause long garbage collection pauses in the thread that holds them. A worker starts on demand and then stays.
@@ -29,10 +36,10 @@ export function createMiganInpainter(config: Pick<Config, 'MODELS_DIRECTORY' | '
     niceIncrement: NICE_INCREMENT,
   });
   return {
-    async createPatch(files) {
+    async createPatch(files, signal) {
       if (!existsSync(modelPath))
         throw new ApiError('eraserUnavailable', `${MODEL_FILE_NAME} is missing from MODELS_DIRECTORY`);
-      const result = await pool.run({ files, modelPath, threadCount });
+      const result = await pool.run({ files, abortFlag: createAbortFlag(signal), modelPath, threadCount });
       if ('error' in result) throw new ApiError(result.error.code, result.error.message);
       return result.png;
     },

@@ -8,6 +8,8 @@ export type MiganResult = { png: Uint8Array } | ErrorBody;
 
 export interface MiganTask {
   files: EraseFiles;
+  /** Its byte is 1 once the client has disconnected. */
+  abortFlag: Uint8Array;
   modelPath: string;
   threadCount: number;
 }
@@ -37,7 +39,8 @@ async function runMigan(session: InferenceSession, { width, height, image, mask 
   return patch;
 }
 
-export default async function runTask({ files, modelPath, threadCount }: MiganTask): Promise<MiganResult> {
+export default async function runTask({ files, abortFlag, modelPath, threadCount }: MiganTask): Promise<MiganResult> {
+  if (abortFlag[0] === 1) return { error: { code: 'eraseRefused', message: 'The client closed the connection' } };
   cachedSession ??= await InferenceSession.create(modelPath, { intraOpNumThreads: threadCount, logSeverityLevel: 3 });
   const session = cachedSession;
   try {

@@ -150,7 +150,7 @@ export class Player {
     const { signal } = this.proxyController;
     this.proxies.set(source.sourceUri, null);
     try {
-      this.proxies.set(source.sourceUri, await getVideoProxy(this.services, source, signal));
+      this.proxies.set(source.sourceUri, await getVideoProxy(this.services, source, { signal }));
     } catch (error) {
       if (!signal.aborted) this.listener.onError(error);
     }

@@ -1,6 +1,7 @@
 import type { TaskOptions } from '../../domain/async';
 import { AsyncCache } from '../../domain/AsyncCache';
 import { resolveTrim } from '../../domain/editStack/trim';
+import { mix } from '../../domain/math';
 import { createSegmentationFile, writeSample } from '../../domain/segmentation/segmentationFile';
 import {
   getNeighborIndexes,
@@ -19,6 +20,7 @@ import { getOriginalVideoFile, openVideoTrack } from '../video/videoTrack';
 import { segmentFrame, type FrameSegmentation, type SegmentationSettings } from './segmentFrame';
 
 const FRAME_MAX_EDGE = 640;
+const PROXY_PROGRESS_SHARE = 0.2;
 /** More than a sample and its neighbors, so that each frame is segmented once. */
 const SAMPLE_CACHE_CAPACITY = 5;
 
@@ -38,7 +40,8 @@ export async function segmentClip(
   const halfFrameMs = 500 / video.frameRate;
   const file = createSegmentationFile({ ...times, gridSize: settings.gridSize });
   const resources = await loadRenderResources(services, editStack);
-  const proxy = await getVideoProxy(services, mediaSource, signal);
+  const reportProxyProgress = (progress: number) => onProgress?.(PROXY_PROGRESS_SHARE * progress);
+  const proxy = await getVideoProxy(services, mediaSource, { signal, onProgress: reportProxyProgress });
   const track = await openVideoTrack(services, mediaSource, proxy ?? getOriginalVideoFile(services, mediaSource));
 
   async function segmentSample(index: number): Promise<ClipSample> {
@@ -69,7 +72,7 @@ export async function segmentClip(
       // Smoothing removes what only one sample finds, which would leave an empty mask.
       const isConfirmed = neighbors.length === 0 || neighbors.some((neighbor) => neighbor.isFound);
       isFound ||= sample.isFound && isConfirmed;
-      onProgress?.((index + 1) / times.sampleCount);
+      onProgress?.(mix(PROXY_PROGRESS_SHARE, 1, (index + 1) / times.sampleCount));
     }
     return isFound ? file : null;
   } finally {

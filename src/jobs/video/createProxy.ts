@@ -1,3 +1,4 @@
+import type { TaskOptions } from '../../domain/async';
 import { createVideoComposition } from '../../domain/composition';
 import { NEUTRAL_EDIT_STACK } from '../../domain/editStack/editStack';
 import { turnSize } from '../../domain/geometry';
@@ -19,7 +20,7 @@ const KEY_FRAME_INTERVAL_MS = 250;
 export async function getVideoProxy(
   services: AppServices,
   source: MediaSource,
-  signal?: AbortSignal,
+  { signal, onProgress }: TaskOptions = {},
 ): Promise<VideoFile | null> {
   const { fileSystem, proxyQueue, videoCodec } = services;
   if (getVideoResolutionOptions(source).length === 1) return null;
@@ -36,7 +37,7 @@ export async function getVideoProxy(
   async function renderProxy(outputPath: string): Promise<void> {
     // An earlier task in the queue may have rendered the same proxy.
     if (await fileSystem.hasPath(path)) return;
-    await renderVideo(services, { composition, config, outputPath, priority: 'background' });
+    await renderVideo(services, { composition, config, outputPath, priority: 'background', onProgress });
     if (await fileSystem.hasPath(getDocumentPath(fileSystem, source.sourceUri)))
       await publishFile(fileSystem, outputPath, path);
   }
