@@ -1,7 +1,7 @@
 import { ApiError, type Endpoint } from '@color-grading/contract';
-import { bodyParser } from '@koa/bodyparser';
 import type Router from '@koa/router';
-import type { Middleware, ParameterizedContext } from 'koa';
+import type { Context, Middleware, ParameterizedContext } from 'koa';
+import getRawBody from 'raw-body';
 import * as v from 'valibot';
 
 const DEFAULT_MAX_BODY_BYTE_COUNT = 4096;
@@ -21,16 +21,20 @@ export function parseRequest<Output>(schema: v.GenericSchema<unknown, Output>, i
   throw new ApiError('invalidRequest', `Missing or invalid: ${fieldNames.join(', ')}`);
 }
 
-function createBodyParser(maxByteCount: number): Middleware {
-  return bodyParser({
-    enableTypes: ['json'],
-    jsonLimit: maxByteCount,
-    onError(error) {
-      throw 'status' in error && error.status === 413
-        ? new ApiError('bodyTooLarge', `The body exceeds ${maxByteCount} bytes`)
-        : new ApiError('invalidRequest', 'The body is not a JSON object');
-    },
-  });
+/** Collects bytes instead of text, because the garbage collector would copy each chunk of text in a large body. */
+async function readJsonBody(
+  { req, request }: Pick<Context, 'req' | 'request'>,
+  maxByteCount: number,
+): Promise<unknown> {
+  if (!request.is('json')) return {};
+  try {
+    const bytes = await getRawBody(req, { length: request.length, limit: maxByteCount });
+    return bytes.length === 0 ? {} : JSON.parse(new TextDecoder().decode(bytes));
+  } catch (error) {
+    throw (error as getRawBody.RawBodyError).status === 413
+      ? new ApiError('bodyTooLarge', `The body exceeds ${maxByteCount} bytes`)
+      : new ApiError('invalidRequest', 'The body is not a JSON object');
+  }
 }
 
 export function addEndpoint<Request, Response, State>(
@@ -40,9 +44,10 @@ export function addEndpoint<Request, Response, State>(
 ): void {
   const { middleware, maxBodyByteCount = DEFAULT_MAX_BODY_BYTE_COUNT, handleRequest } = options;
   const sendResponse: Middleware<State> = async (context) => {
-    context.body = await handleRequest(parseRequest(endpoint.requestSchema, context.request.body ?? {}), context);
+    const request = parseRequest(endpoint.requestSchema, await readJsonBody(context, maxBodyByteCount));
+    context.body = await handleRequest(request, context);
     context.set('Cache-Control', 'no-store');
   };
-  const steps = [middleware, createBodyParser(maxBodyByteCount), sendResponse].filter((step) => step !== undefined);
+  const steps = [middleware, sendResponse].filter((step) => step !== undefined);
   router[endpoint.method](endpoint.path, ...(steps as Middleware[]));
 }
