@@ -9,12 +9,14 @@ import { colors, layout, radii, spacing } from './theme';
 
 interface SheetProps {
   title: string;
+  /** For a sheet whose closing discards work. */
+  ignoresOutsidePress?: boolean;
   onClose: () => void;
   children: ReactNode;
 }
 
 /** A modal panel at the bottom of the screen, within thumb reach and above the keyboard. */
-export function Sheet({ title, onClose, children }: SheetProps) {
+export function Sheet({ title, ignoresOutsidePress = false, onClose, children }: SheetProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   return (
@@ -22,7 +24,13 @@ export function Sheet({ title, onClose, children }: SheetProps) {
       behavior="padding"
       style={[StyleSheet.absoluteFill, styles.scrim, { paddingTop: insets.top }]}
     >
-      <Pressable accessible={false} focusable={false} style={layout.fill} onPress={onClose} />
+      <Pressable
+        accessible={false}
+        focusable={false}
+        testID="sheet-scrim"
+        style={layout.fill}
+        onPress={ignoresOutsidePress ? undefined : onClose}
+      />
       <View role="dialog" aria-modal aria-label={title} style={[styles.sheet, { paddingBottom: insets.bottom }]}>
         <View style={[layout.row, styles.header]}>
           <Text role="heading" variant="title" numberOfLines={2} style={layout.fill}>

@@ -93,6 +93,16 @@ test('canceling the analysis turns Behind subject off', async () => {
   expect(await isBehindSubject()).toBe(false);
 });
 
+test('a tap outside the sheet does not cancel the analysis', async () => {
+  const { runModel, readSavedSubjects } = await openTimeline(['person']);
+  const releaseModel = blockModel(runModel);
+  await putLowerTitleBehindSubject();
+  const scrim = await screen.findByTestId('sheet-scrim', { includeHiddenElements: true });
+  await act(async () => fireEvent.press(scrim));
+  await releaseModel();
+  await waitFor(() => expect(readSavedSubjects()).resolves.toMatchObject([DETECTED_SUBJECT]));
+});
+
 test('Redo restarts a canceled analysis, which has not gone on to its next clip', async () => {
   const { runModel, readSavedSubjects } = await openTimeline(['person', 'wall']);
   const releaseModel = blockModel(runModel);

@@ -31,7 +31,7 @@ export function SubjectAnalysisSheet({ clips, allClips, onClose }: SubjectAnalys
 
   const cancelAnalysis = () => onClose(null);
   return (
-    <Sheet title={t('layers.behindSubject')} onClose={cancelAnalysis}>
+    <Sheet title={t('layers.behindSubject')} ignoresOutsidePress onClose={cancelAnalysis}>
       {subjects.error ? (
         <PendingState result={subjects} />
       ) : (
