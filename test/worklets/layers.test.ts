@@ -44,6 +44,18 @@ test('layers render the same on a worklet runtime', async () => {
   expect(runInWorkletRuntime(renderDataUri, frame)).toBe(renderDataUri(frame));
 });
 
+test('a layer behind the warped subjects of a transition renders the same on a worklet runtime', async () => {
+  const edit = { subject: { kind: 'luminanceRange' }, fx: [{ type: 'zoom' }, { type: 'fisheye' }] };
+  const time = { sourceTimeMs: 500, sourceDurationMs: 1000, frameRate: 30 };
+  const clip = { ...createColorFrame(COLOR_CHART, edit, { time }), frameBounds: UNIT_RECT, visibleBounds: UNIT_RECT };
+  const scene = {
+    clips: [clip, { ...clip, editStack: NEUTRAL_EDIT_STACK }],
+    transition: { type: 'filmBurn', seed: 0.5, progress: 0.3 },
+    graphics: { layers: [TEXT], resources: await loadBundledResources([TEXT]) },
+  };
+  expect(runInWorkletRuntime(renderSceneUri, scene, RECT)).toBe(renderSceneUri(scene, RECT));
+});
+
 test('a template renders the same on a worklet runtime', async () => {
   const template = v.parse(
     templateFileSchema,

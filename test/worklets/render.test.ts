@@ -44,6 +44,12 @@ test.each(TRANSITION_TYPES)('a %s between clips with every effect renders the sa
   expect(runInWorkletRuntime(renderSceneUri, scene, size)).toBe(renderSceneUri(scene, size));
 });
 
+test('the pass between Prism and VHS renders the same on a worklet runtime', () => {
+  const fx = [{ type: 'prism' }, { type: 'vhs' }];
+  const frame = createColorFrame(COLOR_CHART, { fx }, { size: { width: 512, height: 2 } });
+  expect(runInWorkletRuntime(renderDataUri, frame)).toBe(renderDataUri(frame));
+});
+
 test('a look thumbnail renders the same on a worklet runtime', async () => {
   const frame = await createBusyFrame();
   expect(runInWorkletRuntime(renderDataUri, frame)).toBe(renderDataUri(frame));
