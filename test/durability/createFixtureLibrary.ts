@@ -20,6 +20,7 @@ import { saveEditHistory } from '../../src/storage/projectRepository';
 import { createPickedFile, importTestClip } from '../fakes/testServices';
 import { createColumnStroke } from '../support/editedPhoto';
 import { EVERY_EFFECT, FULL_GRADE } from '../support/fullEdit';
+import { createCameraJpeg, createDng } from '../support/syntheticRaw';
 
 /** These sample the grade many times, so they go on the project with the simplest one. */
 const CLIP_EFFECTS = EVERY_EFFECT.filter(({ type }) => type === 'prism' || type === 'vhs');
@@ -39,7 +40,7 @@ async function createPhotoEdit(services, photo) {
   const api = { sendUserRequest: async (_endpoint, { imageBase64 }) => ({ patchBase64: imageBase64 }) };
   return {
     ...FULL_GRADE,
-    crop: { w: 0.9 },
+    crop: { w: 0.9, angle: 3, flipHorizontal: true },
     fx: EVERY_EFFECT.filter((effect) => !CLIP_EFFECTS.includes(effect)),
     masks: [subject, { kind: 'brush', paintUri }, ...shapes].map((mask) => ({
       ...mask,
@@ -57,7 +58,7 @@ async function createEditedTimeline(services, clips) {
   const project = await createTimeline(services, { name: 'timeline', folderId: null }, clips);
   const audio = await importAudio(services, createPickedFile('music.m4a', 'audio'));
   const timing = { startMs: 0, inMs: 0, outMs: 1500, fadeOutMs: 300 };
-  const [photo, video] = setClipSubjects(clips, await segmentClipSubjects(services, clips));
+  const [photo, video] = setClipSubjects(clips, await segmentClipSubjects(services, { clips, allClips: clips }));
   await saveEdit(services, project, {
     clips: [photo, { ...video, transition: { type: 'dissolve', durationMs: 500 } }],
     lookId: 'film/meadow',
@@ -66,7 +67,13 @@ async function createEditedTimeline(services, clips) {
   });
 }
 
-/** Fills an empty Library with one project of each type, which together use every feature. */
+async function createRawPair(services) {
+  await importMedia(services, createPickedFile('raw.JPG', await createCameraJpeg()));
+  const project = await importMedia(services, createPickedFile('raw.DNG', createDng()));
+  await saveEdit(services, project, { adjustments: { temp: 30 }, crop: { quarterTurns: 1 } });
+}
+
+/** Fills an empty Library with projects of every type, which together use every feature. */
 export async function createFixtureLibrary(services) {
   const folder = await createFolder(services, 'Launch');
   const userLut = await importLut(services, createPickedFile('Warm.cube', readFileSync('test/fixtures/warm.cube')));
@@ -79,11 +86,15 @@ export async function createFixtureLibrary(services) {
   const clip = await importTestClip(services, 'gray_v_log.mp4');
   await saveEdit(services, clip, {
     logTo709: true,
+    sourceOverride: { encoding: 'apple_log' },
+    isMuted: true,
     fx: CLIP_EFFECTS,
     adjustments: { exposure: 2 },
     trim: { inMs: 1500, outMs: 2000 },
-    lookId,
+    lookId: getUserLookId(userLut.id, 'apple_log'),
   });
+
+  await createRawPair(services);
 
   const clips = await loadProjectClips(services, [photo.id, clip.id]);
   await createEditedTimeline(services, clips);

@@ -1,4 +1,5 @@
 import { cpSync, existsSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
 import { EDIT_STACK_FORMAT_VERSION, parseEditStack } from '../../src/domain/editStack/editStack';
 import { observeFolders } from '../../src/storage/folderRepository';
 import { observeGradePresets } from '../../src/storage/gradePresetRepository';
@@ -35,6 +36,9 @@ test('the current schema and edit stack versions have a fixture', () => {
 
 describe.each(readdirSync(FIXTURES_DIRECTORY))('the Library of %s', (fixtureName) => {
   const directory = `${FIXTURES_DIRECTORY}/${fixtureName}`;
+  const projectNames = readdirSync(directory)
+    .filter((name) => name.endsWith('.json'))
+    .map((name) => path.parse(name).name);
   let services, projects;
 
   beforeAll(async () => {
@@ -59,7 +63,7 @@ describe.each(readdirSync(FIXTURES_DIRECTORY))('the Library of %s', (fixtureName
     expect(projects.photo.history).toMatchObject({ undoSteps: [{ lookId: null }], redoSteps: [{ lookStrength: 10 }] });
   });
 
-  describe.each(['photo', 'clip', 'timeline', 'template'])('its %s', (name) => {
+  describe.each(projectNames)('its %s', (name) => {
     test('has the edit stack that was saved', () => {
       const savedStack = JSON.parse(readFileSync(`${directory}/${name}.json`, 'utf8'));
       expect(projects[name].history.present).toEqual(parseEditStack(savedStack));
