@@ -3,6 +3,7 @@ import { createBatchComposition, type BatchSettings } from '../../domain/batchEx
 import type { EditStack } from '../../domain/editStack/editStack';
 import { scaleSize, UNIT_RECT } from '../../domain/geometry';
 import type { Project } from '../../domain/project';
+import { getPremiumItems } from '../../domain/tier';
 import { ProjectThumbnail } from '../../editing/projects/ProjectThumbnail';
 import { colors, layout, spacing } from '../../ui/theme';
 
@@ -18,10 +19,11 @@ function BatchFrame({ project, editStack, settings }: BatchItem & { settings: Ba
   const frameSize = scaleSize(size, FRAME_HEIGHT / size.height);
   const bounds = project.sourceUri === '' ? UNIT_RECT : clips[0].bounds;
   const pictureSize = { width: frameSize.width * bounds.width, height: frameSize.height * bounds.height };
+  const omitsPremiumItems = settings.omitsPremiumItems && getPremiumItems([editStack]).length > 0;
   return (
     <View accessible role="img" aria-label={project.name} style={[layout.centered, frameSize, { backgroundColor }]}>
       <View style={[layout.centered, styles.picture, pictureSize]}>
-        <ProjectThumbnail project={project} />
+        <ProjectThumbnail project={project} omitsPremiumItems={omitsPremiumItems} />
       </View>
     </View>
   );

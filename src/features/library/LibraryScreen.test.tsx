@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'react-native';
 import {
   createPickedFile,
   createTestServices,
@@ -7,6 +8,8 @@ import {
 } from '../../../test/fakes/testServices';
 import { createCubeText } from '../../../test/support/cubeText';
 import { pressControl, renderApp } from '../../../test/support/renderApp';
+import { applyLook } from '../../jobs/applyLook';
+import { getProjectThumbnail } from '../../jobs/projectThumbnail';
 
 async function selectOnlyProject() {
   const services = await openTestServices();
@@ -42,6 +45,15 @@ test('a .cube file among the imported files is directed to the LUT manager', asy
   await pressControl('Import');
   await pressControl('Files');
   expect(await screen.findByText(/Import it in the LUT manager/)).toBeOnTheScreen();
+});
+
+test('an edited project shows its earlier thumbnail while the new one renders', async () => {
+  const services = await openTestServices();
+  const project = await importTestPhoto(services);
+  const earlierPath = await getProjectThumbnail(services, project);
+  await applyLook(services, [project.id], { lookId: 'film/meadow' });
+  await renderApp({ ...services, imageCodec: { ...services.imageCodec, openReader: () => new Promise(() => {}) } });
+  await waitFor(() => expect(screen.UNSAFE_getByType(Image).props.source).toEqual({ uri: `file://${earlierPath}` }));
 });
 
 test('a confirmed deletion removes the project', async () => {

@@ -20,7 +20,7 @@ export async function loadPreviewSources(
   signal: AbortSignal,
 ): Promise<SourceImage[]> {
   async function loadThumbnail(project: Project): Promise<SourceImage> {
-    const path = await getProjectThumbnail(services, project, signal);
+    const path = await getProjectThumbnail(services, project, { signal });
     return toSourceImage(decodeImage(await services.fileSystem.readBytes(path), path));
   }
   // The Library reports a project whose thumbnail fails. It must not take the templates with it.
