@@ -1,4 +1,4 @@
-import type { EditStack } from './editStack';
+import { EDIT_STACK_FORMAT_VERSION, type EditStack } from './editStack';
 
 /** A whole grade with its Lab FX. Applying it replaces these fields of an edit stack. */
 export type PresetGrade = Pick<
@@ -12,8 +12,8 @@ export interface GradePreset {
   grade: PresetGrade;
 }
 
+/** The fields of a grade are the same in every released format version, so the result has the current one. */
 export function getPresetGrade({
-  formatVersion,
   lookId,
   lookStrength,
   adjustments,
@@ -21,6 +21,6 @@ export function getPresetGrade({
   hsl,
   splitTone,
   fx,
-}: EditStack): PresetGrade {
-  return { formatVersion, lookId, lookStrength, adjustments, curves, hsl, splitTone, fx };
+}: PresetGrade): PresetGrade {
+  return { formatVersion: EDIT_STACK_FORMAT_VERSION, lookId, lookStrength, adjustments, curves, hsl, splitTone, fx };
 }

@@ -1,13 +1,12 @@
 import { Model } from '@nozbe/watermelondb';
 import { field, json } from '@nozbe/watermelondb/decorators';
-import { parseEditStack } from '../../domain/editStack/editStack';
 import { getPresetGrade, type GradePreset, type PresetGrade } from '../../domain/editStack/gradePreset';
 
 export class GradePresetModel extends Model {
   static table = 'grade_presets';
 
   @field('name') name!: string;
-  @json('grade_json', (grade: unknown) => getPresetGrade(parseEditStack(grade))) grade!: PresetGrade;
+  @json('grade_json', getPresetGrade) grade!: PresetGrade;
   @field('created_at') createdAt!: number;
 
   toGradePreset(): GradePreset {
