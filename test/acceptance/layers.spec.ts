@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { createChart, createSolidPng, getMaxDifference, getPixel } from '../support/images';
-import { dragSlider, exportPng, getCanvas, openNewPhoto, pressControl, readCenterColor, test } from './app';
+import { exportPng, getCanvas, openNewPhoto, pressControl, readCenterColor, test } from './app';
 import { addText } from './layerActions';
 
 const DARK_GRAY = [40, 40, 40];

@@ -37,9 +37,9 @@ export function addEraseRoutes(router: Router, services: ServerServices): void {
   addEndpoint(router, eraseEndpoint, {
     middleware: limitRequests(services),
     maxBodyByteCount: MAX_BODY_BYTE_COUNT,
-    async handleRequest(request, { res }) {
+    async handleRequest(request, context) {
       const connection = new AbortController();
-      res.once('close', () => connection.abort());
+      context.res.once('close', () => connection.abort());
       const png = await services.inpainter.createPatch(await inspectEraseRequest(request), connection.signal);
       return { patchBase64: Buffer.from(png).toString('base64') };
     },
